@@ -1,0 +1,53 @@
+const esModules = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify/react-native-skia',
+  '@op-engineering',
+  'd3-[^/]+',
+  'internmap',
+  'immer',
+  'react-redux',
+  '@reduxjs',
+];
+
+const shared = {
+  transform: {
+    '\\.(js|jsx|mjs|ts|tsx)$': 'babel-jest',
+    '\\.ttf$':
+      require.resolve('@react-native/jest-preset/jest/assetFileTransformer.js'),
+  },
+  transformIgnorePatterns: [`node_modules/(?!(${esModules.join('|')})/)`],
+  moduleNameMapper: {
+    '^@op-engineering/op-sqlite$':
+      '<rootDir>/node_modules/@op-engineering/op-sqlite/node/dist/index.js',
+  },
+};
+
+const screensOn = (platform, testMatch) => ({
+  ...shared,
+  displayName: platform,
+  preset: '@react-native/jest-preset',
+  haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+  testEnvironment: './tests/support/phoneEnvironment.js',
+  setupFiles: [
+    '@shopify/react-native-skia/jestSetup.js',
+    './tests/support/nativeModules.js',
+  ],
+  testMatch: [testMatch],
+});
+
+module.exports = {
+  testTimeout: 120000,
+  projects: [
+    {
+      ...shared,
+      displayName: 'node',
+      testEnvironment: './tests/support/nodeEnvironment.js',
+      testMatch: ['<rootDir>/tests/**/*.test.js'],
+    },
+    screensOn('ios', '<rootDir>/tests/screens/*.test.jsx'),
+    screensOn('android', '<rootDir>/tests/screens/acceptance.test.jsx'),
+  ],
+};

@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">EvCostTracker</string>
+    <string name="app_name">EV Cost Tracker</string>
 </resources>

@@ -1,0 +1,17 @@
+import { projectFiles, readText, run } from './projectFiles';
+
+const GOOGLE_API_KEY = /AIza[\w-]{35}/;
+
+test('no file in the repository holds a Google API key', () => {
+  const files = projectFiles('.');
+  expect(files).toContain('ios/EvCostTracker/Info.plist');
+  expect(files.filter(file => GOOGLE_API_KEY.test(readText(file)))).toEqual([]);
+});
+
+// check-ignore does not report a file that has been committed.
+test.each(['android/local.properties', 'ios/Local.xcconfig'])(
+  'git ignores %s',
+  file => {
+    expect(run('git', 'check-ignore', file).trim()).toBe(file);
+  },
+);

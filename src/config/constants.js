@@ -1,0 +1,42 @@
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+export const MAX_VEHICLES = 5;
+export const COMPARISON_SLOTS = [1, 2, 3, 4, 5];
+export const LIST_PAGE_SIZE = 50;
+export const MAP_DAYS = 90;
+
+export const PERIODS = {
+  '3M': { label: '3M', name: 'last 3 months', days: 91 },
+  '1Y': { label: '1Y', name: 'last 12 months', days: 365 },
+  forever: { label: 'Forever', name: 'all time', days: null },
+};
+
+export const CAR_CATEGORIES = {
+  economy: 'Economy',
+  midsize: 'Midsize',
+  suv: 'SUV',
+  truck: 'Truck',
+};
+
+export const FUEL_GRADES = {
+  regular: 'Regular',
+  midgrade: 'Midgrade',
+  premium: 'Premium',
+};
+
+export const DEFAULT_SETTINGS = {
+  fuelRegion: null,
+  suggestedRegion: null,
+  mostlyOutsideUs: false,
+  fuelGrade: 'regular',
+  fuelKeyRefused: false,
+  defaultKwhPrice: 0.15,
+  askedForPrice: false,
+  units: 'mi',
+  lastSyncAt: null,
+  needsVehicleChoice: false,
+  sampleSince: null,
+};

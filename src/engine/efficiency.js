@@ -1,0 +1,17 @@
+export const MEANINGFUL_MILES = 5;
+
+/** A ratio of totals, over the drives that have an energy figure. */
+export const whPerMile = ({ energyKwh, milesWithEnergy }) =>
+  milesWithEnergy > 0 ? (energyKwh * 1000) / milesWithEnergy : null;
+
+export const sinceLastCharge = totals => ({
+  miles: totals.miles,
+  whPerMile: whPerMile(totals),
+  // A millionth of a mile absorbs float noise in a sum that is exactly 5.
+  tooShort: totals.miles < MEANINGFUL_MILES - 1e-6,
+});
+
+export const driveWhPerMile = ({ energyUsedKwh, distanceMi }) =>
+  energyUsedKwh === null
+    ? null
+    : whPerMile({ energyKwh: energyUsedKwh, milesWithEnergy: distanceMi });

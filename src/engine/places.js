@@ -1,0 +1,63 @@
+import { groups } from 'd3-array';
+
+const SAME_PLACE_METRES = 50;
+const RADIANS = Math.PI / 180;
+const SAME_PLACE_DEGREES = SAME_PLACE_METRES / (6371008.8 * RADIANS);
+
+export const hasPosition = ({ lat, lon }) => lat !== null && lon !== null;
+
+// Over 50 m the Earth is flat to far under a millimetre.
+export function isSamePlace(a, b) {
+  const north = a.lat - b.lat;
+  if (north > SAME_PLACE_DEGREES || north < -SAME_PLACE_DEGREES) {
+    return false;
+  }
+  const east = (a.lon - b.lon) * Math.cos(a.lat * RADIANS);
+  return north * north + east * east <= SAME_PLACE_DEGREES ** 2;
+}
+
+/** A box that holds every position at the same place, with room to spare. */
+export function boxAround({ lat, lon }) {
+  const height = 2 * SAME_PLACE_DEGREES;
+  const width = height / Math.cos(lat * RADIANS);
+  return {
+    south: lat - height,
+    north: lat + height,
+    west: lon - width,
+    east: lon + width,
+  };
+}
+
+const locationKey = ({ lat, lon }) => `${lat.toFixed(4)},${lon.toFixed(4)}`;
+
+/** One dot for each place, busiest first, each with its sessions newest first. */
+export function groupIntoDots(sessions) {
+  const busiestFirst = groups(sessions.filter(hasPosition), locationKey).sort(
+    ([keyA, a], [keyB, b]) => b.length - a.length || (keyA < keyB ? -1 : 1),
+  );
+  const dots = [];
+  for (const [key, here] of busiestFirst) {
+    const [lat, lon] = key.split(',').map(Number);
+    const spot = { key, lat, lon, sessions: here };
+    const dot = dots.find(busier => isSamePlace(busier, spot));
+    if (dot) {
+      dot.sessions.push(...here);
+    } else {
+      dots.push(spot);
+    }
+  }
+  return dots
+    .map(withRunningTotal)
+    .sort((a, b) => b.sessions.length - a.sessions.length);
+}
+
+function withRunningTotal(dot) {
+  let totalCents = 0;
+  const sessions = dot.sessions
+    .sort((a, b) => b.startedAt - a.startedAt)
+    .map(session => ({
+      ...session,
+      runningCents: (totalCents += session.costCents),
+    }));
+  return { ...dot, sessions, totalCents };
+}

@@ -1,0 +1,57 @@
+const INVISIBLE = /[\u200B-\u200D\u2060\u200E\u200F\uFEFF]/g;
+const UNITS = /us\$|usd|\$|(\/|per)\s*kwh$|mpg$/g;
+const CENTS = /\s*(¢|c|cents?)$/;
+
+const PLAIN = /^(\d+\.?\d*|\.\d+)$/;
+const DECIMAL_COMMA = /^\d*,\d*$/;
+const AMBIGUOUS = /^[1-9]\d{0,2},\d{3}$/;
+const GROUPED = /^[1-9]\d{0,2}([,. '’])\d{3}(?:\1\d{3})*(?:(?!\1)[.,](\d*))?$/;
+
+function readDigits(text) {
+  if (AMBIGUOUS.test(text)) {
+    return {
+      problem: `“${text}” could mean ${text.replace(',', '')} or ${text.replace(',', '.')}`,
+    };
+  }
+  if (PLAIN.test(text) || (DECIMAL_COMMA.test(text) && text !== ',')) {
+    return { digits: text.replace(',', '.') };
+  }
+  const grouped = GROUPED.exec(text);
+  if (!grouped) {
+    return { problem: 'That is not a number' };
+  }
+  const [, separator, fraction = ''] = grouped;
+  return {
+    digits: `${text.split(separator).join('').split(/[.,]/)[0]}.${fraction}`,
+  };
+}
+
+/**
+ * Reads a number as people type or paste it: with a decimal comma, grouping,
+ * spaces or a unit. Gives `{ value, decimals }`, or `{ problem }` with the cause.
+ */
+export function readTypedNumber(typed) {
+  const text = typed
+    .normalize('NFKC')
+    .replace(INVISIBLE, '')
+    .toLowerCase()
+    .trim()
+    .replace(UNITS, '')
+    .trim()
+    .replace(/^\+/, '');
+  if (text === '') {
+    return { problem: 'This is empty' };
+  }
+  if (/^[-−–(]/.test(text)) {
+    return { problem: 'It cannot be negative' };
+  }
+  const { digits, problem } = readDigits(text.replace(CENTS, ''));
+  if (problem) {
+    return { problem };
+  }
+  const shift = CENTS.test(text) ? 2 : 0;
+  const value = Number(`0${digits}e-${shift}`);
+  const decimals =
+    (digits.split('.')[1] ?? '').replace(/0+$/, '').length + shift;
+  return { value, decimals };
+}

@@ -1,0 +1,90 @@
+import {
+  COUNTED,
+  COUNTED_IN_RANGE,
+  COUNTED_IN_SPAN,
+  markReplaced,
+  PAGE,
+  pageParams,
+  spansAsJson,
+} from './history';
+
+const TIMES = 'id, started_at AS startedAt, ended_at AS endedAt';
+const SUMMARY = `${TIMES}, distance_mi AS distanceMi, energy_used_kwh AS energyUsedKwh`;
+
+export const putDrives = (vin, drives) => [
+  `INSERT OR REPLACE INTO drives (vin, id, started_at, ended_at, distance_mi, energy_used_kwh,
+    start_odometer_mi, end_odometer_mi, start_lat, start_lon, end_lat, end_lon)
+  VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+  drives.map(drive => [
+    vin,
+    drive.id,
+    drive.startedAt,
+    drive.endedAt,
+    drive.distanceMi,
+    drive.energyUsedKwh,
+    drive.startOdometerMi,
+    drive.endOdometerMi,
+    drive.startLat,
+    drive.startLon,
+    drive.endLat,
+    drive.endLon,
+  ]),
+];
+
+export const markDrivesReplaced = (vin, ids) =>
+  markReplaced('drives', vin, ids);
+
+export const readDriveTimes = (reader, vin, { from, to }) =>
+  reader.all(`SELECT ${TIMES} FROM drives WHERE ${COUNTED_IN_RANGE}`, [
+    vin,
+    from,
+    to,
+  ]);
+
+export const readDrivePage = (reader, vin, range, page) =>
+  reader.all(
+    `SELECT ${SUMMARY} FROM drives WHERE ${PAGE}`,
+    pageParams(vin, range, page),
+  );
+
+/** A path that was stored before the drive's times changed no longer fits it. */
+export const readDrivesWithPaths = (reader, vin, { from, to }) =>
+  reader.all(
+    `SELECT ${SUMMARY},
+      start_lat AS startLat, start_lon AS startLon, end_lat AS endLat, end_lon AS endLon,
+      (SELECT polyline FROM drive_paths path
+        WHERE (path.vin, drive_id, path.started_at, path.ended_at)
+          = (drives.vin, drives.id, drives.started_at, drives.ended_at)) AS polyline
+    FROM drives WHERE ${COUNTED_IN_RANGE} ORDER BY started_at`,
+    [vin, from, to],
+  );
+
+export const readMilesInSpans = (reader, vin, spans) =>
+  reader.json(
+    `SELECT json_group_array((SELECT total(distance_mi) FROM drives WHERE ${COUNTED_IN_SPAN})) AS json
+    FROM json_each(?) span`,
+    [vin, spansAsJson(spans)],
+  );
+
+export const readDriveTotals = (reader, vin, { from, to }) =>
+  reader.one(
+    `SELECT count(*) AS drives, total(distance_mi) AS miles, total(energy_used_kwh) AS energyKwh,
+      total(distance_mi) FILTER (WHERE energy_used_kwh IS NOT NULL) AS milesWithEnergy
+    FROM drives WHERE ${COUNTED_IN_RANGE}`,
+    [vin, from, to],
+  );
+
+export const readOdometerTrail = (reader, vin, { from, to }) =>
+  reader.json(
+    `SELECT json_group_array(json_array(start_odometer_mi, end_odometer_mi, distance_mi)) AS json
+    FROM (SELECT * FROM drives WHERE ${COUNTED_IN_RANGE} ORDER BY started_at)`,
+    [vin, from, to],
+  );
+
+/** The starts of the nearest drives on either side of a range, or nulls. */
+export const readDrivesAround = (reader, vin, { from, to }) =>
+  reader.one(
+    `SELECT (SELECT max(started_at) FROM drives WHERE ${COUNTED} AND started_at < ?) AS earlier,
+      (SELECT min(started_at) FROM drives WHERE ${COUNTED} AND started_at >= ?) AS later`,
+    [vin, from, vin, to],
+  );

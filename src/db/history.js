@@ -1,0 +1,37 @@
+// What the queries on drives and on charge sessions share.
+
+export const COUNTED = 'vin = ? AND replaced = 0';
+export const COUNTED_IN_RANGE = `${COUNTED} AND started_at >= ? AND started_at < ?`;
+
+// Inside a query on `json_each(spansAsJson(…)) span`, an inner query runs once for each span.
+export const COUNTED_IN_SPAN = `${COUNTED} AND started_at >= span.value ->> 0 AND started_at < span.value ->> 1`;
+export const spansAsJson = spans =>
+  JSON.stringify(spans.map(span => [span.from, span.to]));
+
+export const PAGE = `${COUNTED} AND started_at >= ? AND (started_at, id) < (?, ?)
+  ORDER BY started_at DESC, id DESC LIMIT ?`;
+export const pageParams = (vin, range, { after, size }) => [
+  vin,
+  range.from,
+  after?.startedAt ?? range.to,
+  after?.id ?? '',
+  size,
+];
+
+export const markReplaced = (table, vin, ids) => [
+  `UPDATE ${table} SET replaced = 1 WHERE vin = ? AND id = ?`,
+  ids.map(id => [vin, id]),
+];
+
+/** When a vehicle's first and last record start, or nulls. */
+export function readStoredRange(reader, vin) {
+  const edge = pick => `(SELECT ${pick}(edge) FROM (
+    SELECT ${pick}(started_at) AS edge FROM drives WHERE ${COUNTED} UNION ALL
+    SELECT ${pick}(started_at) FROM charge_sessions WHERE ${COUNTED}))`;
+  return reader.one(`SELECT ${edge('min')} AS first, ${edge('max')} AS last`, [
+    vin,
+    vin,
+    vin,
+    vin,
+  ]);
+}

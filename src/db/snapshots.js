@@ -1,0 +1,26 @@
+export const putSnapshots = snapshots => [
+  'INSERT OR REPLACE INTO snapshots VALUES (?, ?, ?, ?, ?, ?)',
+  snapshots.map(snapshot => [
+    snapshot.vin,
+    snapshot.takenAt,
+    snapshot.odometerMi,
+    snapshot.batteryLevelPct,
+    snapshot.ratedRangeMi,
+    snapshot.fullRangeMi,
+  ]),
+];
+
+const latest = column => `(SELECT ${column} FROM snapshots
+  WHERE vin = vehicles.vin AND ${column} IS NOT NULL ORDER BY taken_at DESC LIMIT 1)`;
+
+export const readVehicleState = (reader, vin) =>
+  reader.one(
+    `SELECT ${latest('odometer_mi')} AS odometerMi,
+      ${latest('battery_level_pct')} AS batteryLevelPct,
+      ${latest('rated_range_mi')} AS ratedRangeMi,
+      ${latest('full_range_mi')} AS latestFullRangeMi,
+      (SELECT max(full_range_mi) FROM snapshots WHERE vin = vehicles.vin) AS highestFullRangeMi,
+      source_health_pct AS sourceHealthPct
+    FROM vehicles WHERE vin = ?`,
+    [vin],
+  );

@@ -1,0 +1,4 @@
+export const putTipPurchase = (productId, purchasedAt) => [
+  'INSERT INTO tip_purchases VALUES (?, ?)',
+  [[productId, purchasedAt]],
+];

@@ -1,0 +1,35 @@
+import { createFuelSource, EIA } from '../fuelSource';
+import ProviderError from '../ProviderError';
+import { createVehicleSource, TESSIE } from '../vehicleSource';
+import { answerAsEia, answerAsTessie } from './replies';
+
+// A fault is an HTTP status, 'timeout' or 'no-network'.
+function raise(provider, fault) {
+  if (fault) {
+    throw typeof fault === 'number'
+      ? ProviderError.fromStatus(provider, fault)
+      : ProviderError.offline(provider);
+  }
+}
+
+/**
+ * Stand-ins for both providers that never touch the network. They answer in the
+ * wire formats, so the real adapters read their replies. `faults` may hold a
+ * fault for `tessie` and one for `eia`, and may be changed at any time.
+ */
+export const createLocalSources = ({
+  getVehicles,
+  getPrices,
+  faults = {},
+}) => ({
+  vehicles: () =>
+    createVehicleSource(async (path, query) => {
+      raise(TESSIE, faults.tessie);
+      return answerAsTessie(await getVehicles(), path, query);
+    }),
+  fuel: () =>
+    createFuelSource(async (_path, query) => {
+      raise(EIA, faults.eia);
+      return answerAsEia(getPrices, query);
+    }),
+});

@@ -1,0 +1,60 @@
+/**
+ * Tessie's reply to a GET. Each vehicle holds `vin`, `last_state`,
+ * `health_percent`, `drives` and `charges` in Tessie's format, and `pathOf`.
+ */
+export function answerAsTessie(vehicles, path, query = {}) {
+  const [, first, list] = path.split('/');
+  if (first === 'vehicles') {
+    return {
+      results: vehicles.map(({ vin, last_state }) => ({
+        vin,
+        is_active: true,
+        last_state,
+      })),
+    };
+  }
+  if (first === 'battery_health') {
+    return {
+      results: vehicles.map(({ vin, health_percent = null }) => ({
+        vin,
+        health_percent,
+      })),
+    };
+  }
+  const vehicle = vehicles.find(candidate => candidate.vin === first);
+  const [from, to] = [Number(query.from), Number(query.to)];
+  if (list === 'path') {
+    const drive = vehicle.drives.find(
+      candidate => candidate.started_at === from,
+    );
+    return { results: drive ? vehicle.pathOf(drive) : [] };
+  }
+  return {
+    results: vehicle[list]
+      .filter(record => record.started_at >= from && record.started_at <= to)
+      .slice(0, Number(query.limit)),
+  };
+}
+
+/** The EIA's reply to a GET. `getPrices` gives a series' [Monday, value] pairs. */
+export function answerAsEia(getPrices, query) {
+  const duoarea = query['facets[duoarea][]'];
+  const product = query['facets[product][]'];
+  const rows = getPrices(duoarea, product).filter(
+    ([period]) => period >= (query.start ?? ''),
+  );
+  const offset = Number(query.offset ?? 0);
+  return {
+    response: {
+      total: String(rows.length),
+      data: rows
+        .slice(offset, offset + Number(query.length))
+        .map(([period, value]) => ({
+          period,
+          duoarea,
+          product,
+          value: value && String(value),
+        })),
+    },
+  };
+}

@@ -1,0 +1,131 @@
+import { numberBetween, positionOf } from './values';
+
+// Far beyond any real record, and small enough to keep every sum finite.
+const LARGEST = 1e7;
+const EARLIEST_SECONDS = Date.UTC(2000, 0, 1) / 1000;
+const LATEST_SECONDS = Date.UTC(2100, 0, 1) / 1000;
+const LONGEST_ID = 100;
+
+const isBlank = value => value === null || value === undefined;
+const amount = value => numberBetween(value, -LARGEST, LARGEST);
+const percent = value => numberBetween(value, 0, 100);
+// An odometer that reads 0 is a blank: no car is delivered with none.
+const odometer = value => numberBetween(value, 0, LARGEST) || null;
+
+function instant(value) {
+  const seconds = numberBetween(value, EARLIEST_SECONDS, LATEST_SECONDS);
+  return seconds === null ? null : Math.round(seconds * 1000);
+}
+
+const idOf = value =>
+  typeof value === 'number' ||
+  (typeof value === 'string' && value && value.length <= LONGEST_ID)
+    ? String(value)
+    : null;
+
+function toDrive(raw, id, startedAt, endedAt) {
+  const distanceMi = numberBetween(raw.odometer_distance, 0, LARGEST);
+  if (distanceMi === null) {
+    return null;
+  }
+  const start = positionOf(raw.starting_latitude, raw.starting_longitude);
+  const end = positionOf(raw.ending_latitude, raw.ending_longitude);
+  return {
+    id,
+    startedAt,
+    endedAt,
+    distanceMi,
+    energyUsedKwh: amount(raw.energy_used),
+    startOdometerMi: odometer(raw.starting_odometer),
+    endOdometerMi: odometer(raw.ending_odometer),
+    startLat: start.lat,
+    startLon: start.lon,
+    endLat: end.lat,
+    endLon: end.lon,
+  };
+}
+
+function toSession(raw, id, startedAt, endedAt) {
+  const energyAddedKwh = amount(raw.energy_added);
+  const cost = amount(raw.cost);
+  if (energyAddedKwh === null || (cost === null && !isBlank(raw.cost))) {
+    return null;
+  }
+  const isSupercharger = raw.is_supercharger === true;
+  const { lat, lon } = positionOf(raw.latitude, raw.longitude);
+  return {
+    id,
+    startedAt,
+    endedAt,
+    lat,
+    lon,
+    energyAddedKwh,
+    energyUsedKwh: amount(raw.energy_used),
+    startPct: percent(raw.starting_battery),
+    endPct: percent(raw.ending_battery),
+    isSupercharger,
+    // Tessie has no way to say "not priced" but 0. Only a Supercharger's 0 is a bill.
+    sourceCost: cost === 0 && !isSupercharger ? null : cost,
+  };
+}
+
+/**
+ * Sorts a reply into `records`, `malformed` ones, and the ids of all that came
+ * back but cannot be used. `count` is the reply's length, to hold against the limit.
+ */
+function readList(list, toRecord) {
+  const records = new Map();
+  const malformed = [];
+  const withheldIds = [];
+  const lookalikes = new Map();
+  for (const raw of list) {
+    const id = idOf(raw?.id);
+    const startedAt = instant(raw?.started_at);
+    const endedAt = instant(raw?.ended_at);
+    const identified = id !== null && startedAt !== null;
+    const record =
+      identified &&
+      endedAt !== null &&
+      endedAt >= startedAt &&
+      toRecord(raw, id, startedAt, endedAt);
+    if (record) {
+      records.set(id, record);
+      continue;
+    }
+    if (id !== null) {
+      withheldIds.push(id);
+    }
+    const unfinished = identified && !raw.ended_at;
+    if (!unfinished) {
+      lookalikes.set(
+        startedAt,
+        (lookalikes.get(startedAt) ?? 0) + (id === null ? 1 : 0),
+      );
+      malformed.push({
+        key: id ?? `no id: ${startedAt} #${lookalikes.get(startedAt)}`,
+        startedAt,
+      });
+    }
+  }
+  return {
+    records: [...records.values()],
+    malformed,
+    withheldIds,
+    count: list.length,
+  };
+}
+
+export const readDrives = list => readList(list, toDrive);
+
+export const readCharges = list => readList(list, toSession);
+
+export const readPath = points =>
+  points
+    .map(point =>
+      positionOf(
+        ...String(point)
+          .split(',')
+          .map(part => part.trim()),
+      ),
+    )
+    .filter(point => point.lat !== null);

@@ -1,0 +1,89 @@
+import { basename, dirname } from 'node:path';
+import { createHttpSources } from '@/api/httpSources';
+import { TOKEN_REFUSED } from '@/config/wording';
+import { openDatabase } from '@/db/database';
+import { systemClock } from '@/services/clock';
+import { createWorkspace } from '@/services/workspace';
+import { readOptions, USAGE } from './options';
+import { asJson, asText } from './print';
+
+function assemble(db, { keys, offline, origins, now }) {
+  return createWorkspace({
+    db,
+    secrets: {
+      get: async name => keys[name] || null,
+      has: async name => Boolean(offline || keys[name]),
+    },
+    sources: createHttpSources(origins),
+    clock: now === undefined ? systemClock : { ...systemClock, now: () => now },
+    selectsFirstVehicles: true,
+    onSyncStatus: ({ waitingUntil }) =>
+      waitingUntil &&
+      console.error('Tessie is limiting requests. Waiting 30 s.'),
+  });
+}
+
+async function synchronise({ sync }, { full, keys }) {
+  if (full) {
+    await sync.requestReread();
+  }
+  const { outcome, problem, fuelProblem } = await sync.run();
+  if (outcome === 'unauthorized') {
+    console.error(
+      keys.vehicleToken
+        ? `${TOKEN_REFUSED}. ${problem.message}`
+        : 'TESSIE_TOKEN is not set.',
+    );
+  } else if (problem) {
+    console.error(`Sync failed: ${problem.message}`);
+  }
+  if (fuelProblem || !keys.fuelKey) {
+    console.error(
+      `Fuel prices were not updated: ${fuelProblem?.message ?? 'EIA_KEY is not set.'}`,
+    );
+  }
+  process.exitCode = problem ? 1 : 0;
+  return outcome;
+}
+
+async function printReport(workspace, options) {
+  await workspace.settings.update(options.settings);
+  if (options.kwhPrice !== undefined) {
+    await workspace.costEdits.setDefaultPrice(options.kwhPrice);
+  }
+  const sync = options.offline
+    ? 'skipped'
+    : await synchronise(workspace, options);
+  const { vehicles } = await workspace.settings.overview();
+  const reports = await Promise.all(
+    vehicles
+      .filter(vehicle => vehicle.selected)
+      .map(async vehicle => ({
+        vehicle,
+        report: await workspace.reports.working(vehicle.vin, options.period),
+      })),
+  );
+  console.log((options.json ? asJson : asText)(sync, reports));
+}
+
+async function main() {
+  const options = readOptions(process.argv.slice(2), process.env);
+  if (options.help) {
+    console.log(USAGE);
+    return;
+  }
+  // The file holds where the owner lives, so no other user may read it.
+  process.umask(0o077);
+  const db = await openDatabase({
+    name: basename(options.file),
+    location: dirname(options.file),
+  });
+  await printReport(assemble(db, options), options).finally(db.close);
+}
+
+main().catch(error => {
+  console.error(
+    [error.message, error.cause?.message].filter(Boolean).join(' '),
+  );
+  process.exitCode = 2;
+});

@@ -1,0 +1,27 @@
+import { createCostEditService } from './costEditService';
+import { createKeyService } from './keyService';
+import { createListService } from './listService';
+import { createReportService } from './reportService';
+import { createRouteService } from './routeService';
+import { createSettingsService } from './settingsService';
+import { createSyncService } from './sync/syncService';
+import { createTipService } from './tipService';
+
+/**
+ * Every service over one database. It is handed `db`, `secrets`, `sources`,
+ * `clock` and `tipStore`, so the phone, the preview, the tests and the scripts
+ * all run the same code.
+ */
+export function createWorkspace(parts) {
+  const sync = createSyncService(parts);
+  return {
+    sync,
+    keys: createKeyService({ ...parts, sync }),
+    settings: createSettingsService({ ...parts, sync }),
+    reports: createReportService(parts),
+    costEdits: createCostEditService(parts),
+    lists: createListService(parts),
+    routes: createRouteService(parts),
+    tips: createTipService(parts),
+  };
+}

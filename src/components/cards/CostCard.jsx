@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import {
+  Card,
+  Icon,
+  Text,
+  TouchableRipple,
+  useTheme,
+} from 'react-native-paper';
+import { PERIODS } from '@/config/constants';
+import { CORNER, GUTTER, TOUCH_TARGET } from '@/config/theme';
+import { useUnits } from '@/hooks/useOverview';
+import { costPerDistance, dateRange, distance, dollars } from '@/utils/format';
+
+export default function CostCard({ report }) {
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  const units = useUnits();
+  const muted = [styles.centred, { color: colors.onHeroMuted }];
+  const estimate = `${dollars(report.estimatedCents)} of this is estimated. Set your price`;
+  return (
+    <Card
+      mode="contained"
+      style={[styles.card, { backgroundColor: colors.hero }]}
+    >
+      <View accessible style={styles.total}>
+        <Text variant="bodyMedium" style={muted}>
+          Charging cost, {PERIODS[report.period].name}
+          {report.complete ? '' : ' (so far)'}
+        </Text>
+        <Text
+          variant="displaySmall"
+          maxFontSizeMultiplier={1.2}
+          style={{ color: colors.onHero }}
+        >
+          {dollars(report.evCents)}
+        </Text>
+        <Text
+          variant="bodyMedium"
+          style={[styles.centred, { color: colors.onHero }]}
+        >
+          {distance(report.miles, units)}
+          {report.evCentsPerMile !== null &&
+            ` at ${costPerDistance(report.evCentsPerMile, units)}`}
+        </Text>
+        <Text variant="bodySmall" style={muted}>
+          {dateRange(report.range)}
+        </Text>
+      </View>
+      {report.estimatedCents > 0 && (
+        <TouchableRipple
+          accessibilityRole="button"
+          accessibilityLabel={estimate}
+          onPress={() => navigation.navigate('ElectricityPrice')}
+        >
+          <View style={[styles.estimate, { borderTopColor: colors.secondary }]}>
+            <Text variant="bodySmall" style={muted}>
+              {estimate}
+            </Text>
+            <Icon source="chevron-right" size={16} color={colors.onHeroMuted} />
+          </View>
+        </TouchableRipple>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: CORNER },
+  total: { alignItems: 'center', gap: 2, padding: GUTTER },
+  centred: { textAlign: 'center', flexShrink: 1 },
+  estimate: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: GUTTER,
+    borderTopWidth: 1,
+  },
+});

@@ -1,0 +1,78 @@
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text, useTheme } from 'react-native-paper';
+import { CORNER, GAP, TOUCH_TARGET } from '@/config/theme';
+import ActionButton from './ActionButton';
+import Caption from './Caption';
+
+/** `actions` maps each button's label to what it does. */
+export default function Notice({
+  icon,
+  alert = false,
+  children,
+  detail,
+  actions = {},
+}) {
+  const { colors } = useTheme();
+  const [tint, ink] = alert
+    ? [colors.errorContainer, colors.onErrorContainer]
+    : [colors.notice, colors.onNotice];
+  return (
+    <View
+      accessibilityLiveRegion="polite"
+      style={[styles.notice, { backgroundColor: tint }]}
+    >
+      <View style={styles.message}>
+        <Icon source={icon} size={20} color={ink} />
+        <View style={styles.words}>
+          <Text variant="bodyMedium" style={{ color: ink }}>
+            {children}
+          </Text>
+          {Boolean(detail) && (
+            <Caption style={{ color: ink }}>{detail}</Caption>
+          )}
+        </View>
+      </View>
+      <View style={styles.actions}>
+        {Object.entries(actions).map(([label, onPress]) => (
+          <ActionButton
+            key={label}
+            mode="text"
+            compact
+            textColor={ink}
+            onPress={onPress}
+          >
+            {label}
+          </ActionButton>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    minHeight: TOUCH_TARGET,
+    borderRadius: CORNER,
+    paddingLeft: GAP,
+    paddingRight: 6,
+  },
+  message: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    flexGrow: 1,
+    flexBasis: 220,
+    paddingVertical: 10,
+  },
+  words: { flex: 1 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    justifyContent: 'flex-end',
+  },
+});

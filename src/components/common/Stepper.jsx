@@ -1,0 +1,28 @@
+import { StyleSheet, View } from 'react-native';
+import IconAction from './IconAction';
+
+/** Arrows on either side of `children`. One with no handler is disabled. */
+export default function Stepper({ noun, onEarlier, onLater, children }) {
+  return (
+    <View style={styles.stepper}>
+      <IconAction
+        icon="chevron-left"
+        label={`Earlier ${noun}`}
+        disabled={!onEarlier}
+        onPress={onEarlier}
+      />
+      <View style={styles.middle}>{children}</View>
+      <IconAction
+        icon="chevron-right"
+        label={`Later ${noun}`}
+        disabled={!onLater}
+        onPress={onLater}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { flexDirection: 'row', alignItems: 'center' },
+  middle: { flex: 1, alignItems: 'center' },
+});

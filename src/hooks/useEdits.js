@@ -1,0 +1,40 @@
+import { useEffect, useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { restartSync } from '@/store/slices/syncSlice';
+import useServices from './useServices';
+
+export const useCostEdits = () => useServices().costEdits;
+
+function useThenSync() {
+  const dispatch = useDispatch();
+  return change =>
+    (...args) =>
+      change(...args).finally(() => dispatch(restartSync()));
+}
+
+export function useSettingsEdits() {
+  const { settings, sync } = useServices();
+  const thenSync = useThenSync();
+  return {
+    update: settings.update,
+    saveCar: settings.saveCar,
+    deleteCar: settings.deleteCar,
+    chooseFuel: thenSync(settings.update),
+    selectVehicles: thenSync(settings.selectVehicles),
+    rereadHistory: thenSync(sync.requestReread),
+  };
+}
+
+/** Keys go straight to the service: a thunk's argument would end up in its actions. */
+export function useKeyEdits() {
+  const { keys } = useServices();
+  const thenSync = useThenSync();
+  const [whileOpen] = useState(() => new AbortController());
+  useEffect(() => () => whileOpen.abort(), [whileOpen]);
+  return {
+    verifyAndSave: thenSync(typed =>
+      keys.verifyAndSave(typed, whileOpen.signal),
+    ),
+    removeKey: thenSync(keys.remove),
+  };
+}

@@ -1,0 +1,15 @@
+import { useSelector } from 'react-redux';
+import { selectIsSetUp } from '@/store/slices/storageSlice';
+
+// Screens only exist while there is an overview, but a selector may run once more as they close.
+const usePart = part => useSelector(state => state.storage.overview?.[part]);
+
+export const useSettings = () => usePart('settings');
+export const useHasKey = () => usePart('hasKey');
+export const useKnownVehicles = () => usePart('vehicles');
+export const useComparisonCars = () => usePart('cars');
+export const useFlaggedSessions = () => usePart('flaggedSessions');
+export const useUnits = () =>
+  useSelector(state => state.storage.overview?.settings.units);
+export const useIsSetUp = () => useSelector(selectIsSetUp);
+export const useHasMapsKey = () => useSelector(state => state.build.hasMapsKey);

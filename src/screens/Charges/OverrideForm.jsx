@@ -1,0 +1,33 @@
+import FormButtons from '@/components/common/FormButtons';
+import FormField from '@/components/common/FormField';
+import { useCostEdits } from '@/hooks/useEdits';
+import useSchemaForm from '@/hooks/useSchemaForm';
+import { dollars } from '@/utils/format';
+import { overrideSchema } from '@/utils/schemas';
+
+export default function OverrideForm({ session, onDone }) {
+  const { setOverride } = useCostEdits();
+  const form = useSchemaForm({
+    schema: overrideSchema,
+    defaultValues: {
+      usd:
+        session.ownerCents === null
+          ? ''
+          : (session.ownerCents / 100).toFixed(2),
+    },
+    save: ({ usd }) => setOverride(session, usd).then(onDone),
+  });
+  return (
+    <>
+      <FormField
+        form={form}
+        name="usd"
+        label="Cost in dollars"
+        hint={`It is ${dollars(session.cost.cents)} now. A sync never changes what you type. Use 0 for free charging.`}
+        keyboardType="decimal-pad"
+        autoFocus
+      />
+      <FormButtons form={form} onCancel={onDone} />
+    </>
+  );
+}

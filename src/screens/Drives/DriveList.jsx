@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import Heading from '@/components/common/Heading';
+import GroupedList from '@/components/layout/GroupedList';
+import TabPage from '@/components/layout/TabPage';
+import { dayOf } from '@/engine/calendar';
+import { useDrivePages } from '@/hooks/useLists';
+import { usePeriodChoice, useVehicleChoice } from '@/hooks/useView';
+import { weekdayDate } from '@/utils/format';
+import DriveRow from './DriveRow';
+
+function Drives({ vin, period }) {
+  const navigation = useNavigation();
+  const openMap = drive =>
+    navigation.navigate('Routes', {
+      vin,
+      day: dayOf(drive.startedAt),
+      driveId: drive.id,
+    });
+  return (
+    <GroupedList
+      pages={useDrivePages(vin, period)}
+      groupOf={dayOf}
+      renderHeading={day => (
+        <Heading variant="titleSmall">{weekdayDate(day)}</Heading>
+      )}
+      renderRow={drive => (
+        <DriveRow drive={drive} onPress={() => openMap(drive)} />
+      )}
+      emptyIcon="steering"
+      emptyTitle="No drives in this period"
+    />
+  );
+}
+
+export default function DriveList() {
+  const { vin } = useVehicleChoice().vehicle;
+  const { period } = usePeriodChoice();
+  return (
+    <TabPage title="Drives">
+      <Drives key={`${vin} ${period}`} vin={vin} period={period} />
+    </TabPage>
+  );
+}

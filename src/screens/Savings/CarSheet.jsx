@@ -1,0 +1,61 @@
+import { View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { useController } from 'react-hook-form';
+import ActionButton from '@/components/common/ActionButton';
+import ChoiceRow from '@/components/common/ChoiceRow';
+import FormButtons from '@/components/common/FormButtons';
+import FormField from '@/components/common/FormField';
+import Sheet from '@/components/layout/Sheet';
+import { CAR_CATEGORIES } from '@/config/constants';
+import { useSettingsEdits } from '@/hooks/useEdits';
+import useSchemaForm from '@/hooks/useSchemaForm';
+import { carSchema } from '@/utils/schemas';
+
+export default function CarSheet({ slot, car, onClose }) {
+  const { colors } = useTheme();
+  const { saveCar, deleteCar } = useSettingsEdits();
+  const form = useSchemaForm({
+    schema: carSchema,
+    defaultValues: {
+      category: car?.category ?? 'midsize',
+      label: car?.label ?? '',
+      mpg: String(car?.mpg ?? ''),
+    },
+    save: values => saveCar({ ...values, slot }).then(onClose),
+  });
+  const category = useController({
+    control: form.control,
+    name: 'category',
+  }).field;
+  return (
+    <Sheet hasForm title={car ? 'Edit car' : 'New car'} onClose={onClose}>
+      <FormField form={form} name="label" label="Label" />
+      <FormField
+        form={form}
+        name="mpg"
+        label="MPG"
+        keyboardType="decimal-pad"
+      />
+      <View accessibilityRole="radiogroup" accessibilityLabel="Category">
+        {Object.entries(CAR_CATEGORIES).map(([value, name]) => (
+          <ChoiceRow
+            key={value}
+            title={name}
+            checked={category.value === value}
+            onPress={() => category.onChange(value)}
+          />
+        ))}
+      </View>
+      <FormButtons form={form} onCancel={onClose} />
+      {car && (
+        <ActionButton
+          mode="text"
+          textColor={colors.error}
+          onPress={() => form.perform(() => deleteCar(slot).then(onClose))}
+        >
+          Delete car
+        </ActionButton>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,131 @@
+import { useState } from 'react';
+import Panel from '@/components/cards/Panel';
+import ConfirmDialog from '@/components/common/ConfirmDialog';
+import FailureText from '@/components/common/FailureText';
+import ListRow from '@/components/common/ListRow';
+import Segments from '@/components/common/Segments';
+import StackPage from '@/components/layout/StackPage';
+import { FUEL_GRADES } from '@/config/constants';
+import { FUEL_REGIONS } from '@/config/fuelRegions';
+import { fuelSeries } from '@/engine/regions';
+import useAction from '@/hooks/useAction';
+import { useSettingsEdits } from '@/hooks/useEdits';
+import { useComparisonCars, useHasKey, useSettings } from '@/hooks/useOverview';
+import { useIsSample, useWorkspaceActions } from '@/hooks/useStorage';
+import { useVehicleChoice } from '@/hooks/useView';
+import { counted, kwhPrice } from '@/utils/format';
+import TipSheet from './TipSheet';
+
+const UNITS = { mi: 'Miles', km: 'Kilometers' };
+
+const savedOrNot = isSaved => (isSaved ? 'saved' : 'not set');
+
+export default function Settings({ navigation }) {
+  const settings = useSettings();
+  const hasKey = useHasKey();
+  const cars = useComparisonCars();
+  const { vehicles } = useVehicleChoice();
+  const isSample = useIsSample();
+  const { eraseEverything } = useWorkspaceActions();
+  const { update, chooseFuel, rereadHistory } = useSettingsEdits();
+  const { perform, failure } = useAction();
+  const [overlay, setOverlay] = useState(null);
+  const open = screen => () => navigation.navigate(screen);
+  const regionName = FUEL_REGIONS[fuelSeries(settings).region].name;
+
+  return (
+    <StackPage title="Settings">
+      <FailureText>{failure}</FailureText>
+      <Panel flush title="Prices">
+        <ListRow
+          icon="flash-outline"
+          title="Default electricity price"
+          detail={kwhPrice(settings.defaultKwhPrice)}
+          onPress={open('ElectricityPrice')}
+        />
+        <ListRow
+          icon="map-marker-radius-outline"
+          title="Fuel region"
+          detail={
+            settings.fuelRegion ? regionName : `${regionName} (suggested)`
+          }
+          onPress={open('FuelRegion')}
+        />
+        <ListRow
+          icon="car-multiple"
+          title="Comparison Set"
+          detail={counted(cars.length, 'gas car')}
+          onPress={open('ComparisonSet')}
+        />
+      </Panel>
+      <Panel title="Fuel grade">
+        <Segments
+          choices={FUEL_GRADES}
+          value={settings.fuelGrade}
+          onChange={fuelGrade => perform(() => chooseFuel({ fuelGrade }))}
+        />
+      </Panel>
+      <Panel title="Units">
+        <Segments
+          choices={UNITS}
+          value={settings.units}
+          onChange={units => perform(() => update({ units }))}
+        />
+      </Panel>
+      <Panel flush title="Your data">
+        {!isSample && (
+          <ListRow
+            icon="key-outline"
+            title="Keys"
+            detail={`Tessie token ${savedOrNot(hasKey.vehicleToken)}, EIA key ${savedOrNot(hasKey.fuelKey)}`}
+            onPress={open('Keys')}
+          />
+        )}
+        <ListRow
+          icon="car-electric"
+          title="Vehicles"
+          detail={vehicles.map(vehicle => vehicle.displayName).join(', ')}
+          onPress={open('VehiclePicker')}
+        />
+        <ListRow
+          icon="history"
+          title="Re-read all history"
+          detail="Picks up old records that changed. Your edits stay."
+          onPress={() =>
+            perform(() => rereadHistory().then(() => navigation.goBack()))
+          }
+        />
+        <ListRow
+          alert
+          icon="delete-outline"
+          title="Delete all data"
+          onPress={() => setOverlay('erase')}
+        />
+      </Panel>
+      <Panel flush>
+        <ListRow
+          icon="heart-outline"
+          title="Support the app"
+          onPress={() => setOverlay('tip')}
+        />
+        <ListRow
+          icon="information-outline"
+          title="About"
+          onPress={open('About')}
+        />
+      </Panel>
+      {overlay === 'tip' && <TipSheet onClose={() => setOverlay(null)} />}
+      {overlay === 'erase' && (
+        <ConfirmDialog
+          title="Delete all data?"
+          confirmLabel="Delete everything"
+          onConfirm={eraseEverything}
+          onCancel={() => setOverlay(null)}
+        >
+          This removes your keys, history, edits and settings from this phone.
+          There is no backup. Your Tessie account is not changed.
+        </ConfirmDialog>
+      )}
+    </StackPage>
+  );
+}

@@ -1,0 +1,95 @@
+import { Text } from 'react-native-paper';
+import ActionButton from '@/components/common/ActionButton';
+import Caption from '@/components/common/Caption';
+import FailureText from '@/components/common/FailureText';
+import StackPage from '@/components/layout/StackPage';
+import { KEY_NAMES } from '@/config/providers';
+import { TOKEN_REFUSED } from '@/config/wording';
+import { useKeyEdits } from '@/hooks/useEdits';
+import { useHasKey, useIsSetUp } from '@/hooks/useOverview';
+import useSchemaForm from '@/hooks/useSchemaForm';
+import { useWorkspaceActions } from '@/hooks/useStorage';
+import { keysSchema } from '@/utils/schemas';
+import KeyPanel from './KeyPanel';
+
+const REFUSALS = {
+  vehicleToken: `${TOKEN_REFUSED}. Check the Tessie token, and that Tessie is still connected to your Tesla account.`,
+  fuelKey:
+    'The EIA key was refused. Check it against the email from the EIA, or leave it empty for now.',
+};
+
+function explain(name, { kind, message }) {
+  if (kind === 'unauthorized') {
+    return REFUSALS[name];
+  }
+  const cause =
+    kind === 'offline'
+      ? 'No network. Check your connection and try again.'
+      : message;
+  return `The ${KEY_NAMES[name]} could not be checked. ${cause}`;
+}
+
+export default function Keys({ navigation, route }) {
+  const isOnboarding = route.name === 'Onboarding';
+  const hasKey = useHasKey();
+  const isSetUp = useIsSetUp();
+  const { verifyAndSave, removeKey } = useKeyEdits();
+  const { enterSample } = useWorkspaceActions();
+  const form = useSchemaForm({
+    schema: keysSchema,
+    defaultValues: { vehicleToken: '', fuelKey: '' },
+    context: { tokenOptional: hasKey.vehicleToken || isSetUp },
+    async save(keys, { setError }) {
+      if (!keys.vehicleToken && !keys.fuelKey) {
+        throw new Error('Enter a new key to verify.');
+      }
+      const failures = Object.entries(await verifyAndSave(keys));
+      failures.forEach(([name, failure]) =>
+        setError(name, { message: explain(name, failure) }),
+      );
+      if (failures.length === 0 && !isOnboarding && navigation.isFocused()) {
+        navigation.goBack();
+      }
+    },
+  });
+
+  return (
+    <StackPage title={isOnboarding ? 'EV Cost Tracker' : 'Keys'}>
+      {isOnboarding && (
+        <Text variant="bodyLarge">
+          See what your Tesla really costs to drive, and what the same miles
+          would have cost in gas.
+        </Text>
+      )}
+      <KeyPanel
+        form={form}
+        name="vehicleToken"
+        explanation="Your drives and charges come from your own Tessie account, which needs an active subscription."
+        onRemove={removeKey}
+      />
+      <KeyPanel
+        form={form}
+        name="fuelKey"
+        explanation="Weekly pump prices come from the US Energy Information Administration. Its key is free, and you can skip it for now."
+        onRemove={removeKey}
+      />
+      <FailureText>{form.failure}</FailureText>
+      <ActionButton busy={form.busy} onPress={form.submit}>
+        Verify
+      </ActionButton>
+      {isOnboarding && (
+        <ActionButton
+          mode="outlined"
+          disabled={form.busy}
+          onPress={enterSample}
+        >
+          Try with sample data
+        </ActionButton>
+      )}
+      <Caption>
+        Keys stay in this phone’s keychain. The app only reads from Tessie, and
+        collects nothing.
+      </Caption>
+    </StackPage>
+  );
+}

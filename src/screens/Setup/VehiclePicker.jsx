@@ -1,0 +1,120 @@
+import { useState } from 'react';
+import Panel from '@/components/cards/Panel';
+import ActionButton from '@/components/common/ActionButton';
+import Caption from '@/components/common/Caption';
+import ChoiceRow from '@/components/common/ChoiceRow';
+import EmptyState from '@/components/common/EmptyState';
+import FailureText from '@/components/common/FailureText';
+import StackPage from '@/components/layout/StackPage';
+import { MAX_VEHICLES } from '@/config/constants';
+import { VEHICLE_LIMIT } from '@/config/wording';
+import useAction from '@/hooks/useAction';
+import { useSettingsEdits } from '@/hooks/useEdits';
+import { useIsSetUp, useKnownVehicles } from '@/hooks/useOverview';
+import { useSyncNow } from '@/hooks/useSync';
+import { maskedVin } from '@/utils/format';
+
+const describe = ({ year, model, vin, inAccount }) =>
+  [
+    `${year ?? ''} ${model}`.trim(),
+    maskedVin(vin),
+    !inAccount && 'not in this account',
+  ]
+    .filter(Boolean)
+    .join(' · ');
+
+function NoVehicles() {
+  const syncNow = useSyncNow();
+  const { perform, busy, failure } = useAction();
+
+  async function retry() {
+    const { problem } = await syncNow();
+    if (problem) {
+      throw new Error(problem.message);
+    }
+  }
+
+  return (
+    <EmptyState
+      icon="car-off"
+      title="No vehicles in this account"
+      advice="Add your car in Tessie, then try again."
+    >
+      <FailureText>{failure}</FailureText>
+      <ActionButton busy={busy} onPress={() => perform(retry)}>
+        Retry
+      </ActionButton>
+    </EmptyState>
+  );
+}
+
+export default function VehiclePicker({ navigation }) {
+  const vehicles = useKnownVehicles();
+  const isSetUp = useIsSetUp();
+  const { selectVehicles } = useSettingsEdits();
+  const { perform, busy, failure } = useAction();
+  const [ticked, setTicked] = useState(() =>
+    vehicles.filter(vehicle => vehicle.selected).map(vehicle => vehicle.vin),
+  );
+  const [blocked, setBlocked] = useState(false);
+  // A new token may have changed the list since these were ticked.
+  const vins = ticked.filter(vin =>
+    vehicles.some(vehicle => vehicle.vin === vin),
+  );
+
+  function toggle(vin) {
+    const next = vins.includes(vin)
+      ? vins.filter(other => other !== vin)
+      : [...vins, vin];
+    setBlocked(next.length > MAX_VEHICLES);
+    if (next.length <= MAX_VEHICLES) {
+      setTicked(next);
+    }
+  }
+
+  async function save() {
+    await selectVehicles(vins);
+    if (isSetUp) {
+      navigation.popToTop();
+    }
+  }
+
+  return (
+    <StackPage title="Choose vehicles">
+      {!vehicles.some(vehicle => vehicle.inAccount) && <NoVehicles />}
+      {vehicles.length > 0 && (
+        <>
+          <Caption variant="bodyMedium">
+            {vins.length} of {MAX_VEHICLES} chosen. One that you untick later
+            keeps its history.
+          </Caption>
+          <Panel>
+            {vehicles.map(vehicle => (
+              <ChoiceRow
+                key={vehicle.vin}
+                role="checkbox"
+                title={vehicle.displayName}
+                detail={describe(vehicle)}
+                checked={vins.includes(vehicle.vin)}
+                onPress={() => toggle(vehicle.vin)}
+              />
+            ))}
+          </Panel>
+          <FailureText>{blocked ? VEHICLE_LIMIT : failure}</FailureText>
+          <ActionButton
+            busy={busy}
+            disabled={vins.length === 0}
+            onPress={() => perform(save)}
+          >
+            Save
+          </ActionButton>
+        </>
+      )}
+      {!isSetUp && (
+        <ActionButton mode="text" onPress={() => navigation.navigate('Keys')}>
+          Change keys
+        </ActionButton>
+      )}
+    </StackPage>
+  );
+}

@@ -1,0 +1,49 @@
+import { execFileSync } from 'node:child_process';
+import { chromium } from 'playwright-core';
+
+const PHONE = { width: 390, height: 844 };
+
+export const launchChromium = () =>
+  chromium.launch({
+    executablePath:
+      process.env.CHROMIUM ??
+      execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim(),
+    args: ['--disable-gpu', '--disable-quic'],
+  });
+
+/** A fresh phone-sized page with empty storage, and short ways to use it. */
+export async function openPhone(browser, url, options = {}) {
+  const context = await browser.newContext({
+    viewport: PHONE,
+    timezoneId: 'America/Los_Angeles',
+    ...options,
+  });
+  const page = await context.newPage();
+  const phone = { page, context, requests: [], consoleLines: [], errors: [] };
+  context.on('request', request => phone.requests.push(request));
+  page.on('pageerror', error => phone.errors.push(error.message));
+  page.on('console', line => {
+    phone.consoleLines.push(line.text());
+    if (line.type() === 'error') {
+      phone.errors.push(line.text());
+    }
+  });
+  page.setDefaultTimeout(30000);
+  await page.goto(url);
+
+  const onTop = locator => locator.filter({ visible: true }).last();
+  const exactly = name => ({ name, exact: typeof name === 'string' });
+  return Object.assign(phone, {
+    tap: (name, role = 'button') =>
+      onTop(page.getByRole(role, exactly(name))).click(),
+    tapFirst: name => page.getByRole('button', exactly(name)).first().click(),
+    tab: name => page.getByLabel(`${name} tab`).click(),
+    type: (label, text) =>
+      onTop(page.getByRole('textbox', exactly(label))).fill(text),
+    see: text => onTop(page.getByText(text)).waitFor(),
+    async trySample() {
+      await phone.tap('Try with sample data');
+      await phone.see(/Last synced/);
+    },
+  });
+}

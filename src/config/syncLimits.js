@@ -10,7 +10,7 @@ export const RATE_LIMIT_RETRIES = 3;
 
 export const RECORD_LIMIT = 2000;
 export const MAX_RECORD_LIMIT = 16000;
-export const TARGET_WINDOW_RECORDS = 600;
+export const TARGET_WINDOW_RECORDS = 800;
 export const WINDOW_OVERLAP = 4 * DAY;
 export const SHORTEST_WINDOW = 8 * DAY;
 

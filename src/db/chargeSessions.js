@@ -12,12 +12,23 @@ import {
 // rewritten in the same transaction as anything that they depend on.
 
 const OWN_ROWS = 'vin = session.vin AND session_id = session.id';
-const COST_INPUTS = `vin, id, started_at AS startedAt, lat, lon,
-  energy_added_kwh AS energyAddedKwh, energy_used_kwh AS energyUsedKwh,
-  is_supercharger AS isSupercharger, source_cost AS sourceCost,
-  (SELECT cents FROM cost_overrides WHERE ${OWN_ROWS}) AS ownerCents,
-  cost_cents AS costCents, cost_origin AS costOrigin`;
-const SELECT_WHOLE = `SELECT ${COST_INPUTS}, ended_at AS endedAt,
+const COST_INPUTS = Object.entries({
+  vin: 'vin',
+  id: 'id',
+  startedAt: 'started_at',
+  lat: 'lat',
+  lon: 'lon',
+  energyAddedKwh: 'energy_added_kwh',
+  energyUsedKwh: 'energy_used_kwh',
+  isSupercharger: 'is_supercharger',
+  sourceCost: 'source_cost',
+  ownerCents: `(SELECT cents FROM cost_overrides WHERE ${OWN_ROWS})`,
+  costCents: 'cost_cents',
+  costOrigin: 'cost_origin',
+});
+const AS_COLUMNS = COST_INPUTS.map(([name, sql]) => `${sql} AS ${name}`).join();
+const AS_OBJECT = COST_INPUTS.map(([name, sql]) => `'${name}', ${sql}`).join();
+const SELECT_WHOLE = `SELECT ${AS_COLUMNS}, ended_at AS endedAt,
   start_pct AS startPct, end_pct AS endPct,
   EXISTS (SELECT 1 FROM cost_reviews WHERE ${OWN_ROWS}) AS flagged
   FROM charge_sessions session`;
@@ -75,8 +86,9 @@ export const readSessionTimes = (reader, vin, { from, to }) =>
   );
 
 const readCostInputs = (reader, condition, params) =>
-  reader.all(
-    `SELECT ${COST_INPUTS} FROM charge_sessions session WHERE replaced = 0 AND ${condition}`,
+  reader.json(
+    `SELECT json_group_array(json_object(${AS_OBJECT})) AS json
+    FROM charge_sessions session WHERE replaced = 0 AND ${condition}`,
     params,
   );
 

@@ -74,9 +74,15 @@ export const readDriveTotals = (reader, vin, { from, to }) =>
     [vin, from, to],
   );
 
+// Whole numbers in three flat lists are the quickest form to write and to parse.
+const inThousandths = column =>
+  `json_group_array(CAST(${column} * 1000 + 0.5 AS INTEGER))`;
+
+/** Lists of `starts`, `ends` and `distances`, oldest first, in thousandths of a mile. */
 export const readOdometerTrail = (reader, vin, { from, to }) =>
   reader.json(
-    `SELECT json_group_array(json_array(start_odometer_mi, end_odometer_mi, distance_mi)) AS json
+    `SELECT printf('{"starts":%s,"ends":%s,"distances":%s}', ${inThousandths('start_odometer_mi')},
+      ${inThousandths('end_odometer_mi')}, ${inThousandths('distance_mi')}) AS json
     FROM (SELECT * FROM drives WHERE ${COUNTED_IN_RANGE} ORDER BY started_at)`,
     [vin, from, to],
   );

@@ -1,16 +1,19 @@
-const NOISE_MILES = 1;
+const ONE_MILE = 1000;
 
-/** `drives` are [start odometer, end odometer, distance] triples, oldest first. */
-export function unloggedMiles(drives) {
+/**
+ * Miles between one drive's end and the next one's start. A gap under a mile is
+ * noise. The lists are in thousandths of a mile, and an odometer may be null.
+ */
+export function unloggedMiles({ starts, ends, distances }) {
   let unlogged = 0;
   let expected = null;
-  for (let index = 0; index < drives.length; index++) {
-    const drive = drives[index];
-    const start = drive[0] ?? expected;
-    if (expected !== null && start - expected > NOISE_MILES - 1e-6) {
+  for (let index = 0; index < starts.length; index++) {
+    const start = starts[index] ?? expected;
+    if (expected !== null && start - expected >= ONE_MILE) {
       unlogged += start - expected;
     }
-    expected = drive[1] ?? (start === null ? null : start + drive[2]);
+    expected =
+      ends[index] ?? (start === null ? null : start + distances[index]);
   }
-  return unlogged;
+  return unlogged / ONE_MILE;
 }

@@ -90,7 +90,7 @@ function send(response, reply, request) {
     (MISBEHAVIOURS[reply] ?? reply)(response);
   } else {
     response.setHeader('Content-Type', 'application/json');
-    response.end(JSON.stringify(reply.json));
+    response.end((reply.bytes ??= Buffer.from(JSON.stringify(reply.json))));
   }
 }
 
@@ -112,11 +112,12 @@ async function listen(world, provider, ordinaryReply) {
       query: Object.fromEntries(url.searchParams),
     };
     world.requests.push(request);
-    send(
-      response,
-      (await world.intercept(request)) || ordinaryReply(world, request),
-      request,
-    );
+    const reply =
+      (await world.intercept(request)) ||
+      world.repliesByUrl?.get(url.href) ||
+      ordinaryReply(world, request);
+    world.repliesByUrl?.set(url.href, reply);
+    send(response, reply, request);
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   return server;
@@ -132,6 +133,8 @@ const defaults = () => ({
   inclusive: true,
   fuelPageCap: 5000,
   intercept: () => null,
+  // Given a Map, each URL's reply is worked out once.
+  repliesByUrl: null,
   requests: [],
   recordsSent: 0,
 });

@@ -51,7 +51,8 @@ export default [
     PRIMARY KEY (vin, id)
   )`,
   `CREATE INDEX drives_by_start
-    ON drives (vin, replaced, started_at, distance_mi, energy_used_kwh)`,
+    ON drives (vin, replaced, started_at, distance_mi, energy_used_kwh,
+      start_odometer_mi, end_odometer_mi)`,
 
   `CREATE TABLE drive_paths (
     vin TEXT NOT NULL,

@@ -50,10 +50,19 @@ function readInstant(typed) {
   return dayjs(text).valueOf();
 }
 
+// parseArgs takes `-1` for a flag, and would hide the real cause.
+const isNegative = word => /^-[\d.,$]/.test(word);
+const withNegativesJoined = args =>
+  args
+    .map((word, index) =>
+      isNegative(args[index + 1]) ? `${word}=${args[index + 1]}` : word,
+    )
+    .filter(word => !isNegative(word));
+
 /** Checks everything before anything is opened or saved. */
 export function readOptions(args, env) {
   const { values } = parseArgs({
-    args,
+    args: withNegativesJoined(args),
     options: Object.fromEntries([
       ...TEXT_FLAGS.map(name => [name, { type: 'string' }]),
       ...SWITCHES.map(name => [name, { type: 'boolean' }]),

@@ -76,7 +76,7 @@ function toSession(raw, id, startedAt, endedAt) {
 function readList(list, toRecord) {
   const records = new Map();
   const malformed = [];
-  const withheldIds = [];
+  const withheldIds = new Set();
   const lookalikes = new Map();
   for (const raw of list) {
     const id = idOf(raw?.id);
@@ -93,7 +93,7 @@ function readList(list, toRecord) {
       continue;
     }
     if (id !== null) {
-      withheldIds.push(id);
+      withheldIds.add(id);
     }
     const unfinished = identified && !raw.ended_at;
     if (!unfinished) {

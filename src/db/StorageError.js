@@ -15,13 +15,14 @@ export default class StorageError extends Error {
     this.kind = kind;
   }
 
+  /** A full disk or a newer format explains more than `kind` does, so it wins. */
   static from(cause, kind) {
-    if (cause instanceof StorageError) {
+    if (['full', 'newer', kind].includes(cause.kind)) {
       return cause;
     }
     return new StorageError(
       /disk is full/i.test(cause.message) ? 'full' : kind,
-      cause,
+      cause.cause ?? cause,
     );
   }
 }

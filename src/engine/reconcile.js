@@ -50,9 +50,7 @@ export function reconcile({ stored, returned, withheldIds, window }) {
   }
   const missing = [...unmatched.values()].filter(
     ({ id, startedAt, endedAt }) =>
-      startedAt > window.from &&
-      endedAt < window.to &&
-      !withheldIds.includes(id),
+      startedAt > window.from && endedAt < window.to && !withheldIds.has(id),
   );
   if (missing.length + moved.length === 0) {
     return { replacedIds: [], reshapes: [], earliestChange };

@@ -73,6 +73,6 @@ export const createKeyService = ({
 
   async remove(name) {
     await sync.pausedFor(() => secrets.remove(name));
-    onChange();
+    onChange?.();
   },
 });

@@ -14,6 +14,7 @@ export default function Sheet({ title, hasForm = false, onClose, children }) {
   return (
     <Modal
       isVisible
+      testID="sheet"
       statusBarTranslucent
       backdropOpacity={0.55}
       onBackdropPress={hasForm ? Keyboard.dismiss : onClose}

@@ -29,11 +29,14 @@ async function reconcileStored(reader, readTimes, vin, window, reply) {
 }
 
 async function planSkipped(reader, vin, kind, window, reply) {
-  const mended = (await readSkipped(reader, vin, kind)).filter(
-    ({ key, datedAt }) =>
-      reply.records.some(
-        record => record.id === key || record.startedAt === datedAt,
-      ),
+  const skipped = await readSkipped(reader, vin, kind);
+  const idsAndStarts = new Set(
+    skipped.length > 0
+      ? reply.records.flatMap(record => [record.id, record.startedAt])
+      : [],
+  );
+  const mended = skipped.filter(
+    ({ key, datedAt }) => idsAndStarts.has(key) || idsAndStarts.has(datedAt),
   );
   const malformed = reply.malformed.map(({ key, startedAt }) => ({
     key,

@@ -1,0 +1,62 @@
+import atlas from 'us-atlas/states-10m.json';
+import { FUEL_REGIONS } from '@/config/fuelRegions';
+import { suggestRegion } from '@/engine/regions';
+
+const suggestionAt = (lat, lon) => suggestRegion([{ lat, lon, sessions: 1 }]);
+
+test('there are 29 areas, and the 50 states and DC each have one', () => {
+  const outlined = atlas.objects.states.geometries.map(
+    state => state.properties.name,
+  );
+  const assigned = Object.values(FUEL_REGIONS).flatMap(region => region.states);
+  expect(Object.keys(FUEL_REGIONS)).toHaveLength(29);
+  expect(assigned).toHaveLength(51);
+  expect(outlined.filter(name => assigned.includes(name))).toHaveLength(51);
+});
+
+test.each([
+  ['Austin', 30.27, -97.74, 'STX'],
+  ['El Paso', 31.78, -106.44, 'STX'],
+  ['San Diego', 32.72, -117.16, 'SCA'],
+  ['Treasure Island', 37.8235, -122.3706, 'SCA'],
+  ['Portland', 45.52, -122.68, 'R5XCA'],
+  ['Honolulu', 21.31, -157.86, 'R5XCA'],
+  ['Anchorage', 61.22, -149.9, 'R5XCA'],
+  ['Detroit', 42.36, -83.07, 'R20'],
+  ['Buffalo', 42.89, -78.86, 'SNY'],
+  ['Miami Beach', 25.79, -80.13, 'SFL'],
+  ['Key West', 24.555, -81.78, 'SFL'],
+  ['Washington', 38.9, -77.03, 'R1Y'],
+  ['San Juan', 18.42, -66.06, 'NUS'],
+])('%s is in the US', (_name, lat, lon, suggestedRegion) => {
+  expect(suggestionAt(lat, lon)).toEqual({
+    suggestedRegion,
+    mostlyOutsideUs: false,
+  });
+});
+
+test.each([
+  ['Toronto', 43.65, -79.38],
+  ['Windsor', 42.3, -83.02],
+  ['White Rock', 49.03, -122.8],
+  ['Tijuana', 32.51, -117.03],
+  ['Oslo', 59.91, 10.75],
+])('%s is not', (_name, lat, lon) => {
+  expect(suggestionAt(lat, lon)).toEqual({
+    suggestedRegion: 'NUS',
+    mostlyOutsideUs: true,
+  });
+});
+
+test('the region with the most sessions wins over the busiest spot, and the US average is the fallback', () => {
+  const spots = [
+    { lat: 30.27, lon: -97.74, sessions: 3 },
+    { lat: 39.74, lon: -104.99, sessions: 2 },
+    { lat: 38.83, lon: -104.82, sessions: 2 },
+  ];
+  expect(suggestRegion(spots).suggestedRegion).toBe('SCO');
+  expect(suggestRegion([])).toEqual({
+    suggestedRegion: 'NUS',
+    mostlyOutsideUs: false,
+  });
+});

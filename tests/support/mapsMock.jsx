@@ -1,0 +1,13 @@
+import { useImperativeHandle } from 'react';
+import { Pressable, View } from 'react-native';
+
+export const PROVIDER_GOOGLE = 'google';
+
+export const Marker = Pressable;
+
+export const Polyline = props => <View testID="route" {...props} />;
+
+export default function MapView({ ref, ...props }) {
+  useImperativeHandle(ref, () => ({ animateToRegion() {} }));
+  return <View testID="map" {...props} />;
+}

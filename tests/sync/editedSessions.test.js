@@ -1,0 +1,97 @@
+import { HOUR } from '@/config/constants';
+import { charge, daysAgo } from '../support/records';
+import { keyOf, setUpWorld } from '../support/testOwner';
+
+const world = setUpWorld();
+
+const session = (id, startHour, hours) =>
+  charge(daysAgo(3) + startHour * HOUR, hours * 10, { id, hours });
+const [A, B] = [session('A', 0, 2), session('B', 2, 2)];
+
+async function flagsAfter(stored, typed, ...laterLists) {
+  const owner = await world.synced({ charges: stored });
+  await owner.costEdits.setOverride({ ...keyOf(A), id: typed }, 9);
+  for (const charges of laterLists) {
+    world.car.charges = charges;
+    await owner.sync.run();
+  }
+  const flagged = await Promise.all(
+    (await owner.overview()).flaggedSessions.map(owner.lists.session),
+  );
+  return {
+    owner,
+    flags: Object.fromEntries(
+      flagged.map(one => [one.id, one.typedCosts.map(cost => cost.typedCents)]),
+    ),
+  };
+}
+
+test.each([
+  [
+    'the edited session is merged away',
+    [A, B],
+    'B',
+    [[session('A', 0, 4)]],
+    { A: [900] },
+  ],
+  [
+    'another is merged into the edited one',
+    [A, B],
+    'A',
+    [[session('A', 0, 4)]],
+    { A: [900] },
+  ],
+  ['a merge gets a new id', [A, B], 'A', [[session('C', 0, 4)]], { C: [900] }],
+  [
+    'a split keeps the id',
+    [A],
+    'A',
+    [[session('A', 0, 1), session('C', 1, 1)]],
+    { A: [900], C: [900] },
+  ],
+  [
+    'a split gets new ids',
+    [A],
+    'A',
+    [[session('C', 0, 1), session('D', 1, 1)]],
+    { C: [900], D: [900] },
+  ],
+  [
+    'a merge is merged again',
+    [A, B],
+    'B',
+    [[session('A', 0, 4)], [session('E', 0, 5)]],
+    { E: [900] },
+  ],
+  ['only a bill changes', [A, B], 'A', [[{ ...A, cost: 5 }, B]], {}],
+  [
+    'only an end time is corrected',
+    [A],
+    'A',
+    [[{ ...A, ended_at: A.ended_at + 60 }]],
+    {},
+  ],
+])(
+  'when %s, what remains shows what was typed',
+  async (_name, stored, typed, laterLists, expected) => {
+    expect((await flagsAfter(stored, typed, ...laterLists)).flags).toEqual(
+      expected,
+    );
+  },
+);
+
+test.each([
+  ['confirms', edits => edits.confirmCost(keyOf(A)), 600],
+  ['changes', edits => edits.setOverride(keyOf(A), 12), 1200],
+])(
+  'the flag stays until the owner %s the cost',
+  async (_name, settle, evCents) => {
+    const merged = [session('A', 0, 4)];
+    const { owner, flags } = await flagsAfter([A, B], 'B', merged, merged);
+    expect(flags).toEqual({ A: [900] });
+    await settle(owner.costEdits);
+    await owner.reread();
+    expect((await owner.overview()).flaggedSessions).toEqual([]);
+    expect((await owner.report()).evCents).toBe(evCents);
+  },
+);

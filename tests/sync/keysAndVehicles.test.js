@@ -1,0 +1,104 @@
+import { DAY } from '@/config/constants';
+import { FUEL_KEY, TOKEN } from '../support/providerServer';
+import {
+  charge,
+  dailyHistory,
+  daysAgo,
+  NOW,
+  numberedVehicle,
+  vehicle,
+  VIN,
+} from '../support/records';
+import { keyOf, memorySecrets, setUpWorld } from '../support/testOwner';
+
+const world = setUpWorld();
+
+const verify = (owner, keys) =>
+  owner.keys.verifyAndSave(keys, new AbortController().signal);
+
+function holdRequests(matches) {
+  return new Promise(arrived => {
+    world.providers.intercept = request => {
+      if (matches(request)) {
+        arrived();
+        return 'hang';
+      }
+      return null;
+    };
+  });
+}
+
+test.each([
+  ['vehicleToken', { vehicleToken: 'wrong', fuelKey: FUEL_KEY }],
+  ['fuelKey', { vehicleToken: TOKEN, fuelKey: 'wrong' }],
+])('a wrong %s fails Verify, and nothing is saved', async (name, keys) => {
+  world.providers.vehicles = [vehicle()];
+  const owner = await world.owner({ secrets: memorySecrets() });
+  expect(await verify(owner, keys)).toEqual({
+    [name]: expect.objectContaining({ kind: 'unauthorized' }),
+  });
+  expect([owner.secrets.keys, (await owner.overview()).vehicles]).toEqual([
+    {},
+    [],
+  ]);
+});
+
+test('a new token keeps history and edits, and asks for vehicles only if they differ', async () => {
+  const owner = await world.synced({ charges: [charge(daysAgo(1), 40)] });
+  await owner.costEdits.setOverride(keyOf(world.car.charges[0]), 9);
+  const needsChoice = async () =>
+    (await owner.overview()).settings.needsVehicleChoice;
+
+  world.providers.token = 'second';
+  await verify(owner, { vehicleToken: 'second' });
+  expect(await needsChoice()).toBe(false);
+  world.providers.vehicles = [numberedVehicle(2)];
+  await verify(owner, { vehicleToken: 'second' });
+  expect(await needsChoice()).toBe(true);
+  expect((await owner.report()).evCents).toBe(900);
+  expect(owner.secrets.keys).toEqual({
+    vehicleToken: 'second',
+    fuelKey: FUEL_KEY,
+  });
+});
+
+test('a deselected vehicle is not synced, keeps its data, and catches up', async () => {
+  const [first, second] = (world.providers.vehicles = [
+    numberedVehicle(1, dailyHistory(10)),
+    numberedVehicle(2),
+  ]);
+  const owner = await world.owner();
+  await owner.sync.run();
+  await owner.settings.selectVehicles([second.vin]);
+  first.charges.push(charge(NOW + DAY, 10));
+  owner.clock.time += 400 * DAY;
+  await owner.sync.run();
+  expect((await owner.report()).sessions).toBe(10);
+  await owner.settings.selectVehicles([first.vin]);
+  await owner.sync.run();
+  expect((await owner.report()).sessions).toBe(11);
+});
+
+test('only one sync runs at a time', async () => {
+  world.providers.vehicles = [vehicle()];
+  const { sync } = await world.owner();
+  await Promise.all([sync.run(), sync.run(), sync.run()]);
+  expect(
+    world.providers.requests.filter(({ path }) => path === '/vehicles'),
+  ).toHaveLength(1);
+});
+
+test.each([
+  ['removing the token', owner => owner.keys.remove('vehicleToken')],
+  ['deselecting the vehicle', owner => owner.settings.selectVehicles([])],
+])('%s cancels the sync', async (_name, change) => {
+  world.providers.vehicles = [vehicle(dailyHistory(10))];
+  const owner = await world.owner();
+  const held = holdRequests(({ path }) => path === `/${VIN}/charges`);
+  const result = owner.sync.run();
+  await held;
+  await change(owner);
+  expect((await result).outcome).toBe('cancelled');
+  expect((await owner.report()).drives).toBe(0);
+  expect(world.providers.requests.at(-1).path).toBe(`/${VIN}/charges`);
+});

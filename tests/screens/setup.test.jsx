@@ -4,9 +4,17 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import InAppBrowser from 'react-native-inappbrowser-reborn';
+import { Provider } from 'react-redux';
 import { FUEL_KEY, TOKEN } from '../support/providerServer';
 import { charge, daysAgo, numberedVehicle, vehicle } from '../support/records';
-import { gone, see, setUpPhone, tap, verify } from '../support/testPhone';
+import {
+  gone,
+  see,
+  setUpPhone,
+  syncNow,
+  tap,
+  verify,
+} from '../support/testPhone';
 
 const phone = setUpPhone();
 
@@ -44,6 +52,19 @@ test('no network and a wrong key are different messages, each naming its key', a
   await see(/^The EIA key was refused/);
   await gone(/No network/);
   expect(phone.keychain.size).toBe(0);
+});
+
+test('the store holds neither key, even after both are refused', async () => {
+  await phone.connect({});
+  Object.assign(phone.providers, { token: 'revoked', fuelKey: 'revoked' });
+  phone.clock.time = daysAgo(-7);
+  await syncNow();
+  const state = screen.UNSAFE_getByType(Provider).props.store.getState();
+  expect(state.sync).toMatchObject({
+    outcome: 'unauthorized',
+    fuelProblem: { kind: 'unauthorized' },
+  });
+  expect(JSON.stringify(state)).not.toMatch(/MARK/);
 });
 
 test('an account with no vehicles offers Retry', async () => {

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState, RefreshControl } from 'react-native';
 import { DAY, HOUR, MINUTE } from '@/config/constants';
 import { systemClock } from '@/services/clock';
@@ -150,7 +150,5 @@ test('an edited session that was merged is flagged until it is confirmed', async
   await tap('Review');
   await see('You typed $9.00 for Jun 28, 2026, 10:00 AM.');
   await tap('Confirm this cost');
-  await waitFor(() =>
-    expect(screen.queryByText(/session to check|You typed/)).toBeNull(),
-  );
+  await gone(/session to check|You typed/);
 });

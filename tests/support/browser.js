@@ -41,6 +41,19 @@ export async function openPhone(browser, url, options = {}) {
     type: (label, text) =>
       onTop(page.getByRole('textbox', exactly(label))).fill(text),
     see: text => onTop(page.getByText(text)).waitFor(),
+    async verify(token, fuelKey) {
+      await phone.type('Tessie token', token);
+      await phone.type('EIA key', fuelKey);
+      await phone.tap('Verify');
+    },
+    async chooseAllVehicles() {
+      await phone.see('Choose vehicles');
+      for (const box of await page.getByRole('checkbox').all()) {
+        await box.click();
+      }
+      await phone.tap('Save');
+      await phone.see(/Last synced/);
+    },
     async trySample() {
       await phone.tap('Try with sample data');
       await phone.see(/Last synced/);

@@ -18,9 +18,11 @@ configure({ asyncUtilTimeout: 15000 });
 
 export const see = async text => (await screen.findAllByText(text)).at(-1);
 export const gone = text =>
-  waitFor(() => expect(screen.queryAllByText(text)).toEqual([]));
-export const tap = async label =>
+  waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
+// A handler's promise is not awaited: a finger does not wait for one either.
+export async function tap(label) {
   fireEvent.press((await screen.findAllByLabelText(label)).at(-1));
+}
 export const type = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
 export const tab = name => tap(`${name} tab`);

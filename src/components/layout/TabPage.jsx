@@ -1,22 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import IconAction from '@/components/common/IconAction';
-import Segments from '@/components/common/Segments';
-import { PERIODS } from '@/config/constants';
 import { GUTTER } from '@/config/theme';
-import { usePeriodChoice } from '@/hooks/useView';
 import LastSynced from './LastSynced';
+import PeriodSwitch from './PeriodSwitch';
 import StatusNotices from './StatusNotices';
 import TitleBar from './TitleBar';
 import VehicleSwitch from './VehicleSwitch';
 
-const PERIOD_LABELS = Object.fromEntries(
-  Object.entries(PERIODS).map(([period, { label }]) => [period, label]),
-);
-
 export default function TabPage({ title, hasPeriod = true, children }) {
   const navigation = useNavigation();
-  const { period, choosePeriod } = usePeriodChoice();
   return (
     <View style={styles.fill}>
       <TitleBar
@@ -39,13 +32,7 @@ export default function TabPage({ title, hasPeriod = true, children }) {
       >
         <StatusNotices />
         <VehicleSwitch />
-        {hasPeriod && (
-          <Segments
-            choices={PERIOD_LABELS}
-            value={period}
-            onChange={choosePeriod}
-          />
-        )}
+        {hasPeriod && <PeriodSwitch />}
       </ScrollView>
       <View style={styles.fill}>{children}</View>
     </View>

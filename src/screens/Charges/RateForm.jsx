@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { View } from 'react-native';
-import ChoiceRow from '@/components/common/ChoiceRow';
 import FormButtons from '@/components/common/FormButtons';
 import FormField from '@/components/common/FormField';
 import Notice from '@/components/common/Notice';
+import RadioGroup from '@/components/common/RadioGroup';
 import { dayOf } from '@/engine/calendar';
 import { useCostEdits } from '@/hooks/useEdits';
 import useSchemaForm from '@/hooks/useSchemaForm';
@@ -51,18 +50,15 @@ export default function RateForm({ session, onDone }) {
         keyboardType="decimal-pad"
         autoFocus
       />
-      <View accessibilityRole="radiogroup">
-        <ChoiceRow
-          title="All sessions at this place"
-          checked={firstDay === null}
-          onPress={() => setFirstDay(null)}
-        />
-        <ChoiceRow
-          title={`From ${date(sessionDay)} on`}
-          checked={firstDay !== null}
-          onPress={() => setFirstDay(sessionDay)}
-        />
-      </View>
+      <RadioGroup
+        label="Sessions to price"
+        choices={{
+          all: 'All sessions at this place',
+          [sessionDay]: `From ${date(sessionDay)} on`,
+        }}
+        value={firstDay ?? 'all'}
+        onChange={choice => setFirstDay(choice === 'all' ? null : choice)}
+      />
       {preview && (
         <Notice
           icon="calculator-variant-outline"

@@ -1,10 +1,9 @@
-import { View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useController } from 'react-hook-form';
 import ActionButton from '@/components/common/ActionButton';
-import ChoiceRow from '@/components/common/ChoiceRow';
 import FormButtons from '@/components/common/FormButtons';
 import FormField from '@/components/common/FormField';
+import RadioGroup from '@/components/common/RadioGroup';
 import Sheet from '@/components/layout/Sheet';
 import { CAR_CATEGORIES } from '@/config/constants';
 import { useSettingsEdits } from '@/hooks/useEdits';
@@ -36,16 +35,12 @@ export default function CarSheet({ slot, car, onClose }) {
         label="MPG"
         keyboardType="decimal-pad"
       />
-      <View accessibilityRole="radiogroup" accessibilityLabel="Category">
-        {Object.entries(CAR_CATEGORIES).map(([value, name]) => (
-          <ChoiceRow
-            key={value}
-            title={name}
-            checked={category.value === value}
-            onPress={() => category.onChange(value)}
-          />
-        ))}
-      </View>
+      <RadioGroup
+        label="Category"
+        choices={CAR_CATEGORIES}
+        value={category.value}
+        onChange={category.onChange}
+      />
       <FormButtons form={form} onCancel={onClose} />
       {car && (
         <ActionButton

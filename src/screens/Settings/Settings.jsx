@@ -3,7 +3,7 @@ import Panel from '@/components/cards/Panel';
 import ConfirmDialog from '@/components/common/ConfirmDialog';
 import FailureText from '@/components/common/FailureText';
 import ListRow from '@/components/common/ListRow';
-import Segments from '@/components/common/Segments';
+import RadioGroup from '@/components/common/RadioGroup';
 import StackPage from '@/components/layout/StackPage';
 import { FUEL_GRADES } from '@/config/constants';
 import { FUEL_REGIONS } from '@/config/fuelRegions';
@@ -59,14 +59,16 @@ export default function Settings({ navigation }) {
         />
       </Panel>
       <Panel title="Fuel grade">
-        <Segments
+        <RadioGroup
+          label="Fuel grade"
           choices={FUEL_GRADES}
           value={settings.fuelGrade}
           onChange={fuelGrade => perform(() => chooseFuel({ fuelGrade }))}
         />
       </Panel>
       <Panel title="Units">
-        <Segments
+        <RadioGroup
+          label="Units"
           choices={UNITS}
           value={settings.units}
           onChange={units => perform(() => update({ units }))}

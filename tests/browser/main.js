@@ -1,0 +1,27 @@
+import { after, beforeEach, test } from 'node:test';
+import { servePreview } from '../../scripts/preview.mjs';
+import { launchChromium, openPhone } from '../support/browser';
+import { startProviders } from '../support/providerServer';
+import journeys from './journeys';
+import privacy from './privacy';
+
+const providers = await startProviders();
+const preview = await servePreview({ port: 0, origins: providers.origins });
+const browser = await launchChromium();
+
+beforeEach(() => providers.reset());
+
+after(async () => {
+  await browser.close();
+  await preview.close();
+  providers.close();
+});
+
+for (const { name, pageOptions, run } of [...journeys, privacy]) {
+  test(name, async () => {
+    const phone = await openPhone(browser, preview.url, pageOptions);
+    await run({ phone, providers, url: preview.url }).finally(() =>
+      phone.context.close(),
+    );
+  });
+}

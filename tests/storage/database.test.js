@@ -17,9 +17,9 @@ const FIXTURES = join(__dirname, '../fixtures');
 const file = () => ({ name: 'data.sqlite', location: world.folder });
 const path = () => join(world.folder, 'data.sqlite');
 
-function withSqlite(use) {
+function withSqlite(work) {
   const raw = new Sqlite(path());
-  const result = use(raw);
+  const result = work(raw);
   raw.close();
   return result;
 }

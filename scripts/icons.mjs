@@ -1,7 +1,7 @@
 // Renders the launcher icons of both platforms from assets/icon.svg.
 import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
-import { chromium } from 'playwright-core';
+import { launchChromium } from './chromium.mjs';
 
 const fromRoot = path => fileURLToPath(new URL(`../${path}`, import.meta.url));
 
@@ -46,9 +46,7 @@ async function render(page, svg, { path, pixels, viewBox, css = '', opaque }) {
 }
 
 const svg = await readFile(fromRoot('assets/icon.svg'), 'utf8');
-const browser = await chromium.launch({
-  executablePath: process.env.CHROMIUM_PATH ?? '/usr/bin/chromium',
-});
+const browser = await launchChromium();
 try {
   const page = await browser.newPage();
   for (const icon of [iosIcon, ...androidIcons]) {

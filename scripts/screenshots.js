@@ -1,4 +1,5 @@
-import { launchChromium, openPhone } from '../tests/support/browser';
+import { openPhone } from '../tests/support/browser';
+import { launchChromium } from './chromium.mjs';
 import { servePreview } from './preview.mjs';
 
 const SETTLE_MS = 800;

@@ -37,6 +37,8 @@ async function connect({ name, location, beforeCreate }) {
   try {
     await connection.run('PRAGMA foreign_keys = OFF');
     await connection.run('PRAGMA secure_delete = ON');
+    // Temporary files would hold positions too, outside the folder that is not backed up.
+    await connection.run('PRAGMA temp_store = MEMORY');
     await migrate(connection, beforeCreate);
     return connection;
   } catch (error) {

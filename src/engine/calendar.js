@@ -11,8 +11,7 @@ export const startOfDay = day => dayjs(day).valueOf();
 
 export const addDays = (day, count) => dayOf(dayjs(day).add(count, 'day'));
 
-export const addMonths = (month, count) =>
-  monthOf(dayjs(month).add(count, 'month'));
+const addMonths = (month, count) => monthOf(dayjs(month).add(count, 'month'));
 
 export const mondayOf = day => addDays(day, -((dayjs(day).day() + 6) % 7));
 

@@ -1,7 +1,7 @@
 // Money is worked out on whole numbers, which floats hold exactly. In floats,
 // 6.7 x 0.15 is just under 1.005 and would round the wrong way.
 
-export function divideHalfUp(dividend, divisor) {
+function divideHalfUp(dividend, divisor) {
   const size = Math.abs(dividend);
   const remainder = size % divisor;
   const whole =

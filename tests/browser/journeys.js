@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { DAY } from '@/config/constants';
+import { lastDays } from '@/engine/periods';
+import { monthName } from '@/utils/format';
 import { FUEL_KEY, TOKEN } from '../support/providerServer';
 import {
   charge,
@@ -89,6 +91,10 @@ export default [
       await phone.page.getByLabel('Car 2, shown').waitFor();
       await phone.tab('Savings');
       await phone.tap('Show Blue');
+      const chart = phone.page.getByRole('slider', { name: /^EV cost/ });
+      await chart.locator('canvas').waitFor();
+      await chart.click({ position: { x: 60, y: 60 } });
+      await phone.see(monthName(lastDays(91, Date.now()).from));
       assert.equal(
         await phone.page
           .getByLabel(/^SUV, 30 MPG, gas cost \$35/)

@@ -1,9 +1,13 @@
 import { after, beforeEach, test } from 'node:test';
+import { launchChromium } from '../../scripts/chromium.mjs';
 import { servePreview } from '../../scripts/preview.mjs';
-import { launchChromium, openPhone } from '../support/browser';
+import { openPhone } from '../support/browser';
 import { startProviders } from '../support/providerServer';
 import journeys from './journeys';
 import privacy from './privacy';
+
+// The zone that the pages are opened in.
+process.env.TZ = 'America/Los_Angeles';
 
 const providers = await startProviders();
 const preview = await servePreview({ port: 0, origins: providers.origins });

@@ -49,6 +49,16 @@ test('every tab draws from SQLite while no request answers', async () => {
   expect(screen.getByText('Syncing…')).toBeOnTheScreen();
 });
 
+test('the period moves on with the days, even offline', async () => {
+  await phone.connect(history());
+  await see('$6.00');
+  phone.setConnected(false);
+  phone.clock.time += 100 * DAY;
+  await syncNow();
+  expect(await see('Jul 10, 2026 – Oct 8, 2026')).toBeOnTheScreen();
+  await gone('$6.00');
+});
+
 test('a refused token shows on every tab and links to Keys', async () => {
   await phone.connect(history());
   phone.providers.token = 'lapsed';

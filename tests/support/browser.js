@@ -1,15 +1,4 @@
-import { execFileSync } from 'node:child_process';
-import { chromium } from 'playwright-core';
-
 const PHONE = { width: 390, height: 844 };
-
-export const launchChromium = () =>
-  chromium.launch({
-    executablePath:
-      process.env.CHROMIUM ??
-      execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim(),
-    args: ['--disable-gpu', '--disable-quic'],
-  });
 
 /** A fresh phone-sized page with empty storage, and short ways to use it. */
 export async function openPhone(browser, url, options = {}) {

@@ -75,6 +75,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minHeight: TOUCH_TARGET,
     paddingHorizontal: GUTTER,
+    paddingVertical: 6,
     borderTopWidth: 1,
   },
 });

@@ -48,7 +48,7 @@ export default function TitleBar({ title, before, after }) {
         <Text
           variant="titleLarge"
           accessibilityRole="header"
-          maxFontSizeMultiplier={1.3}
+          allowFontScaling={false}
           style={styles.title}
         >
           {title}

@@ -96,7 +96,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     flexShrink: 1,
     justifyContent: 'flex-end',
-    columnGap: 4,
+    columnGap: 8,
   },
   figure: { alignItems: 'flex-end' },
 });

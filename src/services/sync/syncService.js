@@ -5,7 +5,7 @@ const CANCELLED = { outcome: 'cancelled', problem: null, fuelProblem: null };
 
 /** One sync at a time. `run` never rejects: its result says what happened. */
 export function createSyncService(parts) {
-  const { db, onSyncStatus = () => {} } = parts;
+  const { db, onSyncStatus = () => {}, onChange } = parts;
   let current = null;
   let pauses = 0;
 
@@ -24,6 +24,10 @@ export function createSyncService(parts) {
       waitingUntil: null,
       ...finished,
     });
+    if (!signal.aborted) {
+      // Even when nothing was written, the day or the time zone may have moved.
+      onChange?.();
+    }
     return finished;
   }
 

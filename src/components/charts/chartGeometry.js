@@ -51,7 +51,7 @@ export function chartGeometry({ months, series, width, selected }) {
     selectedX: x(selected),
     monthAt: touchX =>
       minIndex(months, (_, index) => Math.abs(x(index) - touchX)),
-    amountTicks: y.ticks(4).map(cents => ({ cents, y: y(cents) })),
+    amountTicks: y.ticks(5).map(cents => ({ cents, y: y(cents) })),
     monthTicks: range(months.length - 1, -1, -labelStep).map(index => ({
       month: months[index].month,
       x: x(index),

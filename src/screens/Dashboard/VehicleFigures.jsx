@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import FigureCard from '@/components/cards/FigureCard';
 import { GAP } from '@/config/theme';
@@ -39,7 +39,7 @@ function SinceLastCharge({ since, units }) {
   );
 }
 
-export default function VehicleFigures({ figures }) {
+function VehicleFigures({ figures }) {
   const units = useUnits();
   const {
     odometerMi,
@@ -79,6 +79,9 @@ export default function VehicleFigures({ figures }) {
     </View>
   );
 }
+
+// None of these depends on the period.
+export default memo(VehicleFigures);
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },

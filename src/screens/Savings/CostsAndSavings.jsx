@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTheme } from 'react-native-paper';
 import BlockerNotice from '@/components/cards/BlockerNotice';
 import CostCard from '@/components/cards/CostCard';
@@ -13,7 +14,8 @@ import { usePeriodChoice, useVehicleChoice } from '@/hooks/useView';
 import { seriesName } from '@/utils/format';
 import SavingsTable from './SavingsTable';
 
-function Report({ report }) {
+// Memoised, so the charts are not redrawn while another period is being read.
+const Report = memo(({ report }) => {
   const { colors } = useTheme();
   const navigation = useNavigation();
   const { months, cars } = report;
@@ -58,7 +60,7 @@ function Report({ report }) {
       )}
     </>
   );
-}
+});
 
 function VehicleSavings({ vin }) {
   const savings = useSavings(vin, usePeriodChoice().period);

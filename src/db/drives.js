@@ -94,3 +94,11 @@ export const readDrivesAround = (reader, vin, { from, to }) =>
       (SELECT min(started_at) FROM drives WHERE ${COUNTED} AND started_at >= ?) AS later`,
     [vin, from, vin, to],
   );
+
+export const readLatestDriveStart = async (reader, vin) =>
+  (
+    await reader.one(
+      `SELECT max(started_at) AS latest FROM drives WHERE ${COUNTED}`,
+      [vin],
+    )
+  ).latest;

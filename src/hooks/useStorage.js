@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { openWorkspace } from '@/store/slices/storageSlice';
 
@@ -6,14 +6,11 @@ export const useIsSample = () => useSelector(state => state.storage.isSample);
 
 export function useWorkspaceActions() {
   const dispatch = useDispatch();
-  return useMemo(
-    () => ({
-      enterSample: () => dispatch(openWorkspace('enterSample')),
-      leaveSample: () => dispatch(openWorkspace('leaveSample')),
-      eraseEverything: () => dispatch(openWorkspace('eraseEverything')),
-    }),
-    [dispatch],
-  );
+  return {
+    enterSample: () => dispatch(openWorkspace('enterSample')),
+    leaveSample: () => dispatch(openWorkspace('leaveSample')),
+    eraseEverything: () => dispatch(openWorkspace('eraseEverything')),
+  };
 }
 
 export function useLaunch() {

@@ -7,6 +7,7 @@ import {
   readDrivesAround,
   readDrivesWithPaths,
   readDriveTimes,
+  readLatestDriveStart,
 } from '@/db/drives';
 import { dayOf, rangeOfDays, rangeOfMonth } from '@/engine/calendar';
 import { lastDays } from '@/engine/periods';
@@ -48,13 +49,7 @@ export const createRouteService = ({ db, secrets, sources, clock }) => ({
   day: (vin, chosenDay) =>
     db.read(async reader => {
       const day =
-        chosenDay ??
-        (
-          await readNeighbours(reader, vin, {
-            from: Number.MAX_SAFE_INTEGER,
-            to: 0,
-          })
-        ).earlierDay;
+        chosenDay ?? dayOrNull(await readLatestDriveStart(reader, vin));
       if (day === null) {
         return null;
       }

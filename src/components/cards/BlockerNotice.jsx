@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import Notice from '@/components/common/Notice';
 import { BLOCKER_REASONS } from '@/config/wording';
-import { useSyncNow, useSyncStatus } from '@/hooks/useSync';
+import { useRetryActions, useSyncStatus } from '@/hooks/useSync';
 
 /** Why a report has dashes, and what to do. A refused key shows above every tab instead. */
 export default function BlockerNotice({ blocker }) {
   const navigation = useNavigation();
-  const syncNow = useSyncNow();
-  const { running, fuelProblem } = useSyncStatus();
-  const retry = running ? {} : { Retry: syncNow };
+  const { fuelProblem } = useSyncStatus();
+  const retry = useRetryActions();
   const actions = {
     'no-key': { 'Add key': () => navigation.navigate('Keys') },
     'no-prices': retry,

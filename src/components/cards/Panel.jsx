@@ -4,12 +4,12 @@ import Heading from '@/components/common/Heading';
 import { CORNER, GAP, GUTTER } from '@/config/theme';
 
 /** The app's card. `flush` is for rows that bring their own padding. */
-export default function Panel({ title, flush = false, style, children }) {
+export default function Panel({ title, flush = false, children }) {
   const { colors } = useTheme();
   return (
     <Card
       mode="outlined"
-      style={[styles.card, { borderColor: colors.outlineVariant }, style]}
+      style={[styles.card, { borderColor: colors.outlineVariant }]}
     >
       <View style={flush ? styles.flush : styles.padded}>
         {title && <Heading style={flush && styles.flushTitle}>{title}</Heading>}

@@ -6,7 +6,7 @@ import {
   useHasKey,
   useSettings,
 } from '@/hooks/useOverview';
-import { useSyncNow, useSyncStatus } from '@/hooks/useSync';
+import { useRetryActions, useSyncStatus } from '@/hooks/useSync';
 import { useVehicleChoice } from '@/hooks/useView';
 import { counted, dateTime, monthName, time } from '@/utils/format';
 
@@ -21,8 +21,7 @@ function SyncNotice({ openKeys }) {
     outcome,
     problem,
   } = useSyncStatus();
-  const syncNow = useSyncNow();
-  const retry = running ? {} : { Retry: () => syncNow() };
+  const retry = useRetryActions();
 
   if (!hasKey.vehicleToken) {
     return (

@@ -7,14 +7,18 @@ import Caption from '@/components/common/Caption';
 import Dollars from '@/components/common/Dollars';
 import { GAP, GUTTER } from '@/config/theme';
 
+function nameOf(cars) {
+  if (cars.length === 0) {
+    return 'gas: add a car to compare';
+  }
+  return cars.length === 1 ? cars[0].label : `your ${cars.length} gas cars`;
+}
+
 /** The cars are alternatives, so this gives the least and the most saved, never a sum. */
 export default function SavingsLine({ cars }) {
   const { colors } = useTheme();
   const navigation = useNavigation();
   const [least = null, most = null] = extent(cars, car => car.savingsCents);
-  const against =
-    ['gas: add a car to compare', cars[0]?.label][cars.length] ??
-    `your ${cars.length} gas cars`;
   return (
     <Panel flush>
       <TouchableRipple
@@ -24,7 +28,7 @@ export default function SavingsLine({ cars }) {
         <View style={styles.row}>
           <Icon source="piggy-bank-outline" size={24} color={colors.primary} />
           <View style={styles.words}>
-            <Caption>Savings against {against}</Caption>
+            <Caption>Savings against {nameOf(cars)}</Caption>
             <Text variant="titleMedium">
               <Dollars variant="titleMedium" cents={least} />
               {least !== most && ' to '}

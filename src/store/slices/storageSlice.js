@@ -58,10 +58,11 @@ const storageSlice = createSlice({
         failure: { ...error, way: meta.arg },
       }))
       .addCase(refreshOverview.fulfilled, (state, { payload }) => {
+        if (state.phase !== 'ready') {
+          return;
+        }
         // Parts that did not change keep their identity, so nothing redraws for them.
-        for (const part of state.phase === 'ready'
-          ? Object.keys(payload)
-          : []) {
+        for (const part of Object.keys(payload)) {
           if (
             JSON.stringify(state.overview[part]) !==
             JSON.stringify(payload[part])

@@ -1,8 +1,8 @@
 import { basename, dirname } from 'node:path';
 import { createHttpSources } from '@/api/httpSources';
 import { TOKEN_REFUSED } from '@/config/wording';
-import { openDatabase } from '@/db/database';
 import { systemClock } from '@/services/clock';
+import { openStoredData } from '@/services/upgrade';
 import { createWorkspace } from '@/services/workspace';
 import { readOptions, USAGE } from './options';
 import { asJson, asText } from './print';
@@ -54,7 +54,7 @@ async function printReport(workspace, options) {
   const sync = options.offline
     ? 'skipped'
     : await synchronise(workspace, options);
-  const { vehicles } = await workspace.settings.overview();
+  const { vehicles } = await workspace.overview();
   const reports = await Promise.all(
     vehicles
       .filter(vehicle => vehicle.selected)
@@ -74,7 +74,7 @@ async function main() {
   }
   // The file holds where the owner lives, so no other user may read it.
   process.umask(0o077);
-  const db = await openDatabase({
+  const db = await openStoredData({
     name: basename(options.file),
     location: dirname(options.file),
   });

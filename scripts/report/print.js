@@ -1,4 +1,3 @@
-import { PERIODS } from '@/config/constants';
 import { BLOCKER_REASONS } from '@/config/wording';
 import * as show from '@/utils/format';
 
@@ -58,7 +57,7 @@ const printable = text => text.replace(/\p{Cc}/gu, ' ');
 
 function describe({ vehicle, report }) {
   const lines = [
-    `${printable(vehicle.displayName)} (${vehicle.vin}), ${PERIODS[report.period].name}: ${show.dateRange(report.range)}`,
+    `${printable(vehicle.displayName)} (${vehicle.vin}), ${show.periodTitle(report.period)}: ${show.dateRange(report.period.range)}`,
     `${show.counted(report.drives, 'drive')}, ${show.distance(report.miles, 'mi')}, ${show.efficiency(report.whPerMile, 'mi')}`,
     `${show.counted(report.sessions, 'charging session')}, ${show.dollars(report.evCents)} (${show.dollars(report.estimatedCents)} of it estimated)`,
     report.skipped > 0 &&

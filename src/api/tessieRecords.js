@@ -1,4 +1,5 @@
-import { numberBetween, positionOf } from './values';
+import { townOf } from './address';
+import { nameOf, numberBetween, positionOf } from './values';
 
 // Far beyond any real record, and small enough to keep every sum finite.
 const LARGEST = 1e7;
@@ -38,6 +39,8 @@ function toDrive(raw, id, startedAt, endedAt) {
     energyUsedKwh: amount(raw.energy_used),
     startOdometerMi: odometer(raw.starting_odometer),
     endOdometerMi: odometer(raw.ending_odometer),
+    startPct: percent(raw.starting_battery),
+    endPct: percent(raw.ending_battery),
     startLat: start.lat,
     startLon: start.lon,
     endLat: end.lat,
@@ -51,7 +54,6 @@ function toSession(raw, id, startedAt, endedAt) {
   if (energyAddedKwh === null || (cost === null && !isBlank(raw.cost))) {
     return null;
   }
-  const isSupercharger = raw.is_supercharger === true;
   const { lat, lon } = positionOf(raw.latitude, raw.longitude);
   return {
     id,
@@ -63,9 +65,12 @@ function toSession(raw, id, startedAt, endedAt) {
     energyUsedKwh: amount(raw.energy_used),
     startPct: percent(raw.starting_battery),
     endPct: percent(raw.ending_battery),
-    isSupercharger,
-    // Tessie has no way to say "not priced" but 0. Only a Supercharger's 0 is a bill.
-    sourceCost: cost === 0 && !isSupercharger ? null : cost,
+    odometerMi: odometer(raw.odometer),
+    isSupercharger: raw.is_supercharger === true,
+    isFastCharger: raw.is_fast_charger === true,
+    savedLocation: nameOf(raw.saved_location),
+    town: townOf(raw.location),
+    sourceCost: cost,
   };
 }
 

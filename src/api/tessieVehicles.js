@@ -1,4 +1,4 @@
-import { numberBetween } from './values';
+import { nameOf, numberBetween } from './values';
 
 const MODEL_BY_CAR_TYPE = new Map([
   ['model3', 'Model 3'],
@@ -21,10 +21,6 @@ const MODEL_BY_VIN_LETTER = {
   A: 'Cybercab',
 };
 const YEAR_LETTERS_FROM_2010 = 'ABCDEFGHJKLMNPRSTVWXY123456789';
-const LONGEST_NAME = 100;
-
-const nameOf = value =>
-  (typeof value === 'string' && value.trim().slice(0, LONGEST_NAME)) || null;
 
 export const hasVin = raw =>
   typeof raw?.vin === 'string' && /^[\w-]{1,64}$/.test(raw.vin);

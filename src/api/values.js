@@ -1,4 +1,8 @@
 const DECIMAL = /^-?\d+(\.\d+)?$/;
+const LONGEST_NAME = 100;
+
+export const nameOf = value =>
+  (typeof value === 'string' && value.trim().slice(0, LONGEST_NAME)) || null;
 
 /** A number within bounds, or null. Never 0 for a blank, as `Number` gives. */
 export function numberBetween(value, lowest, highest) {

@@ -39,4 +39,5 @@ export const DEFAULT_SETTINGS = {
   lastSyncAt: null,
   needsVehicleChoice: false,
   sampleSince: null,
+  rulesVersion: null,
 };

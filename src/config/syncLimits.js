@@ -22,6 +22,5 @@ export const REREAD_INTERVAL = 30 * DAY;
 // No Model S is older. A window that reaches past this asks for all the rest.
 export const EXPECTED_HISTORY_START = Date.UTC(2012, 0, 1);
 
-export const FUEL_HEAD_START = 3 * SECOND;
 export const FUEL_REVISION_DAYS = 28;
 export const FOREGROUND_SYNC_AFTER = 5 * MINUTE;

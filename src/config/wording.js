@@ -5,7 +5,7 @@ export const VEHICLE_LIMIT = `Up to ${MAX_VEHICLES} vehicles`;
 export const TOKEN_REFUSED = 'Token invalid or subscription inactive';
 
 export const COST_ORIGINS = {
-  owner: 'your cost',
+  override: 'your cost',
   rate: 'your rate',
   source: 'from Tessie',
   estimated: 'estimated',

@@ -7,54 +7,56 @@ import {
   pageParams,
   spansAsJson,
 } from './history';
+import { asFields, upsertRows } from './statements';
 
-// `cost_cents` and `cost_origin` hold what the engine worked out. They are
-// rewritten in the same transaction as anything that they depend on.
-
-const OWN_ROWS = 'vin = session.vin AND session_id = session.id';
-const COST_INPUTS = Object.entries({
-  vin: 'vin',
+const COLUMNS = {
   id: 'id',
-  startedAt: 'started_at',
+  started_at: 'startedAt',
+  ended_at: 'endedAt',
   lat: 'lat',
   lon: 'lon',
-  energyAddedKwh: 'energy_added_kwh',
-  energyUsedKwh: 'energy_used_kwh',
-  isSupercharger: 'is_supercharger',
-  sourceCost: 'source_cost',
-  ownerCents: `(SELECT cents FROM cost_overrides WHERE ${OWN_ROWS})`,
-  costCents: 'cost_cents',
-  costOrigin: 'cost_origin',
-});
-const AS_COLUMNS = COST_INPUTS.map(([name, sql]) => `${sql} AS ${name}`).join();
-const AS_OBJECT = COST_INPUTS.map(([name, sql]) => `'${name}', ${sql}`).join();
-const SELECT_WHOLE = `SELECT ${AS_COLUMNS}, ended_at AS endedAt,
-  start_pct AS startPct, end_pct AS endPct,
-  EXISTS (SELECT 1 FROM cost_reviews WHERE ${OWN_ROWS}) AS flagged
-  FROM charge_sessions session`;
+  energy_added_kwh: 'energyAddedKwh',
+  energy_used_kwh: 'energyUsedKwh',
+  start_pct: 'startPct',
+  end_pct: 'endPct',
+  odometer_mi: 'odometerMi',
+  is_supercharger: 'isSupercharger',
+  is_fast_charger: 'isFastCharger',
+  saved_location: 'savedLocation',
+  town: 'town',
+  source_cost: 'sourceCost',
+  cost_cents: 'costCents',
+  cost_origin: 'costOrigin',
+};
 
-export const putSessions = (vin, pricedSessions) => [
-  `INSERT OR REPLACE INTO charge_sessions (vin, id, started_at, ended_at, lat, lon,
-    energy_added_kwh, energy_used_kwh, start_pct, end_pct, is_supercharger, source_cost,
-    cost_cents, cost_origin)
-  VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
-  pricedSessions.map(({ session, cost }) => [
-    vin,
-    session.id,
-    session.startedAt,
-    session.endedAt,
-    session.lat,
-    session.lon,
-    session.energyAddedKwh,
-    session.energyUsedKwh,
-    session.startPct,
-    session.endPct,
-    Number(session.isSupercharger),
-    session.sourceCost,
-    cost.cents,
-    cost.origin,
-  ]),
-];
+const OWN_ROWS = 'vin = session.vin AND session_id = session.id';
+
+async function readWhole(reader, condition, params) {
+  const rows = await reader.all(
+    `SELECT vin, ${asFields(COLUMNS)},
+      (SELECT cents FROM cost_overrides WHERE ${OWN_ROWS}) AS overrideCents,
+      EXISTS (SELECT 1 FROM cost_reviews WHERE ${OWN_ROWS}) AS needsReview
+    FROM charge_sessions session WHERE ${condition}`,
+    params,
+  );
+  return rows.map(row => ({
+    ...row,
+    isSupercharger: Boolean(row.isSupercharger),
+    isFastCharger: Boolean(row.isFastCharger),
+    needsReview: Boolean(row.needsReview),
+  }));
+}
+
+export const putSessions = (vin, pricedSessions) =>
+  upsertRows(
+    {
+      table: 'charge_sessions',
+      key: ['vin', 'id'],
+      columns: COLUMNS,
+      shared: { vin },
+    },
+    pricedSessions,
+  );
 
 export const putSessionCosts = pricedSessions => [
   'UPDATE charge_sessions SET cost_cents = ?, cost_origin = ? WHERE vin = ? AND id = ?',
@@ -66,17 +68,23 @@ export const putSessionCosts = pricedSessions => [
   ]),
 ];
 
+export const markSessionsCounted = (vin, ids) => [
+  `UPDATE charge_sessions SET left_out = 0
+  WHERE vin = ? AND left_out <> 0 AND id IN (SELECT value FROM json_each(?))`,
+  [[vin, JSON.stringify(ids)]],
+];
+
 export const markSessionsReplaced = (vin, ids) =>
   markReplaced('charge_sessions', vin, ids);
 
-export const readSession = (reader, { vin, id }) =>
-  reader.one(`${SELECT_WHOLE} WHERE ${COUNTED} AND id = ?`, [vin, id]);
+export const readSession = async (reader, { vin, id }) =>
+  (await readWhole(reader, `${COUNTED} AND id = ?`, [vin, id]))[0] ?? null;
 
 export const readSessions = (reader, vin, { from, to }) =>
-  reader.all(`${SELECT_WHOLE} WHERE ${COUNTED_IN_RANGE}`, [vin, from, to]);
+  readWhole(reader, COUNTED_IN_RANGE, [vin, from, to]);
 
 export const readSessionPage = (reader, vin, range, page) =>
-  reader.all(`${SELECT_WHOLE} WHERE ${PAGE}`, pageParams(vin, range, page));
+  readWhole(reader, PAGE, pageParams(vin, range, page));
 
 export const readSessionTimes = (reader, vin, { from, to }) =>
   reader.all(
@@ -85,15 +93,10 @@ export const readSessionTimes = (reader, vin, { from, to }) =>
     [vin, from, to],
   );
 
-const readCostInputs = (reader, condition, params) =>
-  reader.json(
-    `SELECT json_group_array(json_object(${AS_OBJECT})) AS json
-    FROM charge_sessions session WHERE replaced = 0 AND ${condition}`,
-    params,
-  );
+export const readAllSessions = reader => readWhole(reader, 'true');
 
 export const readSessionsInBox = (reader, { south, north, west, east }) =>
-  readCostInputs(reader, 'lat BETWEEN ? AND ? AND lon BETWEEN ? AND ?', [
+  readWhole(reader, 'lat BETWEEN ? AND ? AND lon BETWEEN ? AND ?', [
     south,
     north,
     west,
@@ -101,7 +104,7 @@ export const readSessionsInBox = (reader, { south, north, west, east }) =>
   ]);
 
 export const readSessionsByOrigin = (reader, origin) =>
-  readCostInputs(reader, 'cost_origin = ?', [origin]);
+  readWhole(reader, 'cost_origin = ?', [origin]);
 
 /** For each span: [sessions, cents, the cents among them that are estimated]. */
 export const readCostsInSpans = (reader, vin, spans) =>
@@ -134,7 +137,7 @@ export async function readLastChargeEnd(reader, vin) {
 export const readChargingSpots = reader =>
   reader.all(
     `SELECT avg(lat) AS lat, avg(lon) AS lon, count(*) AS sessions FROM charge_sessions
-    WHERE vin IN (SELECT vin FROM vehicles WHERE selected) AND replaced = 0 AND lat IS NOT NULL
+    WHERE vin IN (SELECT vin FROM vehicles WHERE selected) AND left_out = 0 AND lat IS NOT NULL
     GROUP BY CAST(lat * 100 AS INTEGER), CAST(lon * 100 AS INTEGER)
     ORDER BY sessions DESC, lat, lon`,
   );

@@ -4,7 +4,7 @@ export const readCars = reader =>
   );
 
 export const putCar = ({ slot, category, label, mpg }) => [
-  'INSERT OR REPLACE INTO comparison_cars VALUES (?, ?, ?, ?)',
+  'INSERT OR REPLACE INTO comparison_cars (slot, category, label, mpg) VALUES (?, ?, ?, ?)',
   [[slot, category, label, mpg]],
 ];
 

@@ -1,11 +1,11 @@
 export const putReviews = (vin, reviews) => [
-  'INSERT OR IGNORE INTO cost_reviews VALUES (?, ?, ?, ?, ?)',
+  'INSERT OR IGNORE INTO cost_reviews (vin, session_id, overridden_session_id, overridden_started_at, override_cents) VALUES (?, ?, ?, ?, ?)',
   reviews.map(review => [
     vin,
     review.sessionId,
-    review.typedSessionId,
-    review.typedStartedAt,
-    review.typedCents,
+    review.overriddenSessionId,
+    review.overriddenStartedAt,
+    review.overrideCents,
   ]),
 ];
 
@@ -16,15 +16,15 @@ export const dropReviews = ({ vin, id }) => [
 
 export const readReviews = (reader, vin) =>
   reader.all(
-    `SELECT session_id AS sessionId, typed_session_id AS typedSessionId,
-      typed_started_at AS typedStartedAt, typed_cents AS typedCents
-    FROM cost_reviews WHERE vin = ? ORDER BY typed_started_at`,
+    `SELECT session_id AS sessionId, overridden_session_id AS overriddenSessionId,
+      overridden_started_at AS overriddenStartedAt, override_cents AS overrideCents
+    FROM cost_reviews WHERE vin = ? ORDER BY overridden_started_at`,
     [vin],
   );
 
-export const readFlaggedSessions = reader =>
+export const readSessionsToReview = reader =>
   reader.all(
     `SELECT DISTINCT session.vin, session.id FROM cost_reviews review
     CROSS JOIN charge_sessions session ON session.vin = review.vin AND id = session_id
-    WHERE replaced = 0`,
+    WHERE left_out = 0`,
   );

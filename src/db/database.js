@@ -1,40 +1,17 @@
 import * as sqlite from '@op-engineering/op-sqlite';
 import pLimit from 'p-limit';
+import { failingAs, wrapConnection } from './connection';
 import { dropEverything, migrate } from './migrate';
-import StorageError from './StorageError';
 
-// op-sqlite's phone, Node and web builds differ. What suits all three: async
-// calls, one statement each, plain `?`, no booleans, reads that start with SELECT.
-
-const failingAs = kind => cause => {
-  throw StorageError.from(cause, kind);
-};
-
-function wrap(connection) {
-  const all = async (query, params = []) =>
-    (await connection.execute(query, params).catch(failingAs('read'))).rows;
-  const one = async (query, params) => (await all(query, params))[0] ?? null;
-  return {
-    reader: {
-      all,
-      one,
-      // Many small values reach JavaScript far faster as one JSON text than as rows.
-      json: async (query, params) =>
-        JSON.parse((await one(query, params)).json),
-    },
-    run: statement => connection.execute(statement),
-    commit: commands =>
-      connection.executeBatch(commands).catch(failingAs('write')),
-    close: () =>
-      connection.closeAsync ? connection.closeAsync() : connection.close(),
-  };
-}
+// How long to wait for another process that is writing to the same file.
+const BUSY_TIMEOUT_MS = 30000;
 
 async function connect({ name, location, beforeCreate }) {
-  const connection = wrap(
+  const connection = wrapConnection(
     await (sqlite.openAsync ?? sqlite.open)({ name, location }),
   );
   try {
+    await connection.run(`PRAGMA busy_timeout = ${BUSY_TIMEOUT_MS}`);
     await connection.run('PRAGMA foreign_keys = OFF');
     await connection.run('PRAGMA secure_delete = ON');
     // Temporary files would hold positions too, outside the folder that is not backed up.
@@ -50,23 +27,22 @@ async function connect({ name, location, beforeCreate }) {
 /**
  * Reads and writes take turns, so each sees one state of the data.
  *
- * `write` is handed a function that reads what it needs and returns commands,
- * `[sql, rows of parameters]`. They are committed together or not at all.
+ * `write` is handed a plan: a function that reads what it needs and returns
+ * commands, `[sql, rows of parameters]`, and further plans, which see what the
+ * commands before them wrote. All of it, reads included, is one transaction.
+ * `onWrite` then learns the tables that changed.
  * `beforeCreate` runs when there is no data yet, or it has just been erased.
  */
 export async function openDatabase({ onWrite, ...file }) {
   const connection = await connect(file).catch(failingAs('unreadable'));
   const inTurn = pLimit(1);
   return {
-    read: query => inTurn(() => query(connection.reader)),
+    read: query => inTurn(() => connection.read(query)),
     write: plan =>
       inTurn(async () => {
-        const commands = (await plan(connection.reader)).filter(
-          ([, rows]) => rows.length > 0,
-        );
-        if (commands.length > 0) {
-          await connection.commit(commands);
-          onWrite?.();
+        const changedTables = await connection.write(plan);
+        if (changedTables.length > 0) {
+          onWrite?.(changedTables);
         }
       }),
     close: () => inTurn(connection.close),

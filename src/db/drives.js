@@ -7,29 +7,37 @@ import {
   pageParams,
   spansAsJson,
 } from './history';
+import { upsertRows } from './statements';
 
 const TIMES = 'id, started_at AS startedAt, ended_at AS endedAt';
 const SUMMARY = `${TIMES}, distance_mi AS distanceMi, energy_used_kwh AS energyUsedKwh`;
 
-export const putDrives = (vin, drives) => [
-  `INSERT OR REPLACE INTO drives (vin, id, started_at, ended_at, distance_mi, energy_used_kwh,
-    start_odometer_mi, end_odometer_mi, start_lat, start_lon, end_lat, end_lon)
-  VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
-  drives.map(drive => [
-    vin,
-    drive.id,
-    drive.startedAt,
-    drive.endedAt,
-    drive.distanceMi,
-    drive.energyUsedKwh,
-    drive.startOdometerMi,
-    drive.endOdometerMi,
-    drive.startLat,
-    drive.startLon,
-    drive.endLat,
-    drive.endLon,
-  ]),
-];
+const COLUMNS = {
+  id: 'id',
+  started_at: 'startedAt',
+  ended_at: 'endedAt',
+  distance_mi: 'distanceMi',
+  energy_used_kwh: 'energyUsedKwh',
+  start_odometer_mi: 'startOdometerMi',
+  end_odometer_mi: 'endOdometerMi',
+  start_pct: 'startPct',
+  end_pct: 'endPct',
+  start_lat: 'startLat',
+  start_lon: 'startLon',
+  end_lat: 'endLat',
+  end_lon: 'endLon',
+};
+
+export const putDrives = (vin, drives) =>
+  upsertRows(
+    {
+      table: 'drives',
+      key: ['vin', 'id'],
+      columns: COLUMNS,
+      shared: { vin, left_out: 0 },
+    },
+    drives,
+  );
 
 export const markDrivesReplaced = (vin, ids) =>
   markReplaced('drives', vin, ids);

@@ -1,7 +1,7 @@
 const IN_SERIES = 'FROM fuel_prices WHERE region = ? AND grade = ?';
 
 export const putPrices = (prices, fetchedAt) => [
-  'INSERT OR REPLACE INTO fuel_prices VALUES (?, ?, ?, ?, ?)',
+  'INSERT OR REPLACE INTO fuel_prices (region, grade, week_of, usd_per_gallon, fetched_at) VALUES (?, ?, ?, ?, ?)',
   prices.map(price => [
     price.region,
     price.grade,

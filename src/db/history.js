@@ -1,6 +1,7 @@
 // What the queries on drives and on charge sessions share.
 
-export const COUNTED = 'vin = ? AND replaced = 0';
+export const COUNTS = 'left_out = 0';
+export const COUNTED = `vin = ? AND ${COUNTS}`;
 export const COUNTED_IN_RANGE = `${COUNTED} AND started_at >= ? AND started_at < ?`;
 
 // Inside a query on `json_each(spansAsJson(…)) span`, an inner query runs once for each span.
@@ -19,7 +20,7 @@ export const pageParams = (vin, range, { after, size }) => [
 ];
 
 export const markReplaced = (table, vin, ids) => [
-  `UPDATE ${table} SET replaced = 1 WHERE vin = ? AND id = ?`,
+  `UPDATE ${table} SET left_out = 1 WHERE vin = ? AND id = ?`,
   ids.map(id => [vin, id]),
 ];
 

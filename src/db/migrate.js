@@ -8,15 +8,23 @@ const tableNames = async reader =>
     )
   ).map(table => table.name);
 
-const commitFormat = (connection, statements, format) =>
-  connection.commit(
-    [...statements, `PRAGMA user_version = ${format}`].map(sql => [sql]),
+const asStep = step => (typeof step === 'string' ? [step, [[]]] : step);
+
+const toFormat = (format, steps) =>
+  [...steps, `PRAGMA user_version = ${format}`].map(asStep);
+
+const readFormat = async reader =>
+  (await reader.one('SELECT * FROM pragma_user_version')).user_version;
+
+// The format is read again inside the transaction: another process may have been first.
+const planMigrations = async reader =>
+  toFormat(
+    MIGRATIONS.length,
+    MIGRATIONS.slice(await readFormat(reader)).flat(),
   );
 
 export async function migrate(connection, beforeCreate) {
-  const { user_version: format } = await connection.reader.one(
-    'SELECT * FROM pragma_user_version',
-  );
+  const format = await readFormat(connection.reader);
   if (format > MIGRATIONS.length) {
     throw new StorageError('newer');
   }
@@ -30,17 +38,16 @@ export async function migrate(connection, beforeCreate) {
     await beforeCreate?.();
     await connection.run('VACUUM');
   }
-  for (let next = format + 1; next <= MIGRATIONS.length; next++) {
-    await commitFormat(connection, MIGRATIONS[next - 1], next);
+  if (format < MIGRATIONS.length) {
+    await connection.write(planMigrations);
   }
 }
 
 /** One commit takes the file back to format 0, which is what a fresh install has. */
-export async function dropEverything(connection) {
-  const names = await tableNames(connection.reader);
-  await commitFormat(
-    connection,
-    names.map(name => `DROP TABLE "${name}"`),
-    0,
+export const dropEverything = connection =>
+  connection.write(async reader =>
+    toFormat(
+      0,
+      (await tableNames(reader)).map(name => `DROP TABLE "${name}"`),
+    ),
   );
-}

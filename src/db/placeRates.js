@@ -7,7 +7,7 @@ export const readRates = reader =>
   );
 
 export const putRates = rates => [
-  'INSERT OR REPLACE INTO place_rates VALUES (?, ?, ?, ?, ?, ?)',
+  'INSERT OR REPLACE INTO place_rates (id, lat, lon, usd_per_kwh, first_day, starts_at) VALUES (?, ?, ?, ?, ?, ?)',
   rates.map(rate => [
     rate.id,
     rate.lat,

@@ -1,4 +1,11 @@
 import { DEFAULT_SETTINGS } from '@/config/constants';
+import { upsertRows } from './statements';
+
+const SETTINGS = {
+  table: 'settings',
+  key: ['key'],
+  columns: { key: 'key', json: 'json' },
+};
 
 export const readSettings = async reader => ({
   ...DEFAULT_SETTINGS,
@@ -7,7 +14,12 @@ export const readSettings = async reader => ({
   )),
 });
 
-export const putSettings = changes => [
-  'INSERT OR REPLACE INTO settings VALUES (?, ?)',
-  Object.entries(changes).map(([key, value]) => [key, JSON.stringify(value)]),
-];
+function asRecord([key, value]) {
+  if (!(key in DEFAULT_SETTINGS)) {
+    throw new TypeError(`There is no setting called ${key}.`);
+  }
+  return { key, json: JSON.stringify(value) };
+}
+
+export const putSettings = changes =>
+  upsertRows(SETTINGS, Object.entries(changes).map(asRecord));

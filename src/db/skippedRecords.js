@@ -1,7 +1,7 @@
 // Of a malformed record only a key and a date are kept, to count it once.
 
 export const putSkipped = (vin, kind, records) => [
-  `INSERT INTO skipped_records VALUES (?, ?, ?, ?, 1)
+  `INSERT INTO skipped_records (vin, kind, key, dated_at, seen_in_pass) VALUES (?, ?, ?, ?, 1)
   ON CONFLICT (vin, kind, key) DO UPDATE
     SET dated_at = max(dated_at, excluded.dated_at), seen_in_pass = 1`,
   records.map(record => [vin, kind, record.key, record.datedAt]),

@@ -1,5 +1,5 @@
 export const putSnapshots = snapshots => [
-  'INSERT OR REPLACE INTO snapshots VALUES (?, ?, ?, ?, ?, ?)',
+  'INSERT OR REPLACE INTO snapshots (vin, taken_at, odometer_mi, battery_level_pct, rated_range_mi, full_range_mi) VALUES (?, ?, ?, ?, ?, ?)',
   snapshots.map(snapshot => [
     snapshot.vin,
     snapshot.takenAt,

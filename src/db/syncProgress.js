@@ -7,7 +7,7 @@ export const readProgress = (reader, vin) =>
   );
 
 export const putProgress = (vin, progress) => [
-  'INSERT OR REPLACE INTO sync_progress VALUES (?, ?, ?, ?, ?)',
+  'INSERT OR REPLACE INTO sync_progress (vin, history_from, pass_from, pass_started_at, catch_up_from) VALUES (?, ?, ?, ?, ?)',
   [
     [
       vin,

@@ -1,4 +1,4 @@
 export const putTipPurchase = (productId, purchasedAt) => [
-  'INSERT INTO tip_purchases VALUES (?, ?)',
+  'INSERT INTO tip_purchases (product_id, purchased_at) VALUES (?, ?)',
   [[productId, purchasedAt]],
 ];

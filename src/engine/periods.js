@@ -6,25 +6,25 @@ export function lastDays(count, now) {
   return rangeOfDays(addDays(today, 1 - count), today);
 }
 
-/** `stored` holds the starts of the first and last record, or nulls. */
-export function periodRange(period, now, stored) {
-  const { days } = PERIODS[period];
-  if (days !== null) {
-    return lastDays(days, now);
-  }
-  if (stored.first === null) {
-    return { from: now, to: now };
-  }
-  return rangeOfDays(dayOf(stored.first), dayOf(Math.max(now, stored.last)));
+export const ALL_TIME = { from: 0, to: Number.MAX_SAFE_INTEGER };
+
+function storedDays({ first, last }, now) {
+  return first === null
+    ? { from: now, to: now }
+    : rangeOfDays(dayOf(first), dayOf(Math.max(now, last)));
 }
 
-/** `historyFrom` is how far back the sync has read: 0 for all, null for none. */
-export function isComplete(period, range, historyFrom) {
-  if (historyFrom === null) {
-    return false;
+/** A PeriodChoice as a Period. `stored` holds the starts of the first and last record, or nulls. */
+export function resolvePeriod(choice, now, stored) {
+  if (choice.firstDay) {
+    const range = rangeOfDays(choice.firstDay, choice.lastDay);
+    return { name: 'dates', range, openEnded: false };
   }
-  return (
-    historyFrom === 0 ||
-    (PERIODS[period].days !== null && historyFrom < range.from)
-  );
+  const { days } = PERIODS[choice];
+  const openEnded = days === null;
+  const range = openEnded ? storedDays(stored, now) : lastDays(days, now);
+  return { name: choice, range, openEnded };
 }
+
+/** All that a period means, including what has not been read or could not be. */
+export const reachOf = period => (period.openEnded ? ALL_TIME : period.range);

@@ -13,14 +13,14 @@ function useThenSync() {
 }
 
 export function useSettingsEdits() {
-  const { settings, sync } = useServices();
+  const { comparison, settings, sync, vehicles } = useServices();
   const thenSync = useThenSync();
   return {
     update: settings.update,
-    saveCar: settings.saveCar,
-    deleteCar: settings.deleteCar,
+    saveCar: comparison.saveCar,
+    deleteCar: comparison.deleteCar,
     chooseFuel: thenSync(settings.update),
-    selectVehicles: thenSync(settings.selectVehicles),
+    selectVehicles: thenSync(vehicles.select),
     rereadHistory: thenSync(sync.requestReread),
   };
 }

@@ -8,7 +8,7 @@ export const useSettings = () => usePart('settings');
 export const useHasKey = () => usePart('hasKey');
 export const useKnownVehicles = () => usePart('vehicles');
 export const useComparisonCars = () => usePart('cars');
-export const useFlaggedSessions = () => usePart('flaggedSessions');
+export const useSessionsToReview = () => usePart('sessionsToReview');
 export const useUnits = () =>
   useSelector(state => state.storage.overview?.settings.units);
 export const useIsSetUp = () => useSelector(selectIsSetUp);

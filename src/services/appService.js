@@ -1,6 +1,6 @@
 import { createSampleSources } from '@/api/local/sampleSources';
-import { openDatabase } from '@/db/database';
 import { putSettings, readSettings } from '@/db/settings';
+import { openStoredData } from './upgrade';
 import { createWorkspace } from './workspace';
 
 const OWN_FILE = 'ev-cost-tracker.sqlite';
@@ -24,7 +24,7 @@ export function createAppService({
   let workspace = null;
 
   const open = (name, beforeCreate) =>
-    openDatabase({ name, location, beforeCreate, onWrite: onChange });
+    openStoredData({ name, location, beforeCreate, onWrite: onChange });
 
   // iOS keeps the keychain after an uninstall, and erasing may have been
   // interrupted. Either way, keys without a database are leftovers.

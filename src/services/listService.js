@@ -1,9 +1,9 @@
 import { readSession, readSessionPage } from '@/db/chargeSessions';
 import { readReviews } from '@/db/costReviews';
 import { readDrivePage } from '@/db/drives';
-import { ratesAt, sessionCost } from '@/engine/sessionCost';
+import { ratesAt, sessionCost } from '@/engine/cost/sessionCost';
 import { readMonthlyCosts, readPeriod } from './periodReads';
-import { readPriced, readPricing } from './pricing';
+import { readPricing } from './costs/pricing';
 
 async function readSessionDetails(reader, key) {
   const session = await readSession(reader, key);
@@ -16,23 +16,25 @@ async function readSessionDetails(reader, key) {
     ...session,
     cost: sessionCost(session, pricing),
     placeRates: ratesAt(session, pricing.rates),
-    typedCosts: reviews.filter(review => review.sessionId === key.id),
+    reviews: reviews.filter(review => review.sessionId === key.id),
   };
 }
 
 /** A page is `{ after, size }`: the records that follow `after`, newest first. */
 export function createListService({ db, clock }) {
-  const inPeriod = read => (vin, period, page) =>
-    readPriced(db, async reader => {
-      const { range } = await readPeriod(reader, vin, period, clock.now());
-      return read(reader, vin, range, page);
+  const inPeriod = read => (vin, choice, page) =>
+    db.read(async reader => {
+      const { period } = await readPeriod(reader, vin, choice, clock.now());
+      return read(reader, vin, period.range, page);
     });
   return {
+    period: (vin, choice) =>
+      db.read(reader => readPeriod(reader, vin, choice, clock.now())),
     drivePage: inPeriod(readDrivePage),
     sessionPage: inPeriod(readSessionPage),
     monthlyCosts: inPeriod((reader, vin, range) =>
       readMonthlyCosts(reader, vin, range, clock.now()),
     ),
-    session: key => readPriced(db, reader => readSessionDetails(reader, key)),
+    session: key => db.read(reader => readSessionDetails(reader, key)),
   };
 }

@@ -1,15 +1,34 @@
+import { LATE_RECORD_MARGIN } from '@/config/syncLimits';
 import { readCostsInSpans } from '@/db/chargeSessions';
 import { readStoredRange } from '@/db/history';
 import { readProgress } from '@/db/syncProgress';
-import { isComplete, periodRange } from '@/engine/periods';
+import { dayOf, startOfDay } from '@/engine/calendar';
+import { reachOf, resolvePeriod } from '@/engine/periods';
 import { monthSpans } from '@/engine/timeline';
 
-export async function readPeriod(reader, vin, period, now) {
-  const range = periodRange(period, now, await readStoredRange(reader, vin));
+/** What has been read of one vehicle's history. */
+export async function readCoverage(reader, vin, now) {
   const progress = await readProgress(reader, vin);
+  const syncedThrough = progress && progress.catchUpFrom + LATE_RECORD_MARGIN;
   return {
-    range,
-    complete: isComplete(period, range, progress?.historyFrom ?? null),
+    syncedThrough,
+    isComplete: range =>
+      progress !== null && progress.historyFrom <= range.from,
+    throughDay: range =>
+      progress && syncedThrough < Math.min(range.to, startOfDay(dayOf(now)))
+        ? dayOf(syncedThrough)
+        : null,
+  };
+}
+
+export async function readPeriod(reader, vin, choice, now) {
+  const period = resolvePeriod(choice, now, await readStoredRange(reader, vin));
+  const coverage = await readCoverage(reader, vin, now);
+  return {
+    period,
+    complete: coverage.isComplete(reachOf(period)),
+    syncedThrough: coverage.syncedThrough,
+    throughDay: coverage.throughDay(reachOf(period)),
   };
 }
 

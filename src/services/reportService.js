@@ -1,39 +1,32 @@
 import { sum } from 'd3-array';
-import { PERIODS } from '@/config/constants';
 import { readCostsByOrigin, readLastChargeEnd } from '@/db/chargeSessions';
 import { readCars } from '@/db/comparisonCars';
-import {
-  readDriveTotals,
-  readMilesInSpans,
-  readOdometerTrail,
-} from '@/db/drives';
+import { readDriveTotals, readMilesInSpans } from '@/db/drives';
 import { readPricesFrom } from '@/db/fuelPrices';
 import { readSettings } from '@/db/settings';
-import { countSkipped } from '@/db/skippedRecords';
 import { readVehicleState } from '@/db/snapshots';
 import { batteryHealth } from '@/engine/batteryHealth';
 import { dayOf } from '@/engine/calendar';
 import { sinceLastCharge, whPerMile } from '@/engine/efficiency';
 import { averagePumpPrice } from '@/engine/money';
-import { unloggedMiles } from '@/engine/odometer';
-import { fuelSeries } from '@/engine/regions';
+import { ALL_TIME } from '@/engine/periods';
+import { fuelSeries } from '@/engine/gas/regions';
 import {
   centsPerMile,
   compareCars,
   gasBlocker,
   savingsBlocker,
-} from '@/engine/savings';
+} from '@/engine/gas/savings';
 import { weekSpans } from '@/engine/timeline';
-import { priceMiles } from '@/engine/weeklyGas';
-import { readMonthlyCosts, readPeriod } from './periodReads';
-import { readPriced } from './pricing';
+import { priceMiles } from '@/engine/gas/weeklyGas';
+import { readShortfalls } from './counting/shortfalls';
+import { readCoverage, readMonthlyCosts, readPeriod } from './periodReads';
 
-const ALL_TIME = { from: 0, to: Number.MAX_SAFE_INTEGER };
-
-async function readSavings(reader, { vin, period, now, hasFuelKey }) {
+async function readSavings(reader, { vin, choice, now, hasFuelKey }) {
   const settings = await readSettings(reader);
   const series = fuelSeries(settings);
-  const { range, complete } = await readPeriod(reader, vin, period, now);
+  const periodRead = await readPeriod(reader, vin, choice, now);
+  const { range } = periodRead.period;
   const months = await readMonthlyCosts(reader, vin, range, now);
   const spans = weekSpans(range, months);
   const milesInSpans = await readMilesInSpans(reader, vin, spans);
@@ -44,14 +37,12 @@ async function readSavings(reader, { vin, period, now, hasFuelKey }) {
     hasFuelKey,
     hasPrices: prices.length > 0,
   });
-  const noSavings = savingsBlocker({ ...settings, complete });
+  const noSavings = savingsBlocker({ ...settings, ...periodRead });
   const gas = noGas ? null : priceMiles(spans, milesInSpans, prices);
   const miles = milesInSpans.reduce((total, inSpan) => total + inSpan, 0);
   const evCents = sum(months, month => month.evCents);
   return {
-    period,
-    range,
-    complete,
+    ...periodRead,
     series,
     blocker: noGas ?? noSavings,
     months,
@@ -73,9 +64,9 @@ async function readSavings(reader, { vin, period, now, hasFuelKey }) {
 }
 
 async function readWorking(reader, request) {
-  const { vin, period } = request;
+  const { vin } = request;
   const savings = await readSavings(reader, request);
-  const { range } = savings;
+  const { range } = savings.period;
   const totals = await readDriveTotals(reader, vin, range);
   const origins = await readCostsByOrigin(reader, vin, range);
   return {
@@ -85,20 +76,15 @@ async function readWorking(reader, request) {
     origins,
     freeSessions:
       origins.find(({ origin }) => origin === 'source')?.freeSessions ?? 0,
-    unloggedMiles: unloggedMiles(await readOdometerTrail(reader, vin, range)),
-    // A record that could not be read may be older than any that could.
-    skipped: await countSkipped(
-      reader,
-      vin,
-      PERIODS[period].days ? range : ALL_TIME,
-    ),
+    ...(await readShortfalls(reader, vin, savings.period)),
   };
 }
 
-async function readVehicleFigures(reader, vin) {
+async function readVehicleFigures(reader, vin, now) {
   const state = await readVehicleState(reader, vin);
   const lastChargeEnd = await readLastChargeEnd(reader, vin);
   return {
+    complete: (await readCoverage(reader, vin, now)).isComplete(ALL_TIME),
     odometerMi: state.odometerMi,
     batteryLevelPct: state.batteryLevelPct,
     ratedRangeMi: state.ratedRangeMi,
@@ -117,16 +103,17 @@ async function readVehicleFigures(reader, vin) {
 }
 
 export function createReportService({ db, secrets, clock }) {
-  const reporting = read => async (vin, period) => {
+  const reporting = read => async (vin, choice) => {
     const hasFuelKey = await secrets.has('fuelKey');
-    return readPriced(db, reader =>
-      read(reader, { vin, period, hasFuelKey, now: clock.now() }),
+    return db.read(reader =>
+      read(reader, { vin, choice, hasFuelKey, now: clock.now() }),
     );
   };
   return {
     savings: reporting(readSavings),
     /** The savings, and all that explains them. */
     working: reporting(readWorking),
-    vehicleFigures: vin => db.read(reader => readVehicleFigures(reader, vin)),
+    vehicleFigures: vin =>
+      db.read(reader => readVehicleFigures(reader, vin, clock.now())),
   };
 }

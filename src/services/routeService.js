@@ -11,9 +11,9 @@ import {
 } from '@/db/drives';
 import { dayOf, rangeOfDays, rangeOfMonth } from '@/engine/calendar';
 import { lastDays } from '@/engine/periods';
-import { groupIntoDots, hasPosition } from '@/engine/places';
+import { hasPosition } from '@/engine/cost/places';
+import { groupIntoDots } from '@/engine/dots';
 import { openVehicleSource } from './openVehicleSource';
-import { readPriced } from './pricing';
 
 const dayOrNull = instant => (instant === null ? null : dayOf(instant));
 
@@ -39,7 +39,7 @@ async function readNeighbours(reader, vin, range) {
 
 export const createRouteService = ({ db, secrets, sources, clock }) => ({
   dots: vin =>
-    readPriced(db, async reader =>
+    db.read(async reader =>
       groupIntoDots(
         await readSessions(reader, vin, lastDays(MAP_DAYS, clock.now())),
       ),

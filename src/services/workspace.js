@@ -1,11 +1,14 @@
-import { createCostEditService } from './costEditService';
+import { createComparisonService } from './comparisonService';
+import { createCostEditService } from './costs/costEditService';
 import { createKeyService } from './keyService';
 import { createListService } from './listService';
+import { readOverview } from './overviewService';
 import { createReportService } from './reportService';
 import { createRouteService } from './routeService';
 import { createSettingsService } from './settingsService';
 import { createSyncService } from './sync/syncService';
 import { createTipService } from './tipService';
+import { createVehicleService } from './vehicleService';
 
 /**
  * Every service over one database. It is handed `db`, `secrets`, `sources`,
@@ -17,7 +20,10 @@ export function createWorkspace(parts) {
   return {
     sync,
     keys: createKeyService({ ...parts, sync }),
-    settings: createSettingsService({ ...parts, sync }),
+    overview: () => readOverview(parts),
+    vehicles: createVehicleService({ ...parts, sync }),
+    settings: createSettingsService(parts),
+    comparison: createComparisonService(parts),
     reports: createReportService(parts),
     costEdits: createCostEditService(parts),
     lists: createListService(parts),

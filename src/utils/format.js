@@ -1,6 +1,6 @@
 import { format } from 'd3-format';
 import dayjs from 'dayjs';
-import { FUEL_GRADES, MINUTE } from '@/config/constants';
+import { FUEL_GRADES, MINUTE, PERIODS } from '@/config/constants';
 import { FUEL_REGIONS } from '@/config/fuelRegions';
 
 export const NO_FIGURE = '—';
@@ -68,6 +68,9 @@ export const shortMonth = moment => dayjs(moment).format('MMM ’YY');
 
 export const dateRange = ({ from, to }) =>
   from < to ? `${date(from)} – ${date(to - 1)}` : 'No history yet';
+
+export const periodTitle = ({ name }) =>
+  name === 'dates' ? 'chosen dates' : PERIODS[name].name;
 
 export const monthTitle = ({ month, partial, from, to }) =>
   partial

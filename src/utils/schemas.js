@@ -106,10 +106,13 @@ const choice = (name, choices) =>
     .trim()
     .oneOf(choices, `The ${name} must be one of ${choices.join(', ')}.`);
 
-export const settingsSchema = yup.object({
-  fuelRegion: choice('region', Object.keys(FUEL_REGIONS))
-    .uppercase()
-    .nullable(),
-  fuelGrade: choice('grade', Object.keys(FUEL_GRADES)).lowercase(),
-  units: choice('unit', ['mi', 'km']),
-});
+export const settingsSchema = yup
+  .object({
+    fuelRegion: choice('region', Object.keys(FUEL_REGIONS))
+      .uppercase()
+      .nullable(),
+    fuelGrade: choice('grade', Object.keys(FUEL_GRADES)).lowercase(),
+    units: choice('unit', ['mi', 'km']),
+    askedForPrice: yup.boolean(),
+  })
+  .exact('There is no such preference: ${properties}.');

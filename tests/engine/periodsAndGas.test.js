@@ -13,14 +13,14 @@ test('G1: 15,000 mi at $2.60 costs what the US DOE says', async () => {
     { prices: flatPrices(2.6) },
   );
   for (const [index, mpg] of [40, 50, 55, 70].entries()) {
-    await owner.settings.saveCar({
+    await owner.comparison.saveCar({
       slot: index + 1,
       category: 'economy',
       label: 'Car',
       mpg,
     });
   }
-  await owner.settings.deleteCar(5);
+  await owner.comparison.deleteCar(5);
   expect((await owner.report()).cars.map(car => car.gasCents)).toEqual([
     97500, 78000, 70909, 55714,
   ]);

@@ -1,6 +1,6 @@
 import atlas from 'us-atlas/states-10m.json';
 import { FUEL_REGIONS } from '@/config/fuelRegions';
-import { suggestRegion } from '@/engine/regions';
+import { suggestRegion } from '@/engine/gas/regions';
 
 const suggestionAt = (lat, lon) => suggestRegion([{ lat, lon, sessions: 1 }]);
 

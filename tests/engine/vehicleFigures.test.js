@@ -1,5 +1,5 @@
 import { HOUR } from '@/config/constants';
-import { groupIntoDots } from '@/engine/places';
+import { groupIntoDots } from '@/engine/dots';
 import { charge, daysAgo, drive, NOW, stateOf, VIN } from '../support/records';
 import { setUpWorld } from '../support/testOwner';
 

@@ -51,13 +51,13 @@ test('a database of the first format opens whole', async () => {
     (await owner.sessions()).map(session => [
       session.costOrigin,
       session.costCents,
-      session.flagged,
+      session.needsReview,
     ]),
   ).toEqual([
-    ['source', 1960, 0],
-    ['owner', 900, 0],
-    ['rate', 250, 1],
-    ['estimated', 800, 0],
+    ['source', 1960, false],
+    ['override', 900, false],
+    ['rate', 250, true],
+    ['estimated', 800, false],
   ]);
   expect((await owner.overview()).settings).toMatchObject({
     units: 'km',
@@ -107,7 +107,6 @@ test.each([
 
 test('a migration that fails changes nothing', async () => {
   copyFileSync(join(FIXTURES, 'format-1.sqlite'), path());
-  const released = MIGRATIONS.length;
   MIGRATIONS.push(['DELETE FROM drives', 'CREATE TABLE drives (again)']);
   await expect(
     openDatabase(file()).finally(() => MIGRATIONS.pop()),
@@ -117,7 +116,7 @@ test('a migration that fails changes nothing', async () => {
       raw.pragma('user_version', { simple: true }),
       raw.prepare('SELECT count(*) FROM drives').pluck().get(),
     ]),
-  ).toEqual([released, 2]);
+  ).toEqual([1, 2]);
 });
 
 test('a full disk rolls the window back and says so', async () => {
@@ -150,7 +149,7 @@ test("a provider's and an owner's text is stored as text", async () => {
     last_state: { display_name: text },
     drives: [{ ...dailyHistory(1).drives[0], id: text }],
   });
-  await owner.settings.saveCar({
+  await owner.comparison.saveCar({
     slot: 1,
     category: 'suv',
     label: text,

@@ -40,7 +40,7 @@ async function setUpAccount() {
       { vehicleToken: TOKEN, fuelKey: FUEL_KEY },
       new AbortController().signal,
     );
-  await app.workspace().settings.selectVehicles([VIN]);
+  await app.workspace().vehicles.select([VIN]);
 }
 
 beforeEach(() => {
@@ -86,7 +86,7 @@ test('S7: deleting during a sync stops it, and nothing is written afterwards', a
   };
   expect((await app.workspace().sync.run()).outcome).toBe('cancelled');
   await erased;
-  expect((await app.workspace().settings.overview()).vehicles).toEqual([]);
+  expect((await app.workspace().overview()).vehicles).toEqual([]);
   expect(onDisk(...PERSONAL)).toEqual([false, false, false]);
 });
 

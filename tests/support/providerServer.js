@@ -1,6 +1,8 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import { answerAsEia, answerAsTessie } from '@/api/local/replies';
+import { parse } from 'node:querystring';
+import { answerAsEia } from '@/api/local/eiaReplies';
+import { answerAsTessie } from '@/api/local/replies';
 
 export const TOKEN = 'tessie-token-MARK-7f3a91';
 export const FUEL_KEY = 'eiakeyMARK4c1d77e2b0';
@@ -109,7 +111,7 @@ async function listen(world, provider, ordinaryReply) {
       method,
       headers,
       path: url.pathname,
-      query: Object.fromEntries(url.searchParams),
+      query: { ...parse(url.search.slice(1)) },
     };
     world.requests.push(request);
     const reply =

@@ -3,8 +3,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createHttpSources } from '@/api/httpSources';
 import { RATE_LIMIT_WAIT } from '@/config/syncLimits';
-import { openDatabase } from '@/db/database';
 import { systemClock } from '@/services/clock';
+import { openStoredData } from '@/services/upgrade';
 import { createWorkspace } from '@/services/workspace';
 import { FUEL_KEY, startProviders, TOKEN } from './providerServer';
 import { flatPrices, NOW, vehicle, VIN } from './records';
@@ -41,7 +41,7 @@ export async function openOwner(
     ...parts
   } = {},
 ) {
-  const db = await openDatabase(file);
+  const db = await openStoredData(file);
   const all = {
     db: wrapDb(db),
     secrets: memorySecrets({ vehicleToken: TOKEN, fuelKey: FUEL_KEY }),
@@ -58,7 +58,6 @@ export async function openOwner(
       workspace.reports.working(vin, period),
     sessions: (vin = VIN) =>
       workspace.lists.sessionPage(vin, 'forever', { size: 10000 }),
-    overview: workspace.settings.overview,
     reread: () => workspace.sync.requestReread().then(workspace.sync.run),
     close: () => workspace.sync.stop().then(db.close),
   };

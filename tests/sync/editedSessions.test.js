@@ -16,12 +16,12 @@ async function flagsAfter(stored, typed, ...laterLists) {
     await owner.sync.run();
   }
   const flagged = await Promise.all(
-    (await owner.overview()).flaggedSessions.map(owner.lists.session),
+    (await owner.overview()).sessionsToReview.map(owner.lists.session),
   );
   return {
     owner,
     flags: Object.fromEntries(
-      flagged.map(one => [one.id, one.typedCosts.map(cost => cost.typedCents)]),
+      flagged.map(one => [one.id, one.reviews.map(cost => cost.overrideCents)]),
     ),
   };
 }
@@ -91,7 +91,7 @@ test.each([
     expect(flags).toEqual({ A: [900] });
     await settle(owner.costEdits);
     await owner.reread();
-    expect((await owner.overview()).flaggedSessions).toEqual([]);
+    expect((await owner.overview()).sessionsToReview).toEqual([]);
     expect((await owner.report()).evCents).toBe(evCents);
   },
 );

@@ -69,12 +69,12 @@ test('a deselected vehicle is not synced, keeps its data, and catches up', async
   ]);
   const owner = await world.owner();
   await owner.sync.run();
-  await owner.settings.selectVehicles([second.vin]);
+  await owner.vehicles.select([second.vin]);
   first.charges.push(charge(NOW + DAY, 10));
   owner.clock.time += 400 * DAY;
   await owner.sync.run();
   expect((await owner.report()).sessions).toBe(10);
-  await owner.settings.selectVehicles([first.vin]);
+  await owner.vehicles.select([first.vin]);
   await owner.sync.run();
   expect((await owner.report()).sessions).toBe(11);
 });
@@ -90,7 +90,7 @@ test('only one sync runs at a time', async () => {
 
 test.each([
   ['removing the token', owner => owner.keys.remove('vehicleToken')],
-  ['deselecting the vehicle', owner => owner.settings.selectVehicles([])],
+  ['deselecting the vehicle', owner => owner.vehicles.select([])],
 ])('%s cancels the sync', async (_name, change) => {
   world.providers.vehicles = [vehicle(dailyHistory(10))];
   const owner = await world.owner();

@@ -122,7 +122,7 @@ const storedIn = ({ owner }, list) =>
   owner.db.read(reader =>
     reader.all(
       `SELECT CAST(id AS INTEGER) AS id, started_at / 1000 AS started_at, ended_at / 1000 AS ended_at,
-        ${STORED[list.kind]} WHERE replaced = 0 ORDER BY 1`,
+        ${STORED[list.kind]} WHERE left_out = 0 ORDER BY 1`,
     ),
   );
 const asStored = list =>
@@ -205,7 +205,7 @@ const PLAY = {
 
   async type({ owner, typed }, { pick, usd }) {
     const sessions = (await owner.sessions()).filter(
-      session => !session.flagged,
+      session => !session.needsReview,
     );
     if (sessions.length > 0) {
       const session = sessions[pick % sessions.length];
@@ -234,7 +234,7 @@ async function expectThePromise(game) {
     (await game.owner.sessions()).map(game.owner.lists.session),
   );
   const shownAsTyped = sessions.flatMap(session =>
-    session.typedCosts.map(cost => cost.typedSessionId),
+    session.reviews.map(cost => cost.overriddenSessionId),
   );
   const lostEdits = [...game.typed.keys()].filter(
     id =>

@@ -1,7 +1,8 @@
 import { createFuelSource, EIA } from '../fuelSource';
 import ProviderError from '../ProviderError';
 import { createVehicleSource, TESSIE } from '../vehicleSource';
-import { answerAsEia, answerAsTessie } from './replies';
+import { answerAsEia } from './eiaReplies';
+import { answerAsTessie } from './replies';
 
 // A fault is an HTTP status, 'timeout' or 'no-network'.
 function raise(provider, fault) {

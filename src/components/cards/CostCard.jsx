@@ -7,10 +7,15 @@ import {
   TouchableRipple,
   useTheme,
 } from 'react-native-paper';
-import { PERIODS } from '@/config/constants';
 import { CORNER, GUTTER, TOUCH_TARGET } from '@/config/theme';
 import { useUnits } from '@/hooks/useOverview';
-import { costPerDistance, dateRange, distance, dollars } from '@/utils/format';
+import {
+  costPerDistance,
+  dateRange,
+  distance,
+  dollars,
+  periodTitle,
+} from '@/utils/format';
 
 export default function CostCard({ report }) {
   const { colors } = useTheme();
@@ -25,7 +30,7 @@ export default function CostCard({ report }) {
     >
       <View accessible style={styles.total}>
         <Text variant="bodyMedium" style={muted}>
-          Charging cost, {PERIODS[report.period].name}
+          Charging cost, {periodTitle(report.period)}
           {report.complete ? '' : ' (so far)'}
         </Text>
         <Text
@@ -44,7 +49,7 @@ export default function CostCard({ report }) {
             ` at ${costPerDistance(report.evCentsPerMile, units)}`}
         </Text>
         <Text variant="bodySmall" style={muted}>
-          {dateRange(report.range)}
+          {dateRange(report.period.range)}
         </Text>
       </View>
       {report.estimatedCents > 0 && (

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Notice from '@/components/common/Notice';
 import { BLOCKER_REASONS, TOKEN_REFUSED } from '@/config/wording';
 import {
-  useFlaggedSessions,
+  useSessionsToReview,
   useHasKey,
   useSettings,
 } from '@/hooks/useOverview';
@@ -74,7 +74,7 @@ export default function StatusNotices() {
   const { fuelKeyRefused } = useSettings();
   const hasKey = useHasKey();
   const { vehicle } = useVehicleChoice();
-  const flagged = useFlaggedSessions().filter(
+  const toReview = useSessionsToReview().filter(
     session => session.vin === vehicle.vin,
   );
   const openKeys = () => navigation.navigate('Keys');
@@ -98,16 +98,16 @@ export default function StatusNotices() {
           Tessie no longer lists this vehicle. Its history is kept.
         </Notice>
       )}
-      {flagged.length > 0 && (
+      {toReview.length > 0 && (
         <Notice
           icon="flag-outline"
           actions={{
             Review: () =>
-              navigation.navigate('Charges', { session: flagged[0] }),
+              navigation.navigate('Charges', { session: toReview[0] }),
           }}
         >
           Tessie merged or split charging that you had edited:{' '}
-          {counted(flagged.length, 'session')} to check.
+          {counted(toReview.length, 'session')} to check.
         </Notice>
       )}
     </>

@@ -1,4 +1,5 @@
 import firstFormat from './001-first-format';
+import secondFormat from './002';
 
 // A migration's place in this list is its format number. Released ones never change.
-export default [firstFormat];
+export default [firstFormat, secondFormat];

@@ -16,12 +16,12 @@ export default function ChargeRow({
   const kind = session.isSupercharger ? 'lightning-bolt' : 'power-plug-outline';
   return (
     <ListRow
-      icon={session.flagged ? 'flag-outline' : kind}
-      alert={Boolean(session.flagged)}
+      icon={session.needsReview ? 'flag-outline' : kind}
+      alert={session.needsReview}
       title={dayTime(session.startedAt)}
       detail={`${energy(session.energyAddedKwh)} · ${batteryChange(session)} · ${duration(session)}`}
       value={dollars(session.costCents)}
-      valueNote={session.flagged ? 'check cost' : note}
+      valueNote={session.needsReview ? 'check cost' : note}
       onPress={onPress}
     />
   );

@@ -11,9 +11,9 @@ export default function OverrideForm({ session, onDone }) {
     schema: overrideSchema,
     defaultValues: {
       usd:
-        session.ownerCents === null
+        session.overrideCents === null
           ? ''
-          : (session.ownerCents / 100).toFixed(2),
+          : (session.overrideCents / 100).toFixed(2),
     },
     save: ({ usd }) => setOverride(session, usd).then(onDone),
   });

@@ -6,7 +6,7 @@ import FactLine from '@/components/common/FactLine';
 import FailureText from '@/components/common/FailureText';
 import Notice from '@/components/common/Notice';
 import { COST_ORIGINS } from '@/config/wording';
-import { hasPosition } from '@/engine/places';
+import { hasPosition } from '@/engine/cost/places';
 import useAction from '@/hooks/useAction';
 import { useCostEdits } from '@/hooks/useEdits';
 import * as show from '@/utils/format';
@@ -41,11 +41,11 @@ function Cost({ cost }) {
   );
 }
 
-const typedBefore = typedCosts =>
-  typedCosts
+const overridesBefore = reviews =>
+  reviews
     .map(
-      typed =>
-        `You typed ${show.dollars(typed.typedCents)} for ${show.dateTime(typed.typedStartedAt)}.`,
+      review =>
+        `You typed ${show.dollars(review.overrideCents)} for ${show.dateTime(review.overriddenStartedAt)}.`,
     )
     .join('\n');
 
@@ -55,10 +55,10 @@ export default function SessionDetails({ session, onEdit }) {
   return (
     <>
       <Cost cost={session.cost} />
-      {session.typedCosts.length > 0 && (
+      {session.reviews.length > 0 && (
         <Notice
           icon="flag-outline"
-          detail={typedBefore(session.typedCosts)}
+          detail={overridesBefore(session.reviews)}
           actions={{
             'Confirm this cost': () =>
               perform(() => edits.confirmCost(session)),
@@ -102,7 +102,7 @@ export default function SessionDetails({ session, onEdit }) {
       <ActionButton onPress={() => onEdit('override')}>
         Override cost
       </ActionButton>
-      {session.ownerCents !== null && (
+      {session.overrideCents !== null && (
         <ActionButton
           mode="outlined"
           onPress={() => perform(() => edits.removeOverride(session))}

@@ -10,7 +10,7 @@ import { usePeriodChoice, useVehicleChoice } from '@/hooks/useView';
 import * as show from '@/utils/format';
 
 const ORIGIN_LABELS = {
-  owner: 'Costs that you typed',
+  override: 'Costs that you typed',
   rate: 'At your rates',
   source: 'From Tessie',
   estimated: 'Estimated',
@@ -119,7 +119,7 @@ export default function Working() {
         {working => (
           <>
             <Caption variant="bodyMedium">
-              {vehicle.displayName}, {show.dateRange(working.range)}
+              {vehicle.displayName}, {show.dateRange(working.period.range)}
             </Caption>
             <Driving working={working} />
             <Charging working={working} />

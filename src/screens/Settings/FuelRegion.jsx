@@ -5,7 +5,7 @@ import ChoiceRow from '@/components/common/ChoiceRow';
 import FailureText from '@/components/common/FailureText';
 import StackPage from '@/components/layout/StackPage';
 import { FUEL_REGIONS } from '@/config/fuelRegions';
-import { fuelSeries } from '@/engine/regions';
+import { fuelSeries } from '@/engine/gas/regions';
 import useAction from '@/hooks/useAction';
 import { useSettingsEdits } from '@/hooks/useEdits';
 import { useSettings } from '@/hooks/useOverview';

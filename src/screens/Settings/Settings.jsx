@@ -7,7 +7,7 @@ import RadioGroup from '@/components/common/RadioGroup';
 import StackPage from '@/components/layout/StackPage';
 import { FUEL_GRADES } from '@/config/constants';
 import { FUEL_REGIONS } from '@/config/fuelRegions';
-import { fuelSeries } from '@/engine/regions';
+import { fuelSeries } from '@/engine/gas/regions';
 import useAction from '@/hooks/useAction';
 import { useSettingsEdits } from '@/hooks/useEdits';
 import { useComparisonCars, useHasKey, useSettings } from '@/hooks/useOverview';

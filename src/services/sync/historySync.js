@@ -7,14 +7,14 @@ import {
   afterCatchUpWindow,
   afterPassWindow,
   beginSync,
-} from '@/engine/syncProgress';
+} from '@/engine/sync/syncProgress';
 import {
   firstStride,
   overlappingEnd,
   strideAfterFull,
   strideAfterRead,
   windowBefore,
-} from '@/engine/syncWindows';
+} from '@/engine/sync/syncWindows';
 import { planWindow } from './planWindow';
 
 /** Reads one vehicle's drives and charges in windows, newest first. */

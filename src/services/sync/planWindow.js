@@ -1,17 +1,16 @@
 import { WINDOW_OVERLAP } from '@/config/syncLimits';
 import {
+  markSessionsCounted,
   markSessionsReplaced,
-  putSessions,
   readSessionTimes,
 } from '@/db/chargeSessions';
 import { readOverrides } from '@/db/costOverrides';
 import { putReviews, readReviews } from '@/db/costReviews';
 import { markDrivesReplaced, putDrives, readDriveTimes } from '@/db/drives';
 import { dropSkipped, putSkipped, readSkipped } from '@/db/skippedRecords';
-import { reviewsAfter } from '@/engine/costReviews';
-import { reconcile } from '@/engine/reconcile';
-import { sessionCost } from '@/engine/sessionCost';
-import { readPricing } from '../pricing';
+import { reviewsAfter } from '@/engine/sync/reviews';
+import { reconcile } from '@/engine/sync/reconcile';
+import { storeSessions } from '../costs/pricing';
 
 async function reconcileStored(reader, readTimes, vin, window, reply) {
   // A returned record may have started before the window, or have moved into it.
@@ -53,22 +52,17 @@ async function planSkipped(reader, vin, kind, window, reply) {
 }
 
 async function planSessions(reader, vin, sessions, reshapes) {
-  const pricing = await readPricing(reader);
-  const overrides = await readOverrides(reader, vin);
-  const ownerCents = new Map(
-    overrides.map(typed => [typed.sessionId, typed.typedCents]),
-  );
-  const priced = sessions.map(session => ({
-    session,
-    cost: sessionCost(
-      { ...session, ownerCents: ownerCents.get(session.id) ?? null },
-      pricing,
-    ),
-  }));
-  const typedCosts = [...overrides, ...(await readReviews(reader, vin))];
+  const overrides = [
+    ...(await readOverrides(reader, vin)),
+    ...(await readReviews(reader, vin)),
+  ];
   return [
-    putSessions(vin, priced),
-    putReviews(vin, reviewsAfter(reshapes, typedCosts)),
+    storeSessions(vin, sessions),
+    markSessionsCounted(
+      vin,
+      sessions.map(session => session.id),
+    ),
+    putReviews(vin, reviewsAfter(reshapes, overrides)),
   ];
 }
 

@@ -1,5 +1,4 @@
 import ProviderError from '@/api/ProviderError';
-import { FUEL_HEAD_START } from '@/config/syncLimits';
 import { putSettings } from '@/db/settings';
 import { openVehicleSource } from '../openVehicleSource';
 import { syncBatteryHealth, syncVehicleList } from './accountSync';
@@ -27,24 +26,13 @@ function createAttempts() {
   };
 }
 
-// A slow fuel source gets a moment, then finishes alongside the older history.
-async function briefly(work, clock) {
-  const done = new AbortController();
-  await Promise.race([work, clock.sleep(FUEL_HEAD_START, done.signal)]);
-  done.abort();
-}
-
 export async function runSync(parts) {
-  const { secrets, sources, clock, signal, selectsFirstVehicles } = parts;
+  const { secrets, sources, signal, selectsFirstVehicles } = parts;
   const context = createSyncContext(parts);
   const { attempt, problems } = createAttempts();
   const fuelAttempts = createAttempts();
   const fuel = createFuelSync(context, { secrets, sources, signal });
-  const fuelWork = [];
-  const startFuel = () =>
-    fuelWork.push(fuelAttempts.attempt(fuel.updatePrices));
-
-  startFuel();
+  const recentFuel = fuelAttempts.attempt(fuel.readRecent);
   const account = await attempt(async () => {
     const source = await openVehicleSource(parts, signal);
     return {
@@ -61,27 +49,24 @@ export async function runSync(parts) {
       caughtUp.push(history);
     });
   }
-  await attempt(fuel.suggestRegion);
-  startFuel();
   if (account?.vins.length) {
     await attempt(() => syncBatteryHealth(context, account.source));
   }
 
-  const unfinished = caughtUp.filter(history => !history.isFinished());
-  if (unfinished.length > 0) {
-    await briefly(Promise.all(fuelWork), clock);
-    for (const history of unfinished) {
-      await attempt(history.finishPass);
-    }
-    await attempt(fuel.suggestRegion);
-    startFuel();
+  for (const history of caughtUp) {
+    await attempt(history.finishPass);
   }
   if (problems.length === 0 && caughtUp.length > 0) {
     await attempt(() =>
       context.write(() => [putSettings({ lastSyncAt: context.now })]),
     );
   }
-  await Promise.all(fuelWork);
+  await recentFuel;
+  if (fuelAttempts.problems.length === 0) {
+    await fuelAttempts.attempt(() =>
+      fuel.readRest({ historyWasReread: false }),
+    );
+  }
 
   // A refused token needs the owner, so it is the failure to show.
   const problem =

@@ -14,14 +14,14 @@ export const openWorkspace = createAsyncThunk(
   'storage/open',
   async (way, { extra: { app } }) => ({
     ...(await app[way]()),
-    overview: await app.workspace().settings.overview(),
+    overview: await app.workspace().overview(),
   }),
   { serializeError: asFailure },
 );
 
 export const refreshOverview = createAsyncThunk(
   'storage/refreshOverview',
-  (_, { extra: { app } }) => app.workspace().settings.overview(),
+  (_, { extra: { app } }) => app.workspace().overview(),
   {
     serializeError: asFailure,
     condition: (_, { getState }) => getState().storage.phase === 'ready',

@@ -1,5 +1,5 @@
 import { sum } from 'd3-array';
-import { centsForGas } from './money';
+import { centsForGas } from '../money';
 
 export const centsPerMile = (cents, miles) =>
   cents !== null && miles > 0 ? cents / miles : null;

@@ -1,5 +1,5 @@
-import { startOfDay } from './calendar';
-import { centsForEnergy, toCents } from './money';
+import { startOfDay } from '../calendar';
+import { centsForEnergy, toCents } from '../money';
 import { hasPosition, isSamePlace } from './places';
 
 /** When a place rate takes effect, in the phone's present time zone. */
@@ -40,8 +40,8 @@ const metered = (origin, kwh, usdPerKwh) => ({
 
 /** The first cost that applies. Zero is a value; only null is a blank. */
 export function sessionCost(session, { rates, defaultKwhPrice }) {
-  if (session.ownerCents !== null) {
-    return { origin: 'owner', cents: session.ownerCents };
+  if (session.overrideCents !== null) {
+    return { origin: 'override', cents: session.overrideCents };
   }
   const addedKwh = Math.max(session.energyAddedKwh, 0);
   const rate = rateFor(session, rates);
@@ -52,7 +52,11 @@ export function sessionCost(session, { rates, defaultKwhPrice }) {
       rate.usdPerKwh,
     );
   }
-  if (session.sourceCost !== null) {
+  // Tessie has no way to say "not priced" but 0. Only a Supercharger's 0 is a bill.
+  if (
+    session.sourceCost ||
+    (session.sourceCost === 0 && session.isSupercharger)
+  ) {
     return { origin: 'source', cents: toCents(session.sourceCost) };
   }
   return metered('estimated', addedKwh, defaultKwhPrice);

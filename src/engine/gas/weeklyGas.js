@@ -1,5 +1,5 @@
-import { dayKey } from './calendar';
-import { mileDollars } from './money';
+import { dayKey } from '../calendar';
+import { mileDollars } from '../money';
 
 /**
  * Prices each span's miles at its week's pump price or, without one, at the

@@ -9,8 +9,8 @@ import { dropReviews } from '@/db/costReviews';
 import { dropRate, putRates } from '@/db/placeRates';
 import { putSettings } from '@/db/settings';
 import { toCents } from '@/engine/money';
-import { rateToSave } from '@/engine/sessionCost';
-import { readPriced, readPricing, repriced, repricedAround } from './pricing';
+import { rateToSave } from '@/engine/cost/sessionCost';
+import { readPricing, repriced, repricedAround } from './pricing';
 
 async function requireSession(reader, key) {
   const session = await readSession(reader, key);
@@ -22,10 +22,12 @@ async function requireSession(reader, key) {
   return session;
 }
 
-async function planOverride(reader, key, ownerCents) {
-  const session = { ...(await requireSession(reader, key)), ownerCents };
+async function planOverride(reader, key, overrideCents) {
+  const session = { ...(await requireSession(reader, key)), overrideCents };
   return [
-    ownerCents === null ? dropOverride(key) : putOverride(key, ownerCents),
+    overrideCents === null
+      ? dropOverride(key)
+      : putOverride(key, overrideCents),
     dropReviews(key),
     putSessionCosts(repriced([session], await readPricing(reader))),
   ];
@@ -55,7 +57,7 @@ export const createCostEditService = ({ db }) => ({
   confirmCost: key => db.write(() => [dropReviews(key)]),
 
   previewRate: (key, terms) =>
-    readPriced(db, async reader => {
+    db.read(async reader => {
       const { changes } = await planRate(reader, key, terms);
       return {
         sessions: changes.length,

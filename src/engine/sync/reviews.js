@@ -4,23 +4,23 @@ const isMergeOrSplit = ({ before, after, others }) =>
 
 /**
  * Flags each session that remains after a merge or split with every cost that
- * the owner typed on the sessions in it. `typedCosts` holds a session's own
+ * the owner typed on the sessions in it. `overrides` holds a session's own
  * override and those that it is already flagged with.
  */
-export function reviewsAfter(reshapes, typedCosts) {
+export function reviewsAfter(reshapes, overrides) {
   return reshapes
     .filter(isMergeOrSplit)
     .flatMap(({ before, after, others }) => {
       const remainingIds = [...others, ...(after ? [after] : [])].map(
         session => session.id,
       );
-      return typedCosts
+      return overrides
         .filter(
           ({ sessionId }) =>
             sessionId === before.id || remainingIds.includes(sessionId),
         )
-        .flatMap(typed =>
-          remainingIds.map(sessionId => ({ ...typed, sessionId })),
+        .flatMap(override =>
+          remainingIds.map(sessionId => ({ ...override, sessionId })),
         );
     });
 }

@@ -1,0 +1,77 @@
+// The app's main records. Instants are Unix milliseconds, days are 'YYYY-MM-DD',
+// distances are miles, and a flag is a boolean everywhere outside SQL.
+
+/**
+ * @typedef {object} Vehicle
+ * @property {string} vin
+ * @property {string} displayName
+ * @property {string} model
+ * @property {?number} year
+ * @property {boolean} isDriver The account only drives it, so Tesla's bills go elsewhere.
+ */
+
+/**
+ * @typedef {object} Drive
+ * @property {string} id Tessie's, unique only within a vehicle.
+ * @property {number} startedAt
+ * @property {number} endedAt
+ * @property {number} distanceMi
+ * @property {?number} energyUsedKwh Can be negative.
+ * @property {?number} startOdometerMi
+ * @property {?number} endOdometerMi
+ * @property {?number} startPct Battery level, 0 to 100.
+ * @property {?number} endPct
+ * @property {?number} startLat Degrees. A latitude and its longitude are null together.
+ * @property {?number} startLon
+ * @property {?number} endLat
+ * @property {?number} endLon
+ */
+
+/**
+ * A charging session, as Tessie tells it.
+ *
+ * @typedef {object} Session
+ * @property {string} id Tessie's, unique only within a vehicle.
+ * @property {number} startedAt
+ * @property {number} endedAt
+ * @property {?number} lat Degrees. Null together with `lon`.
+ * @property {?number} lon
+ * @property {number} energyAddedKwh What reached the battery. Can be negative.
+ * @property {?number} energyUsedKwh What came from the wall.
+ * @property {?number} startPct Battery level, 0 to 100.
+ * @property {?number} endPct
+ * @property {?number} odometerMi
+ * @property {boolean} isSupercharger
+ * @property {boolean} isFastCharger
+ * @property {?string} savedLocation The owner's label for the place in Tessie.
+ * @property {?string} town
+ * @property {?number} sourceCost Dollars, as sent.
+ */
+
+/**
+ * A Session as it is read back.
+ *
+ * @typedef {Session & StoredCost} StoredSession
+ *
+ * @typedef {object} StoredCost
+ * @property {string} vin
+ * @property {?number} overrideCents What the owner typed.
+ * @property {number} costCents
+ * @property {'override'|'rate'|'source'|'estimated'} costOrigin
+ * @property {boolean} needsReview It took the place of a session with an override.
+ */
+
+/**
+ * @typedef {object} Range
+ * @property {number} from The first instant inside.
+ * @property {number} to The first instant outside.
+ */
+
+/**
+ * @typedef {'3M'|'1Y'|'forever'|{ firstDay: string, lastDay: string }} PeriodChoice
+ *
+ * @typedef {object} Period A PeriodChoice, resolved for one vehicle at one moment.
+ * @property {'3M'|'1Y'|'forever'|'dates'} name
+ * @property {Range} range
+ * @property {boolean} openEnded It also means whatever lies outside `range`, read or not.
+ */

@@ -1,0 +1,90 @@
+import StorageError from './StorageError';
+
+// op-sqlite's phone, Node and web builds differ. What suits all three: async
+// calls, one statement each, plain `?`, no booleans, reads that start with SELECT.
+
+const LONGEST_HOLD_MS = 12;
+const WRITTEN_TABLE = /^\s*(?:INSERT.*?INTO|UPDATE|DELETE FROM)\s+(\w+)/;
+
+export const failingAs = kind => cause => {
+  throw StorageError.from(cause, kind);
+};
+
+/** Reads and transactions on one of op-sqlite's connections. */
+export function wrapConnection(connection) {
+  let heldSince = Date.now();
+
+  // Statements that answer at once would chain into one long hold on the thread.
+  async function execute(kind, sql, params = []) {
+    if (Math.abs(Date.now() - heldSince) > LONGEST_HOLD_MS) {
+      await new Promise(resolve => setTimeout(resolve, 0));
+      heldSince = Date.now();
+    }
+    return connection.execute(sql, params).catch(failingAs(kind));
+  }
+
+  const all = async (sql, params) => (await execute('read', sql, params)).rows;
+  const one = async (sql, params) => (await all(sql, params))[0] ?? null;
+  const reader = {
+    all,
+    one,
+    // Many small values reach JavaScript far faster as one JSON text than as rows.
+    json: async (sql, params) => JSON.parse((await one(sql, params)).json),
+  };
+
+  async function inTransaction(kind, begin, work) {
+    heldSince = Date.now();
+    await execute(kind, begin);
+    try {
+      const result = await work();
+      await execute(kind, 'COMMIT');
+      return result;
+    } catch (error) {
+      // After a full disk SQLite has rolled back by itself, and refuses a second time.
+      await Promise.allSettled([connection.execute('ROLLBACK')]);
+      throw error;
+    }
+  }
+
+  async function carryOut(plan, changedTables) {
+    const steps = [plan];
+    while (steps.length > 0) {
+      const step = steps.shift();
+      if (typeof step === 'function') {
+        steps.unshift(...(await step(reader)));
+        continue;
+      }
+      const [sql, rows] = step;
+      const table = WRITTEN_TABLE.exec(sql)?.[1];
+      for (const params of rows) {
+        await execute('write', sql, params);
+      }
+      // The web build reports no count of its own.
+      if (table && rows.length > 0 && (await hasChangedRows())) {
+        changedTables.add(table);
+      }
+    }
+    return [...changedTables];
+  }
+
+  let changesSoFar = 0;
+  async function hasChangedRows() {
+    const before = changesSoFar;
+    changesSoFar = (await one('SELECT total_changes() AS count')).count;
+    return changesSoFar > before;
+  }
+
+  return {
+    reader,
+    run: statement => connection.execute(statement),
+    read: query => inTransaction('read', 'BEGIN', () => query(reader)),
+    /** Resolves to the tables in which a row changed. */
+    write: plan =>
+      inTransaction('write', 'BEGIN IMMEDIATE', async () => {
+        await hasChangedRows();
+        return carryOut(plan, new Set());
+      }),
+    close: () =>
+      connection.closeAsync ? connection.closeAsync() : connection.close(),
+  };
+}

@@ -25,6 +25,9 @@ const permissionsOf = element =>
 
 const manifest = readManifest(`${MAIN}/AndroidManifest.xml`);
 const [application] = manifest.application;
+const [extractionRules] = readXml(
+  `${MAIN}/res/${application['android:dataExtractionRules'].slice(1)}.xml`,
+)['data-extraction-rules'];
 const gradle = readCode('android/app/build.gradle');
 const mainActivity = readCode(`${SOURCES}/MainActivity.kt`);
 
@@ -42,7 +45,7 @@ describe('the Android project', () => {
     );
   });
 
-  test.each(projectFiles('android/*.xml'))('%s parses', file => {
+  test.each(projectFiles('android', /\.xml$/))('%s parses', file => {
     expect(() => readXml(file)).not.toThrow();
   });
 
@@ -55,7 +58,7 @@ describe('the Android project', () => {
           )
         : `@${type}/${path.parse(file).name}`;
     });
-    const named = projectFiles(`${MAIN}/*.xml`)
+    const named = projectFiles(MAIN, /\.xml$/)
       .flatMap(file => JSON.stringify(readXml(file)).match(/@\w+\/\w+/g) ?? [])
       // These come with AppCompat.
       .filter(name => !name.includes('/abc_'));
@@ -81,6 +84,20 @@ describe('the Android project', () => {
     );
   });
 
+  test('refuses a release with no upload key, naming what to set', () => {
+    const [, required] = gradle.match(/missingUploadSettings = \[([^\]]+)\]/);
+    const [, used] = gradle.match(/upload \{([^}]+)\}/);
+    const [, release] = gradle.match(/release \{([\s\S]+?)minifyEnabled/);
+
+    expect(required.match(/EV_\w+/g)).toEqual(used.match(/EV_\w+/g));
+    expect(release.match(/signingConfigs\.\w+/g)).toEqual([
+      'signingConfigs.upload',
+    ]);
+    expect(gradle).toMatch(
+      /"preReleaseBuild" && !hasUploadKey[^}]*throw new GradleException\(.*missingUploadSettings/,
+    );
+  });
+
   test('sets up screens and the back button for React Navigation', () => {
     expect(mainActivity).toMatch(
       /fragmentFactory = RNScreensFragmentFactory\(\)\s+super\.onCreate/,
@@ -91,7 +108,7 @@ describe('the Android project', () => {
 
 describe('privacy on Android', () => {
   test('asks for the network and nothing else', () => {
-    const asked = projectFiles('android/*/AndroidManifest.xml')
+    const asked = projectFiles('android', /AndroidManifest\.xml$/)
       .flatMap(file => permissionsOf(readManifest(file)))
       .filter(permission => !isRemoved(permission));
     expect(asked.map(nameOf).sort()).toEqual(NEEDED_PERMISSIONS);
@@ -133,14 +150,25 @@ describe('privacy on Android', () => {
     expect(application['android:allowBackup']).toBe('false');
   });
 
-  test.each(['cloud-backup', 'device-transfer'])('gives %s nothing', route => {
-    const resource = application['android:dataExtractionRules'].slice(1);
-    const [rules] = readXml(`${MAIN}/res/${resource}.xml`)[
-      'data-extraction-rules'
-    ];
+  test('gives cloud backup nothing', () => {
     const domains = ['root', 'file', 'database', 'sharedpref', 'external'];
-    expect(rules[route]).toEqual([
+    expect(extractionRules['cloud-backup']).toEqual([
       { exclude: domains.map(domain => ({ domain, path: '.' })) },
+    ]);
+  });
+
+  test("gives a new phone the database's folder and nothing else", () => {
+    const [, location] = readCode('src/services/phoneParts.js').match(
+      /location: '(\w+)'/,
+    );
+    // op-sqlite puts a relative location under Android's database folder.
+    expect(
+      readCode(
+        'node_modules/@op-engineering/op-sqlite/android/src/main/java/com/op/sqlite/OPSQLiteBridge.kt',
+      ),
+    ).toContain('context.getDatabasePath(');
+    expect(extractionRules['device-transfer']).toEqual([
+      { include: [{ domain: 'database', path: location }] },
     ]);
   });
 
@@ -150,7 +178,7 @@ describe('privacy on Android', () => {
     );
     expect(application['android:networkSecurityConfig']).toBeUndefined();
     expect(gradle).not.toContain('usesCleartextTraffic');
-    expect(projectFiles('android/*/AndroidManifest.xml')).toHaveLength(1);
+    expect(projectFiles('android', /AndroidManifest\.xml$/)).toHaveLength(1);
   });
 
   test('starts React Native with no HTTP cache and no redirects', () => {

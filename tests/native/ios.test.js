@@ -17,8 +17,10 @@ const XCODE_PROJECT = 'ios/EvCostTracker.xcodeproj';
 
 const info = plist.parse(readText(`${SOURCES}/Info.plist`));
 const appDelegate = readCode(`${SOURCES}/AppDelegate.swift`);
+const sceneDelegate = readCode(`${SOURCES}/SceneDelegate.swift`);
+// iOS connects the scene only after this method has returned.
 const [, beforeReactNativeStarts] = appDelegate.match(
-  /didFinishLaunchingWithOptions([\s\S]*)factory\.startReactNative/,
+  /didFinishLaunchingWithOptions([\s\S]*?)return true/,
 );
 
 const { project } = xcode
@@ -46,14 +48,16 @@ function filesUnder(id, parentFolder) {
 }
 
 const pathById = new Map(filesUnder(root.mainGroup, 'ios'));
-const resources = resolveAll(
-  phases.find(({ isa }) => isa === 'PBXResourcesBuildPhase').files,
-).map(({ fileRef }) => pathById.get(fileRef));
+const filesOfPhase = kind =>
+  resolveAll(phases.find(({ isa }) => isa === kind).files).map(({ fileRef }) =>
+    pathById.get(fileRef),
+  );
+const resources = filesOfPhase('PBXResourcesBuildPhase');
 
 describe('the iOS project', () => {
   test('has the name, id and version of the app', () => {
     expect(info.CFBundleDisplayName).toBe(APP.displayName);
-    expect(appDelegate).toContain(`withModuleName: "${APP.name}"`);
+    expect(sceneDelegate).toContain(`withModuleName: "${APP.name}"`);
     expect(
       configurationsOf(target).map(({ name, buildSettings }) => [
         name,
@@ -66,16 +70,12 @@ describe('the iOS project', () => {
     ]);
   });
 
-  test.each(
-    projectFiles(
-      'ios/*.plist',
-      'ios/*.xcprivacy',
-      'ios/*.storyboard',
-      'ios/*.xcscheme',
-    ),
-  )('%s parses', file => {
-    expect(() => readXml(file)).not.toThrow();
-  });
+  test.each(projectFiles('ios', /\.(plist|xcprivacy|storyboard|xcscheme)$/))(
+    '%s parses',
+    file => {
+      expect(() => readXml(file)).not.toThrow();
+    },
+  );
 
   test('refers only to objects that it defines', () => {
     const ids = [
@@ -96,8 +96,29 @@ describe('the iOS project', () => {
     );
   });
 
+  test('compiles every Swift file', () => {
+    expect(filesOfPhase('PBXSourcesBuildPhase').sort()).toEqual(
+      projectFiles(SOURCES, /\.swift$/),
+    );
+  });
+
+  test('has one scene, and makes its window from it, as iOS 27 requires', () => {
+    expect(info.UIApplicationSceneManifest).toMatchObject({
+      UIApplicationSupportsMultipleScenes: false,
+      UISceneConfigurations: {
+        UIWindowSceneSessionRoleApplication: [
+          { UISceneDelegateClassName: '$(PRODUCT_MODULE_NAME).SceneDelegate' },
+        ],
+      },
+    });
+    expect(sceneDelegate).toMatch(
+      /class SceneDelegate: UIResponder, UIWindowSceneDelegate[\s\S]*UIWindow\(windowScene:[\s\S]*app\.window = window[\s\S]*startReactNative/,
+    );
+    expect(appDelegate).not.toMatch(/UIWindow\(|startReactNative/);
+  });
+
   test('packs and registers the fonts', () => {
-    const fonts = projectFiles('assets/fonts/*.ttf');
+    const fonts = projectFiles('assets/fonts', /\.ttf$/);
     // The icon library's pod copies its font into the app.
     const iconFont =
       'node_modules/@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
@@ -129,7 +150,7 @@ describe('privacy on iOS', () => {
       /UsageDescription|UIBackgroundModes/.test(key),
     );
     expect(asked).toEqual([]);
-    expect(projectFiles('ios/*.entitlements')).toEqual([]);
+    expect(projectFiles('ios', /\.entitlements$/)).toEqual([]);
   });
 
   test('allows cleartext only in debug builds', () => {
@@ -189,7 +210,7 @@ describe('Google Maps on iOS', () => {
 
   test('tells JavaScript if there is a key', () => {
     expect(appDelegate).toContain('forInfoDictionaryKey: "GoogleMapsAPIKey"');
-    expect(appDelegate).toContain('initialProperties: ["hasMapsKey"');
+    expect(sceneDelegate).toContain('initialProperties: ["hasMapsKey"');
   });
 
   test('opens no connection at launch and reports no crashes', () => {

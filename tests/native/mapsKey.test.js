@@ -1,4 +1,4 @@
-import { projectFiles, readText, run } from './projectFiles';
+import { isIgnored, projectFiles, readText } from './projectFiles';
 
 const GOOGLE_API_KEY = /AIza[\w-]{35}/;
 
@@ -8,10 +8,9 @@ test('no file in the repository holds a Google API key', () => {
   expect(files.filter(file => GOOGLE_API_KEY.test(readText(file)))).toEqual([]);
 });
 
-// check-ignore does not report a file that has been committed.
 test.each(['android/local.properties', 'ios/Local.xcconfig'])(
   'git ignores %s',
   file => {
-    expect(run('git', 'check-ignore', file).trim()).toBe(file);
+    expect(isIgnored(file)).toBe(true);
   },
 );

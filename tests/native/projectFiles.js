@@ -1,7 +1,8 @@
 import { execFileSync } from 'node:child_process';
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { XMLParser } from 'fast-xml-parser';
+import ignore from 'ignore';
 
 const ROOT = path.resolve(__dirname, '../..');
 
@@ -29,11 +30,25 @@ export const readXml = file => xmlParser.parse(readText(file), true);
 export const run = (command, ...args) =>
   execFileSync(command, args, { cwd: ROOT, encoding: 'utf8' });
 
-/** The files under these paths that git holds or would take. */
-export const projectFiles = (...paths) =>
-  run('git', 'ls-files', '-z', '-co', '--exclude-standard', '--', ...paths)
-    .split('\0')
-    .filter(file => file && exists(file));
+// Read without git, which a source archive lacks.
+const ignored = ignore().add(['.git', readText('.gitignore')].join('\n'));
+
+export const isIgnored = file => ignored.ignores(file);
+
+const filesUnder = folder =>
+  readdirSync(fromRoot(folder), { withFileTypes: true }).flatMap(entry => {
+    const file = path.posix.join(folder, entry.name);
+    if (entry.isDirectory()) {
+      return isIgnored(`${file}/`) ? [] : filesUnder(file);
+    }
+    return entry.isFile() && !isIgnored(file) ? [file] : [];
+  });
+
+/** The files under a folder that git would take, whose paths match. */
+export const projectFiles = (folder, pattern = /./) =>
+  filesUnder(folder)
+    .filter(file => pattern.test(file))
+    .sort();
 
 export const APP = {
   ...JSON.parse(readText('app.json')),

@@ -1,5 +1,5 @@
 <?xml version="1.0" encoding="utf-8"?>
-<!-- From Android 12, allowBackup="false" no longer stops a transfer to a new phone. -->
+<!-- From Android 12, allowBackup="false" stops cloud backup only, and these rules decide a transfer. -->
 <data-extraction-rules>
     <cloud-backup>
         <exclude domain="root" path="." />
@@ -9,10 +9,7 @@
         <exclude domain="external" path="." />
     </cloud-backup>
     <device-transfer>
-        <exclude domain="root" path="." />
-        <exclude domain="file" path="." />
-        <exclude domain="database" path="." />
-        <exclude domain="sharedpref" path="." />
-        <exclude domain="external" path="." />
+        <!-- With an include, nothing else travels: the keychain's entries are in other domains. -->
+        <include domain="database" path="NoBackup" />
     </device-transfer>
 </data-extraction-rules>

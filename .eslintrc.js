@@ -13,10 +13,12 @@ const GUARDED = {
   axios: 'src/api/httpClient.js',
   '@op-engineering/op-sqlite': 'src/db/database.js',
   'react-native-keychain': 'src/services/keychain.js',
-  '@react-native-community/netinfo': 'src/hooks/useSyncTriggers.js',
+  '@react-native-community/netinfo': 'src/hooks/sync/useSyncTriggers.js',
   'react-native-maps': 'src/screens/Routes/RouteMap.jsx',
   'react-native-modal': 'src/components/layout/Sheet.jsx',
   'react-native-inappbrowser-reborn': 'src/utils/openPage.js',
+  '@react-native-documents/picker': 'src/services/files/documents.js',
+  'react-native-file-access': 'src/services/files/fileSystem.js',
 };
 
 // The folders of src/ that each may import, besides itself.
@@ -27,8 +29,8 @@ const MAY_IMPORT = {
   api: ['config'],
   db: ['config'],
   services: ['config', 'utils', 'engine', 'api', 'db'],
-  store: ['config', 'services'],
-  hooks: ['config', 'store'],
+  store: ['config', 'utils', 'services'],
+  hooks: ['config', 'utils', 'engine', 'store'],
   components: ['config', 'utils', 'engine', 'hooks'],
   screens: ['config', 'utils', 'engine', 'hooks', 'components'],
   navigation: ['config', 'hooks', 'components', 'screens'],

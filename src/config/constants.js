@@ -27,6 +27,14 @@ export const FUEL_GRADES = {
   premium: 'Premium',
 };
 
+export const MAX_RATE_WINDOWS = 6;
+export const ALL_MONTHS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];
+export const WINDOW_DAYS = {
+  all: 'Every day',
+  weekdays: 'Weekdays',
+  weekends: 'Weekends',
+};
+
 export const DEFAULT_SETTINGS = {
   fuelRegion: null,
   suggestedRegion: null,
@@ -34,10 +42,14 @@ export const DEFAULT_SETTINGS = {
   fuelGrade: 'regular',
   fuelKeyRefused: false,
   defaultKwhPrice: 0.15,
-  askedForPrice: false,
+  hasOwnDefaultPrice: false,
+  fastKwhPrice: null,
+  priceQuestionsDismissed: false,
   units: 'mi',
   lastSyncAt: null,
   needsVehicleChoice: false,
   sampleSince: null,
+  lastBackupAt: null,
+  backupSuggested: false,
   rulesVersion: null,
 };

@@ -14,3 +14,7 @@ jest.mock('react-native-inappbrowser-reborn', () => ({
   open: jest.fn(async () => ({ type: 'cancel' })),
 }));
 jest.mock('react-native-maps', () => require('./mapsMock'));
+jest.mock('@react-native-documents/picker', () =>
+  require('./documentPickerMock'),
+);
+jest.mock('react-native-file-access', () => require('./fileAccessMock'));

@@ -75,18 +75,26 @@ function toSession(raw, id, startedAt, endedAt) {
 }
 
 /**
- * Sorts a reply into `records`, `malformed` ones, and the ids of all that came
- * back but cannot be used. `count` is the reply's length, to hold against the limit.
+ * Sorts a reply into `records`, `malformed` ones, the starts of unfinished ones,
+ * and the ids of all that came back but cannot be used. `count` is the reply's
+ * length, and `firstStart` and `lastStart` are its ends, or null.
  */
 function readList(list, toRecord) {
   const records = new Map();
   const malformed = [];
+  const unfinishedStarts = [];
   const withheldIds = new Set();
   const lookalikes = new Map();
+  let firstStart = null;
+  let lastStart = null;
   for (const raw of list) {
     const id = idOf(raw?.id);
     const startedAt = instant(raw?.started_at);
     const endedAt = instant(raw?.ended_at);
+    if (startedAt !== null) {
+      firstStart = Math.min(firstStart ?? startedAt, startedAt);
+      lastStart = Math.max(lastStart ?? startedAt, startedAt);
+    }
     const identified = id !== null && startedAt !== null;
     const record =
       identified &&
@@ -97,26 +105,26 @@ function readList(list, toRecord) {
       records.set(id, record);
       continue;
     }
-    if (id !== null) {
+    if (id === null) {
+      lookalikes.set(startedAt, (lookalikes.get(startedAt) ?? 0) + 1);
+    } else {
       withheldIds.add(id);
     }
-    const unfinished = identified && !raw.ended_at;
-    if (!unfinished) {
-      lookalikes.set(
-        startedAt,
-        (lookalikes.get(startedAt) ?? 0) + (id === null ? 1 : 0),
-      );
-      malformed.push({
-        key: id ?? `no id: ${startedAt} #${lookalikes.get(startedAt)}`,
-        startedAt,
-      });
+    if (identified && !raw.ended_at) {
+      unfinishedStarts.push(startedAt);
+    } else {
+      const key = id ?? `no id: ${startedAt} #${lookalikes.get(startedAt)}`;
+      malformed.push({ key, startedAt, endedAt });
     }
   }
   return {
     records: [...records.values()],
     malformed,
+    unfinishedStarts,
     withheldIds,
     count: list.length,
+    firstStart,
+    lastStart,
   };
 }
 

@@ -51,5 +51,6 @@ export const DEFAULT_SETTINGS = {
   sampleSince: null,
   lastBackupAt: null,
   backupSuggested: false,
+  tipUnsettledSince: null,
   rulesVersion: null,
 };

@@ -55,10 +55,39 @@
  *
  * @typedef {object} StoredCost
  * @property {string} vin
+ * @property {boolean} isDriver Its vehicle's.
+ * @property {number} spot Its position to four decimals and its kind, as one number.
+ * @property {?number} pinId The Pin that it belongs to.
+ * @property {number} wallKwh The larger of its two energies, and never negative.
  * @property {?number} overrideCents What the owner typed.
  * @property {number} costCents
  * @property {'override'|'rate'|'source'|'estimated'} costOrigin
  * @property {boolean} needsReview It took the place of a session with an override.
+ */
+
+/**
+ * A place that the owner has named or priced. Other places are worked out when
+ * they are read. Screens know any place by `id`, the spot at its centre.
+ *
+ * @typedef {object} Pin
+ * @property {number} pinId
+ * @property {number} lat
+ * @property {number} lon
+ * @property {boolean} isSupercharger
+ * @property {?string} ownName
+ * @property {Rate[]} rates Oldest first.
+ *
+ * @typedef {object} Rate
+ * @property {?string} firstDay In the place's time zone. One rate for each.
+ * @property {number} usdPerKwh To six decimals. It holds outside the windows.
+ * @property {RateWindow[]} windows Where two hold an instant, the later wins.
+ *
+ * @typedef {object} RateWindow
+ * @property {number} usdPerKwh
+ * @property {number} fromMinute After midnight at the place, 0 to 1,439.
+ * @property {number} toMinute The first minute outside.
+ * @property {'all'|'weekdays'|'weekends'} days
+ * @property {number[]} months 1 to 12.
  */
 
 /**

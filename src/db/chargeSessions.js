@@ -25,15 +25,19 @@ const COLUMNS = {
   saved_location: 'savedLocation',
   town: 'town',
   source_cost: 'sourceCost',
+  spot: 'spot',
+  pin_id: 'pinId',
+  wall_kwh: 'wallKwh',
   cost_cents: 'costCents',
   cost_origin: 'costOrigin',
 };
 
 const OWN_ROWS = 'vin = session.vin AND session_id = session.id';
+export const IS_DRIVER = '(vin IN (SELECT vin FROM vehicles WHERE is_driver))';
 
 async function readWhole(reader, condition, params) {
   const rows = await reader.all(
-    `SELECT vin, ${asFields(COLUMNS)},
+    `SELECT rowid AS rowId, vin, ${asFields(COLUMNS)}, ${IS_DRIVER} AS isDriver,
       (SELECT cents FROM cost_overrides WHERE ${OWN_ROWS}) AS overrideCents,
       EXISTS (SELECT 1 FROM cost_reviews WHERE ${OWN_ROWS}) AS needsReview
     FROM charge_sessions session WHERE ${condition}`,
@@ -43,8 +47,21 @@ async function readWhole(reader, condition, params) {
     ...row,
     isSupercharger: Boolean(row.isSupercharger),
     isFastCharger: Boolean(row.isFastCharger),
+    isDriver: Boolean(row.isDriver),
     needsReview: Boolean(row.needsReview),
   }));
+}
+
+/** A filter keeps the sessions at a `place`, those that are `estimated`, or all. */
+function matching({ place, estimated } = {}) {
+  if (place) {
+    // The plus signs keep SQLite on the index that orders sessions by time.
+    return [
+      '+spot IN (SELECT value FROM json_each(?)) AND +pin_id IS ?',
+      [JSON.stringify(place.spots), place.pinId],
+    ];
+  }
+  return [estimated ? "cost_origin = 'estimated'" : 'true', []];
 }
 
 export const putSessions = (vin, pricedSessions) =>
@@ -58,16 +75,6 @@ export const putSessions = (vin, pricedSessions) =>
     pricedSessions,
   );
 
-export const putSessionCosts = pricedSessions => [
-  'UPDATE charge_sessions SET cost_cents = ?, cost_origin = ? WHERE vin = ? AND id = ?',
-  pricedSessions.map(({ session, cost }) => [
-    cost.cents,
-    cost.origin,
-    session.vin,
-    session.id,
-  ]),
-];
-
 export const markSessionsCounted = (vin, ids) => [
   `UPDATE charge_sessions SET left_out = 0
   WHERE vin = ? AND left_out <> 0 AND id IN (SELECT value FROM json_each(?))`,
@@ -77,14 +84,26 @@ export const markSessionsCounted = (vin, ids) => [
 export const markSessionsReplaced = (vin, ids) =>
   markReplaced('charge_sessions', vin, ids);
 
+export const readIsDriver = async (reader, vin) =>
+  Boolean(await reader.one('SELECT 1 FROM vehicles WHERE vin = ? AND is_driver', [vin]));
+
 export const readSession = async (reader, { vin, id }) =>
   (await readWhole(reader, `${COUNTED} AND id = ?`, [vin, id]))[0] ?? null;
 
 export const readSessions = (reader, vin, { from, to }) =>
   readWhole(reader, COUNTED_IN_RANGE, [vin, from, to]);
 
-export const readSessionPage = (reader, vin, range, page) =>
-  readWhole(reader, PAGE, pageParams(vin, range, page));
+export function readSessionPage(reader, vin, range, page, filter) {
+  const [condition, params] = matching(filter);
+  return readWhole(reader, `${condition} AND ${PAGE}`, [
+    ...params,
+    ...pageParams(vin, range, page),
+  ]);
+}
+
+/** The next `size` stored sessions of any vehicle, counted or not. */
+export const readSessionsAfter = (reader, rowId, size) =>
+  readWhole(reader, 'rowid > ? ORDER BY rowid LIMIT ?', [rowId, size]);
 
 export const readSessionTimes = (reader, vin, { from, to }) =>
   reader.all(
@@ -93,18 +112,19 @@ export const readSessionTimes = (reader, vin, { from, to }) =>
     [vin, from, to],
   );
 
-export const readAllSessions = reader => readWhole(reader, 'true');
-
-export const readSessionsInBox = (reader, { south, north, west, east }) =>
-  readWhole(reader, 'lat BETWEEN ? AND ? AND lon BETWEEN ? AND ?', [
-    south,
-    north,
-    west,
-    east,
-  ]);
-
-export const readSessionsByOrigin = (reader, origin) =>
-  readWhole(reader, 'cost_origin = ?', [origin]);
+/** For each span: `{ sessions, kwh, cents, estimatedCents }` of what passes the filter. */
+export function readTotalsInSpans(reader, vin, spans, filter) {
+  const [condition, params] = matching(filter);
+  return reader.json(
+    `SELECT json_group_array(json((
+      SELECT json_object('sessions', count(*), 'kwh', total(wall_kwh),
+        'cents', ifnull(sum(cost_cents), 0),
+        'estimatedCents', ifnull(sum(cost_cents) FILTER (WHERE cost_origin = 'estimated'), 0))
+      FROM charge_sessions WHERE ${condition} AND ${COUNTED_IN_SPAN}))) AS json
+    FROM json_each(?) span`,
+    [...params, vin, spansAsJson(spans)],
+  );
+}
 
 /** For each span: [sessions, cents, the cents among them that are estimated]. */
 export const readCostsInSpans = (reader, vin, spans) =>

@@ -11,8 +11,33 @@ function divideHalfUp(dividend, divisor) {
 
 export const toCents = usd => divideHalfUp(Math.round(usd * 1e8), 1e6);
 
-export const centsForEnergy = (kwh, usdPerKwh) =>
-  divideHalfUp(Math.round(kwh * 1e8) * Math.round(usdPerKwh * 1e4), 1e10);
+function exactCentsForEnergy(kwh, shares) {
+  const whole = (value, scale) => BigInt(Math.round(value * scale));
+  let weighted = BigInt(0);
+  let weights = BigInt(0);
+  for (const { usdPerKwh, weight } of shares) {
+    weighted += whole(usdPerKwh, 1e6) * BigInt(weight);
+    weights += BigInt(weight);
+  }
+  const half = weights * BigInt(5e11);
+  return Number((whole(kwh, 1e8) * weighted + half) / (half + half));
+}
+
+/** Energy spread over prices by their weights, and rounded once. */
+export function centsForEnergy(kwh, shares) {
+  let weighted = 0;
+  let weights = 0;
+  for (let index = 0; index < shares.length; index++) {
+    weighted += shares[index].usdPerKwh * shares[index].weight;
+    weights += shares[index].weight;
+  }
+  const cents = (kwh * weighted * 100) / weights;
+  const rounded = Math.round(cents);
+  // Floats are quick, and in doubt only next to half a cent.
+  return Math.abs(cents - rounded) < 0.4999
+    ? rounded
+    : exactCentsForEnergy(kwh, shares);
+}
 
 /** Miles times pump price, in billionths: unrounded, so that it can be summed. */
 export const mileDollars = (miles, usdPerGallon) =>

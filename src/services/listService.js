@@ -1,40 +1,95 @@
-import { readSession, readSessionPage } from '@/db/chargeSessions';
+import { sum } from 'd3-array';
+import { readSession, readSessionPage, readTotalsInSpans } from '@/db/chargeSessions';
 import { readReviews } from '@/db/costReviews';
 import { readDrivePage } from '@/db/drives';
-import { ratesAt, sessionCost } from '@/engine/cost/sessionCost';
-import { readMonthlyCosts, readPeriod } from './periodReads';
-import { readPricing } from './costs/pricing';
+import { readVehicles } from '@/db/vehicles';
+import { monthSpans } from '@/engine/timeline';
+import { readDirectory, withPlaceNames } from './costs/placeNames';
+import { costOf, readPricing } from './costs/pricing';
+import { readCoverage, readPeriod } from './periodReads';
+
+const NOWHERE = { spots: [], pinId: null };
 
 async function readSessionDetails(reader, key) {
-  const session = await readSession(reader, key);
-  if (!session) {
+  const stored = await readSession(reader, key);
+  if (!stored) {
     return null;
   }
-  const pricing = await readPricing(reader);
+  const [session] = await withPlaceNames(reader, [stored]);
   const reviews = await readReviews(reader, key.vin);
   return {
     ...session,
-    cost: sessionCost(session, pricing),
-    placeRates: ratesAt(session, pricing.rates),
+    cost: costOf(session, await readPricing(reader)),
     reviews: reviews.filter(review => review.sessionId === key.id),
   };
 }
 
-/** A page is `{ after, size }`: the records that follow `after`, newest first. */
+async function readNamedPage(reader, { vin, range }, page, { placeId, estimated } = {}) {
+  const directory = await readDirectory(reader);
+  const place = placeId !== undefined && (directory.find(placeId) ?? NOWHERE);
+  const sessions = await readSessionPage(reader, vin, range, page, { place, estimated });
+  return withPlaceNames(reader, sessions, directory);
+}
+
+async function readMonths(reader, { vin, range, now }, filter) {
+  const spans = monthSpans(range, now);
+  const totals = await readTotalsInSpans(reader, vin, spans, filter);
+  const { isComplete, throughDay } = await readCoverage(reader, vin, now);
+  return spans.map((span, index) => ({
+    ...span,
+    ...totals[index],
+    complete: isComplete(span),
+    throughDay: throughDay(span),
+  }));
+}
+
+/** Vehicles share a meter, so each month also has the sum of all that have charged there. */
+async function readMonthsAtPlace(reader, shown, placeId) {
+  const place = (await readDirectory(reader)).find(placeId) ?? NOWHERE;
+  const months = await readMonths(reader, shown, { place });
+  const others = [];
+  for (const { vin, inAccount } of await readVehicles(reader)) {
+    const theirs = vin === shown.vin ? [] : await readMonths(reader, { ...shown, vin }, { place });
+    if (theirs.some(month => month.sessions > 0)) {
+      others.push({ months: theirs, inAccount });
+    }
+  }
+  return months.map((month, index) => {
+    const all = [month, ...others.map(other => other.months[index])];
+    // A car that has left the account has nothing more to read.
+    const isBehind = others.some(other => other.inAccount && other.months[index].throughDay);
+    return {
+      ...month,
+      allVehicles:
+        others.length === 0
+          ? null
+          : {
+              sessions: sum(all, each => each.sessions),
+              kwh: sum(all, each => each.kwh),
+              cents: sum(all, each => each.cents),
+              complete: !isBehind && all.every(each => each.complete),
+            },
+    };
+  });
+}
+
+/**
+ * A page is `{ after, size }`: the records that follow `after`, newest first.
+ * Sessions can be filtered by `{ placeId }` or `{ estimated: true }`.
+ */
 export function createListService({ db, clock }) {
-  const inPeriod = read => (vin, choice, page) =>
+  const inPeriod = read => (vin, choice, ...rest) =>
     db.read(async reader => {
-      const { period } = await readPeriod(reader, vin, choice, clock.now());
-      return read(reader, vin, period.range, page);
+      const now = clock.now();
+      const { period } = await readPeriod(reader, vin, choice, now);
+      return read(reader, { vin, range: period.range, now }, ...rest);
     });
   return {
-    period: (vin, choice) =>
-      db.read(reader => readPeriod(reader, vin, choice, clock.now())),
-    drivePage: inPeriod(readDrivePage),
-    sessionPage: inPeriod(readSessionPage),
-    monthlyCosts: inPeriod((reader, vin, range) =>
-      readMonthlyCosts(reader, vin, range, clock.now()),
-    ),
+    period: (vin, choice) => db.read(reader => readPeriod(reader, vin, choice, clock.now())),
+    drivePage: inPeriod((reader, { vin, range }, page) => readDrivePage(reader, vin, range, page)),
+    sessionPage: inPeriod(readNamedPage),
+    months: inPeriod(readMonths),
+    monthsAtPlace: inPeriod(readMonthsAtPlace),
     session: key => db.read(reader => readSessionDetails(reader, key)),
   };
 }

@@ -1,5 +1,6 @@
 import { createComparisonService } from './comparisonService';
 import { createCostEditService } from './costs/costEditService';
+import { createPlaceService } from './costs/placeService';
 import { createKeyService } from './keyService';
 import { createListService } from './listService';
 import { readOverview } from './overviewService';
@@ -26,6 +27,7 @@ export function createWorkspace(parts) {
     comparison: createComparisonService(parts),
     reports: createReportService(parts),
     costEdits: createCostEditService(parts),
+    places: createPlaceService(parts),
     lists: createListService(parts),
     routes: createRouteService(parts),
     tips: createTipService(parts),

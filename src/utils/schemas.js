@@ -2,6 +2,7 @@ import * as yup from 'yup';
 import { CAR_CATEGORIES, FUEL_GRADES } from '@/config/constants';
 import { FUEL_REGIONS } from '@/config/fuelRegions';
 import { KEY_NAMES } from '@/config/providers';
+import { plainText } from './typedText';
 import { readTypedNumber } from './typedNumber';
 
 const LONGEST_NUMBER = 40;
@@ -25,7 +26,7 @@ function numberProblem(typed, { lowest, highest, decimals }) {
 }
 
 /** Takes text and gives a number. A refusal names the cause, then the range. */
-const typedNumber = (limits, advice) =>
+export const typedNumber = (limits, advice) =>
   yup
     .mixed()
     .transform(
@@ -40,8 +41,8 @@ const typedNumber = (limits, advice) =>
       );
     });
 
-const kwhPrice = typedNumber(
-  { lowest: 0, highest: 2, decimals: 4 },
+export const kwhPrice = typedNumber(
+  { lowest: 0, highest: 2, decimals: 6 },
   'Enter dollars per kWh from 0 to 2, such as 0.15 for 15¢.',
 );
 
@@ -84,16 +85,16 @@ export const overrideSchema = yup.object({
 
 export const priceSchema = yup.object({ usdPerKwh: kwhPrice });
 
+export const typedLabel = yup
+  .string()
+  .transform(plainText)
+  .max(LONGEST_LABEL, `That is too long. Use up to ${LONGEST_LABEL} characters.`);
+
+export const placeNameSchema = yup.object({ name: typedLabel });
+
 export const carSchema = yup.object({
   category: yup.string().required().oneOf(Object.keys(CAR_CATEGORIES)),
-  label: yup
-    .string()
-    .transform(text => text.replace(/\s+/g, ' ').trim())
-    .required('Give the car a label.')
-    .max(
-      LONGEST_LABEL,
-      `That is too long. Use up to ${LONGEST_LABEL} characters.`,
-    ),
+  label: typedLabel.required('Give the car a label.'),
   mpg: typedNumber(
     { lowest: 1, highest: 150, decimals: 2 },
     'Enter MPG from 1 to 150.',
@@ -113,6 +114,6 @@ export const settingsSchema = yup
       .nullable(),
     fuelGrade: choice('grade', Object.keys(FUEL_GRADES)).lowercase(),
     units: choice('unit', ['mi', 'km']),
-    askedForPrice: yup.boolean(),
+    priceQuestionsDismissed: yup.boolean(),
   })
   .exact('There is no such preference: ${properties}.');

@@ -1,4 +1,5 @@
-const INVISIBLE = /[\u200B-\u200D\u2060\u200E\u200F\uFEFF]/g;
+import { plainText } from './typedText';
+
 const UNITS = /us\$|usd|\$|(\/|per)\s*kwh$|mpg$/g;
 const CENTS = /\s*(¢|c|cents?)$/;
 
@@ -31,11 +32,8 @@ function readDigits(text) {
  * spaces or a unit. Gives `{ value, decimals }`, or `{ problem }` with the cause.
  */
 export function readTypedNumber(typed) {
-  const text = typed
-    .normalize('NFKC')
-    .replace(INVISIBLE, '')
+  const text = plainText(typed.normalize('NFKC'))
     .toLowerCase()
-    .trim()
     .replace(UNITS, '')
     .trim()
     .replace(/^\+/, '');

@@ -4,6 +4,7 @@ import {
   overrideSchema,
   priceSchema,
 } from '@/utils/schemas';
+import { readTypedTime } from '@/utils/typedTime';
 
 const cost = usd => overrideSchema.validateSync({ usd }).usd;
 const price = usdPerKwh => priceSchema.validateSync({ usdPerKwh }).usdPerKwh;
@@ -39,6 +40,8 @@ test.each([
   ['14.46¢', 0.1446],
   ['15 cents per kWh', 0.15],
   ['2', 2],
+  ['$0.31343', 0.31343],
+  ['31.3435¢', 0.313435],
 ])('C9: the price %j is %d', (typed, value) => {
   expect(price(typed)).toBe(value);
 });
@@ -60,7 +63,7 @@ test.each([
   ['9'.repeat(41), cost, /too long/],
   ['15', price, /15 is too high.*0 to 2/],
   ['1,234', price, /could mean/],
-  ['0.12345', price, /more than 4 decimal places/],
+  ['0.1234567', price, /more than 6 decimal places/],
   ['0', mpg, /0 is too low.*1 to 150/],
   ['151', mpg, /151 is too high.*1 to 150/],
 ])(
@@ -87,4 +90,37 @@ test('a key that cannot be one is refused without being repeated', () => {
     /^The Tessie token has a character that no key has/,
   );
   expect(() => token('a'.repeat(2001))).toThrow(/too long/);
+});
+
+test.each([
+  ['11pm', '23:00'],
+  ['11:00 PM', '23:00'],
+  ['11:00\u202FPM\r\n', '23:00'],
+  ['23:00', '23:00'],
+  ['23', '23:00'],
+  ['2300', '23:00'],
+  ['23h30', '23:30'],
+  ['23:00:00', '23:00'],
+  ['7.30 a.m.', '7:30'],
+  ['730p', '19:30'],
+  ['07', '7:00'],
+  ['12am', '0:00'],
+  ['12:15 pm', '12:15'],
+  ['24:00', '0:00'],
+  ['Midnight', '0:00'],
+  ['noon', '12:00'],
+])('the time %j is %s', (typed, time) => {
+  const [hour, minute] = time.split(':').map(Number);
+  expect(readTypedTime(typed)).toEqual({ minute: hour * 60 + minute });
+});
+
+test.each([
+  ['7', /could mean 7 AM or 7 PM/],
+  ['13pm', /not a time/],
+  ['24:30', /not a time/],
+  ['9:75', /not a time/],
+  ['constructor', /not a time/],
+  [' ', /empty/],
+])('the time %j is refused, with the cause', (typed, cause) => {
+  expect(readTypedTime(typed).problem).toMatch(cause);
 });

@@ -8,6 +8,15 @@ export const ADDRESS =
 export const HOME = { latitude: 37.77494, longitude: -122.4194 };
 export const AWAY = { latitude: 38.2494, longitude: -122.04 };
 
+const METRES_PER_DEGREE = 111195.08;
+
+export const metresFromHome = (north, east = 0, home = HOME) => ({
+  latitude: home.latitude + north / METRES_PER_DEGREE,
+  longitude:
+    home.longitude +
+    east / METRES_PER_DEGREE / Math.cos((home.latitude * Math.PI) / 180),
+});
+
 export const daysAgo = days => NOW - days * DAY;
 
 let lastId = 1000;

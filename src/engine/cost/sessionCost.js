@@ -1,76 +1,55 @@
-import { startOfDay } from '../calendar';
 import { centsForEnergy, toCents } from '../money';
-import { hasPosition, isSamePlace } from './places';
+import { flatShares, tariffsOf } from './tariffs';
 
-/** When a place rate takes effect, in the phone's present time zone. */
-export const rateStart = firstDay =>
-  firstDay === null ? 0 : startOfDay(firstDay);
-
-export const ratesAt = (session, rates) =>
-  hasPosition(session) ? rates.filter(rate => isSamePlace(rate, session)) : [];
-
-const takesOver = (rate, other) =>
-  rate.startsAt === other.startsAt
-    ? rate.id > other.id
-    : rate.startsAt > other.startsAt;
-
-function rateFor(session, rates) {
-  const billedBySupercharger = session.isSupercharger && session.sourceCost > 0;
-  if (billedBySupercharger) {
-    return null;
-  }
-  let current = null;
-  for (const rate of ratesAt(session, rates)) {
-    if (
-      rate.startsAt <= session.startedAt &&
-      (!current || takesOver(rate, current))
-    ) {
-      current = rate;
-    }
-  }
-  return current;
-}
-
-const metered = (origin, kwh, usdPerKwh) => ({
-  origin,
-  cents: centsForEnergy(kwh, usdPerKwh),
-  kwh,
-  usdPerKwh,
+/** All that a cost depends on besides the session, made ready once for many. */
+export const preparePricing = (pins, { defaultKwhPrice, fastKwhPrice }) => ({
+  pins: pins.map(pin => ({ ...pin, tariffs: tariffsOf(pin) })),
+  defaultShares: flatShares(defaultKwhPrice),
+  fastShares: fastKwhPrice === null ? null : flatShares(fastKwhPrice),
 });
 
-/** The first cost that applies. Zero is a value; only null is a blank. */
-export function sessionCost(session, { rates, defaultKwhPrice }) {
+/** What a meter would show: wall energy where Tessie knows it. */
+export const wallKwhOf = ({ energyAddedKwh, energyUsedKwh }) =>
+  Math.max(energyAddedKwh, energyUsedKwh ?? 0, 0);
+
+function tariffFor(session, pin) {
+  if (pin === null || (session.isSupercharger && session.sourceCost > 0)) {
+    return null;
+  }
+  for (let index = 0; index < pin.tariffs.length; index++) {
+    if (pin.tariffs[index].startsAt <= session.startedAt) {
+      return pin.tariffs[index];
+    }
+  }
+  return null;
+}
+
+// Tessie has no way to say "not priced" but 0. Only a Supercharger's 0 is a
+// bill, and Tesla's bills reach only the car's owner.
+const hasSourceCost = ({ sourceCost, isSupercharger, isDriver }) =>
+  sourceCost === 0 ? isSupercharger && !isDriver : sourceCost !== null;
+
+const metered = (origin, kwh, shares) => ({
+  origin,
+  cents: centsForEnergy(kwh, shares),
+  kwh,
+  shares,
+});
+
+/** The first cost that applies. `pin` is the session's among `pricing.pins`, or null. */
+export function sessionCost(session, pin, pricing) {
   if (session.overrideCents !== null) {
     return { origin: 'override', cents: session.overrideCents };
   }
-  const addedKwh = Math.max(session.energyAddedKwh, 0);
-  const rate = rateFor(session, rates);
-  if (rate) {
-    return metered(
-      'rate',
-      Math.max(addedKwh, session.energyUsedKwh ?? 0),
-      rate.usdPerKwh,
-    );
+  const tariff = tariffFor(session, pin);
+  if (tariff) {
+    return metered('rate', wallKwhOf(session), tariff.sharesOf(session));
   }
-  // Tessie has no way to say "not priced" but 0. Only a Supercharger's 0 is a bill.
-  if (
-    session.sourceCost ||
-    (session.sourceCost === 0 && session.isSupercharger)
-  ) {
+  if (hasSourceCost(session)) {
     return { origin: 'source', cents: toCents(session.sourceCost) };
   }
-  return metered('estimated', addedKwh, defaultKwhPrice);
-}
-
-/** The rate to save at a session's place. One there with the same first day is changed. */
-export function rateToSave(session, rates, { usdPerKwh, firstDay }) {
-  const existing = ratesAt(session, rates).findLast(
-    rate => rate.firstDay === firstDay,
-  );
-  const { id, lat, lon } = existing ?? {
-    id: Math.max(0, ...rates.map(rate => rate.id)) + 1,
-    lat: session.lat,
-    lon: session.lon,
-  };
-  return { id, lat, lon, usdPerKwh, firstDay, startsAt: rateStart(firstDay) };
+  const addedKwh = Math.max(session.energyAddedKwh, 0);
+  return pricing.fastShares && (session.isSupercharger || session.isFastCharger)
+    ? { ...metered('estimated', addedKwh, pricing.fastShares), isFastPrice: true }
+    : metered('estimated', addedKwh, pricing.defaultShares);
 }

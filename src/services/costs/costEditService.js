@@ -1,97 +1,39 @@
-import { sum } from 'd3-array';
-import {
-  putSessionCosts,
-  readSession,
-  readSessionsByOrigin,
-} from '@/db/chargeSessions';
+import { readSession } from '@/db/chargeSessions';
 import { dropOverride, putOverride } from '@/db/costOverrides';
 import { dropReviews } from '@/db/costReviews';
-import { dropRate, putRates } from '@/db/placeRates';
+import { SCOPES } from '@/db/sessionCosts';
 import { putSettings } from '@/db/settings';
 import { toCents } from '@/engine/money';
-import { rateToSave } from '@/engine/cost/sessionCost';
-import { readPricing, repriced, repricedAround } from './pricing';
+import { createPlaceEdits } from './placeEdits';
+import { reprice, storeSessions } from './pricing';
 
-async function requireSession(reader, key) {
+const planOverride = (key, command) => async reader => {
   const session = await readSession(reader, key);
   if (!session) {
     throw new Error(
-      'Tessie has just merged or split this session. Open the one that took its place.',
+      'This session has just stopped counting. Open the one that took its place.',
     );
   }
-  return session;
-}
-
-async function planOverride(reader, key, overrideCents) {
-  const session = { ...(await requireSession(reader, key)), overrideCents };
-  return [
-    overrideCents === null
-      ? dropOverride(key)
-      : putOverride(key, overrideCents),
-    dropReviews(key),
-    putSessionCosts(repriced([session], await readPricing(reader))),
-  ];
-}
-
-async function planRate(reader, key, terms) {
-  const pricing = await readPricing(reader);
-  const rate = rateToSave(
-    await requireSession(reader, key),
-    pricing.rates,
-    terms,
-  );
-  const rates = [...pricing.rates.filter(other => other.id !== rate.id), rate];
-  return {
-    rate,
-    changes: await repricedAround(reader, rate, { ...pricing, rates }),
-  };
-}
+  return [command, dropReviews(key), storeSessions(key.vin, [session])];
+};
 
 /** The owner's edits. Each is stored together with the costs that it changes. */
-export const createCostEditService = ({ db }) => ({
-  setOverride: (key, usd) =>
-    db.write(reader => planOverride(reader, key, toCents(usd))),
+export function createCostEditService({ db }) {
+  const setPrices = prices =>
+    db.write(() => [putSettings(prices), reprice(SCOPES.estimated)]);
+  return {
+    ...createPlaceEdits({ db }),
 
-  removeOverride: key => db.write(reader => planOverride(reader, key, null)),
+    setOverride: (key, usd) => db.write(planOverride(key, putOverride(key, toCents(usd)))),
 
-  confirmCost: key => db.write(() => [dropReviews(key)]),
+    removeOverride: key => db.write(planOverride(key, dropOverride(key))),
 
-  previewRate: (key, terms) =>
-    db.read(async reader => {
-      const { changes } = await planRate(reader, key, terms);
-      return {
-        sessions: changes.length,
-        beforeCents: sum(changes, change => change.session.costCents),
-        afterCents: sum(changes, change => change.cost.cents),
-      };
-    }),
+    confirmCost: key => db.write(() => [dropReviews(key)]),
 
-  saveRate: (key, terms) =>
-    db.write(async reader => {
-      const { rate, changes } = await planRate(reader, key, terms);
-      return [putRates([rate]), putSessionCosts(changes)];
-    }),
+    setDefaultPrice: defaultKwhPrice =>
+      setPrices({ defaultKwhPrice, hasOwnDefaultPrice: true }),
 
-  removeRate: rate =>
-    db.write(async reader => {
-      const pricing = await readPricing(reader);
-      const rates = pricing.rates.filter(other => other.id !== rate.id);
-      return [
-        dropRate(rate.id),
-        putSessionCosts(
-          await repricedAround(reader, rate, { ...pricing, rates }),
-        ),
-      ];
-    }),
-
-  setDefaultPrice: defaultKwhPrice =>
-    db.write(async reader => {
-      const pricing = { ...(await readPricing(reader)), defaultKwhPrice };
-      return [
-        putSettings({ defaultKwhPrice, askedForPrice: true }),
-        putSessionCosts(
-          repriced(await readSessionsByOrigin(reader, 'estimated'), pricing),
-        ),
-      ];
-    }),
-});
+    /** With null, fast charging takes the default price again. */
+    setFastPrice: fastKwhPrice => setPrices({ fastKwhPrice }),
+  };
+}

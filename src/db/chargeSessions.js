@@ -85,7 +85,11 @@ export const markSessionsReplaced = (vin, ids) =>
   markReplaced('charge_sessions', vin, ids);
 
 export const readIsDriver = async (reader, vin) =>
-  Boolean(await reader.one('SELECT 1 FROM vehicles WHERE vin = ? AND is_driver', [vin]));
+  Boolean(
+    await reader.one('SELECT 1 FROM vehicles WHERE vin = ? AND is_driver', [
+      vin,
+    ]),
+  );
 
 export const readSession = async (reader, { vin, id }) =>
   (await readWhole(reader, `${COUNTED} AND id = ?`, [vin, id]))[0] ?? null;

@@ -59,7 +59,8 @@ function asSessions(lists) {
       lon: lons && lons[index] / SCALE,
       energyAddedKwh: added[index] / SCALE,
       energyUsedKwh: used[index] === null ? null : used[index] / SCALE,
-      sourceCost: sourceCosts[index] === null ? null : sourceCosts[index] / SCALE,
+      sourceCost:
+        sourceCosts[index] === null ? null : sourceCosts[index] / SCALE,
       isSupercharger: (fact & 1) > 0,
       isFastCharger: (fact & 2) > 0,
       isDriver: (fact & 4) > 0,
@@ -75,7 +76,10 @@ function asSessions(lists) {
 
 /** The next `size` sessions in a scope, counted or not, with only what pricing needs. */
 export async function readCostInputs(reader, scope, afterRowId, size) {
-  const lists = Object.entries({ ...LISTS, ...(scope.hasPositions && POSITIONS) });
+  const lists = Object.entries({
+    ...LISTS,
+    ...(scope.hasPositions && POSITIONS),
+  });
   const row = await reader.one(
     `SELECT ${lists.map(([name]) => `json_group_array(${name}) AS ${name}`)}
     FROM (SELECT ${lists.map(([name, sql]) => `${sql} AS ${name}`)}
@@ -95,14 +99,18 @@ export function putCosts(changes) {
   for (const { session, cost, pinId } of changes) {
     (costs[cost.origin] ??= {})[session.rowId] = cost.cents;
     if (pinId !== session.pinId) {
-      moved.get(pinId)?.push(session.rowId) ?? moved.set(pinId, [session.rowId]);
+      moved.get(pinId)?.push(session.rowId) ??
+        moved.set(pinId, [session.rowId]);
     }
   }
   return [
     [
       `UPDATE charge_sessions SET cost_origin = ?, cost_cents = cost.value
       FROM json_each(?) cost WHERE charge_sessions.rowid = CAST(cost.key AS INTEGER)`,
-      Object.entries(costs).map(([origin, cents]) => [origin, JSON.stringify(cents)]),
+      Object.entries(costs).map(([origin, cents]) => [
+        origin,
+        JSON.stringify(cents),
+      ]),
     ],
     [
       'UPDATE charge_sessions SET pin_id = ? WHERE rowid IN (SELECT value FROM json_each(?))',

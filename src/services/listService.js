@@ -1,12 +1,16 @@
 import { sum } from 'd3-array';
-import { readSession, readSessionPage, readTotalsInSpans } from '@/db/chargeSessions';
+import {
+  readSession,
+  readSessionPage,
+  readTotalsInSpans,
+} from '@/db/chargeSessions';
 import { readReviews } from '@/db/costReviews';
 import { readDrivePage } from '@/db/drives';
 import { readVehicles } from '@/db/vehicles';
 import { monthSpans } from '@/engine/timeline';
 import { readDirectory, withPlaceNames } from './costs/placeNames';
 import { costOf, readPricing } from './costs/pricing';
-import { readCoverage, readPeriod } from './periodReads';
+import { readCoverage, readMonthlyCosts, readPeriod } from './periodReads';
 
 const NOWHERE = { spots: [], pinId: null };
 
@@ -24,10 +28,18 @@ async function readSessionDetails(reader, key) {
   };
 }
 
-async function readNamedPage(reader, { vin, range }, page, { placeId, estimated } = {}) {
+async function readNamedPage(
+  reader,
+  { vin, range },
+  page,
+  { placeId, estimated } = {},
+) {
   const directory = await readDirectory(reader);
   const place = placeId !== undefined && (directory.find(placeId) ?? NOWHERE);
-  const sessions = await readSessionPage(reader, vin, range, page, { place, estimated });
+  const sessions = await readSessionPage(reader, vin, range, page, {
+    place,
+    estimated,
+  });
   return withPlaceNames(reader, sessions, directory);
 }
 
@@ -49,7 +61,10 @@ async function readMonthsAtPlace(reader, shown, placeId) {
   const months = await readMonths(reader, shown, { place });
   const others = [];
   for (const { vin, inAccount } of await readVehicles(reader)) {
-    const theirs = vin === shown.vin ? [] : await readMonths(reader, { ...shown, vin }, { place });
+    const theirs =
+      vin === shown.vin
+        ? []
+        : await readMonths(reader, { ...shown, vin }, { place });
     if (theirs.some(month => month.sessions > 0)) {
       others.push({ months: theirs, inAccount });
     }
@@ -57,7 +72,9 @@ async function readMonthsAtPlace(reader, shown, placeId) {
   return months.map((month, index) => {
     const all = [month, ...others.map(other => other.months[index])];
     // A car that has left the account has nothing more to read.
-    const isBehind = others.some(other => other.inAccount && other.months[index].throughDay);
+    const isBehind = others.some(
+      other => other.inAccount && other.months[index].throughDay,
+    );
     return {
       ...month,
       allVehicles:
@@ -78,17 +95,25 @@ async function readMonthsAtPlace(reader, shown, placeId) {
  * Sessions can be filtered by `{ placeId }` or `{ estimated: true }`.
  */
 export function createListService({ db, clock }) {
-  const inPeriod = read => (vin, choice, ...rest) =>
-    db.read(async reader => {
-      const now = clock.now();
-      const { period } = await readPeriod(reader, vin, choice, now);
-      return read(reader, { vin, range: period.range, now }, ...rest);
-    });
+  const inPeriod =
+    read =>
+    (vin, choice, ...rest) =>
+      db.read(async reader => {
+        const now = clock.now();
+        const { period } = await readPeriod(reader, vin, choice, now);
+        return read(reader, { vin, range: period.range, now }, ...rest);
+      });
   return {
-    period: (vin, choice) => db.read(reader => readPeriod(reader, vin, choice, clock.now())),
-    drivePage: inPeriod((reader, { vin, range }, page) => readDrivePage(reader, vin, range, page)),
+    period: (vin, choice) =>
+      db.read(reader => readPeriod(reader, vin, choice, clock.now())),
+    drivePage: inPeriod((reader, { vin, range }, page) =>
+      readDrivePage(reader, vin, range, page),
+    ),
     sessionPage: inPeriod(readNamedPage),
     months: inPeriod(readMonths),
+    monthlyCosts: inPeriod((reader, { vin, range, now }) =>
+      readMonthlyCosts(reader, vin, range, now),
+    ),
     monthsAtPlace: inPeriod(readMonthsAtPlace),
     session: key => db.read(reader => readSessionDetails(reader, key)),
   };

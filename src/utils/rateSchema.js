@@ -5,7 +5,8 @@ import { readTypedTime } from './typedTime';
 
 const LONGEST_TIME = 40;
 
-const readTime = typed => readTypedTime(String(typed ?? '').slice(0, LONGEST_TIME));
+const readTime = typed =>
+  readTypedTime(String(typed ?? '').slice(0, LONGEST_TIME));
 
 const timeOfDay = yup
   .mixed()
@@ -14,7 +15,9 @@ const timeOfDay = yup
     const { problem } = readTime(originalValue);
     return (
       !problem ||
-      createError({ message: () => `${problem}. Enter a time such as 11pm or 23:00.` })
+      createError({
+        message: () => `${problem}. Enter a time such as 11pm or 23:00.`,
+      })
     );
   });
 

@@ -88,7 +88,10 @@ export const priceSchema = yup.object({ usdPerKwh: kwhPrice });
 export const typedLabel = yup
   .string()
   .transform(plainText)
-  .max(LONGEST_LABEL, `That is too long. Use up to ${LONGEST_LABEL} characters.`);
+  .max(
+    LONGEST_LABEL,
+    `That is too long. Use up to ${LONGEST_LABEL} characters.`,
+  );
 
 export const placeNameSchema = yup.object({ name: typedLabel });
 

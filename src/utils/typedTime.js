@@ -1,7 +1,8 @@
 import { plainText } from './typedText';
 
 const NAMED = { noon: '12:00', midday: '12:00', midnight: '0:00' };
-const TIME = /^(\d{1,2})(?:[:.,h ]?(\d\d)(?::00)?|h)? ?(?:([ap])\.? ?(?:m\.?)?)?$/;
+const TIME =
+  /^(\d{1,2})(?:[:.,h ]?(\d\d)(?::00)?|h)? ?(?:([ap])\.? ?(?:m\.?)?)?$/;
 
 /**
  * Reads a time of day as people type it: 11pm, 11:00 PM, 23:00. Gives

@@ -16,20 +16,28 @@ import { keyOf, setUpWorld, testClock } from '../support/testOwner';
 const world = setUpWorld();
 
 const daily = (kwh, ...fields) =>
-  fields.map((each, index) => charge(daysAgo(fields.length - index), kwh, each));
+  fields.map((each, index) =>
+    charge(daysAgo(fields.length - index), kwh, each),
+  );
 const costsOf = async (owner, vin) =>
-  (await owner.sessions(vin)).reverse().map(each => `${each.costCents} ${each.costOrigin}`);
+  (await owner.sessions(vin))
+    .reverse()
+    .map(each => `${each.costCents} ${each.costOrigin}`);
 const placesOf = async owner =>
-  (await owner.places.list(VIN, 'forever')).places.map(({ name, sessions, kwh, cents }) => [
-    name,
-    sessions,
-    kwh,
-    cents,
-  ]);
+  (await owner.places.list(VIN, 'forever')).places.map(
+    ({ name, sessions, kwh, cents }) => [name, sessions, kwh, cents],
+  );
 const SUPERCHARGER = { is_supercharger: true };
 
 test('P1: sessions 32 m on either side of the busiest spot are one place, and take its rate', async () => {
-  const charges = daily(10, {}, {}, {}, metresFromHome(32), metresFromHome(-32));
+  const charges = daily(
+    10,
+    {},
+    {},
+    {},
+    metresFromHome(32),
+    metresFromHome(-32),
+  );
   const owner = await world.synced({ charges });
   expect(await placesOf(owner)).toEqual([['San Francisco', 5, 50, 750]]);
   await owner.setRate(charges[3], { usdPerKwh: 0.1 });
@@ -56,7 +64,11 @@ test("P3: a driver's Supercharging at 0 is estimated, at the fast-charging price
   await owner.sync.run();
   expect(await costsOf(owner)).toEqual(Array(3).fill('600 estimated'));
   await owner.costEdits.setFastPrice(0.45);
-  expect(await costsOf(owner)).toEqual(['1800 estimated', '1800 estimated', '600 estimated']);
+  expect(await costsOf(owner)).toEqual([
+    '1800 estimated',
+    '1800 estimated',
+    '600 estimated',
+  ]);
   await expectStoredCostsToBeCurrent(owner);
 });
 
@@ -68,7 +80,13 @@ describe('time of use', () => {
   const SUMMER_PEAK = rateSchema.validateSync({
     usdPerKwh: '0.20',
     windows: [
-      { usdPerKwh: '0.50', fromMinute: '16:00', toMinute: '21:00', days: 'weekdays', months: [6, 7, 8, 9] },
+      {
+        usdPerKwh: '0.50',
+        fromMinute: '16:00',
+        toMinute: '21:00',
+        days: 'weekdays',
+        months: [6, 7, 8, 9],
+      },
     ],
   });
 
@@ -79,13 +97,19 @@ describe('time of use', () => {
     ['T3', SUMMER_PEAK, '2026-07-11T17:00-07:00', 2, 10, 200],
     ['T3', SUMMER_PEAK, '2026-10-02T17:00-07:00', 2, 10, 200],
     ['T4', NIGHTS, '2026-01-10T23:00-08:00', 0, 1, 10],
-  ])('%s, with the phone in Tokyo (%#)', async (_case, rate, start, hours, kwh, cents) => {
-    setTimeZone('Asia/Tokyo');
-    const session = charge(start, 0.9 * kwh, { hours, energy_used: kwh });
-    const owner = await world.synced({ charges: [session] }, { clock: testClock(Date.parse('2026-11-01')) });
-    await owner.setRate(session, rate);
-    expect(await costsOf(owner)).toEqual([`${cents} rate`]);
-  });
+  ])(
+    '%s, with the phone in Tokyo (%#)',
+    async (_case, rate, start, hours, kwh, cents) => {
+      setTimeZone('Asia/Tokyo');
+      const session = charge(start, 0.9 * kwh, { hours, energy_used: kwh });
+      const owner = await world.synced(
+        { charges: [session] },
+        { clock: testClock(Date.parse('2026-11-01')) },
+      );
+      await owner.setRate(session, rate);
+      expect(await costsOf(owner)).toEqual([`${cents} rate`]);
+    },
+  );
 });
 
 test('a rate covers 50 m in any direction and every vehicle, and says what it replaces', async () => {
@@ -130,7 +154,10 @@ test('a rate at the default price still changes the origin', async () => {
   const charges = daily(10, {});
   const owner = await world.synced({ charges });
   await owner.setRate(charges[0], { usdPerKwh: 0.15 });
-  expect(await owner.report()).toMatchObject({ evCents: 150, estimatedCents: 0 });
+  expect(await owner.report()).toMatchObject({
+    evCents: 150,
+    estimatedCents: 0,
+  });
 });
 
 test("a rate at a Supercharger prices what was not billed, and leaves Tesla's bills", async () => {
@@ -160,7 +187,9 @@ test("a place takes the owner's name, else Tessie's label, else its town", async
   await owner.costEdits.rename(placeId, 'The garage');
   await owner.reread();
   expect((await names())[0]).toBe('The garage');
-  expect((await owner.lists.session(keyOf(charges[2]))).placeName).toBe('The garage');
+  expect((await owner.lists.session(keyOf(charges[2]))).placeName).toBe(
+    'The garage',
+  );
   await owner.costEdits.rename(placeId, null);
   expect((await names())[0]).toBe('Home');
 });
@@ -178,17 +207,17 @@ test.each([
 test("a place's months have a line for all vehicles only when several charge there", async () => {
   const at = (start, fields) => charge(`${start}T12:00-07:00`, 10, fields);
   const charges = [at('2026-05-02'), at('2026-06-02'), at('2026-06-03', AWAY)];
-  const other = numberedVehicle(2, { charges: [at('2026-06-05', { energy_used: 11 })] });
+  const other = numberedVehicle(2, {
+    charges: [at('2026-06-05', { energy_used: 11 })],
+  });
   world.providers.vehicles = [numberedVehicle(1, { charges }), other];
   const owner = await world.owner();
   await owner.sync.run();
   const monthsAt = async session => {
     const { placeId } = await owner.lists.session(keyOf(session));
-    return (await owner.lists.monthsAtPlace(VIN, 'forever', placeId)).map(month => [
-      month.kwh,
-      month.cents,
-      month.allVehicles?.kwh,
-    ]);
+    return (await owner.lists.monthsAtPlace(VIN, 'forever', placeId)).map(
+      month => [month.kwh, month.cents, month.allVehicles?.kwh],
+    );
   };
   expect(await monthsAt(charges[0])).toEqual([
     [10, 150, 10],
@@ -225,5 +254,7 @@ test('home is the busiest place that is not a fast charger', async () => {
   const fast = { ...AWAY, is_fast_charger: true };
   const charges = daily(10, fast, fast, fast, metresFromHome(500), {}, {});
   const owner = await world.synced({ charges });
-  expect(await owner.places.homeId()).toBe((await owner.lists.session(keyOf(charges[4]))).placeId);
+  expect(await owner.places.homeId()).toBe(
+    (await owner.lists.session(keyOf(charges[4]))).placeId,
+  );
 });

@@ -1,6 +1,12 @@
 import { putOverride } from '@/db/costOverrides';
 import { putSettings } from '@/db/settings';
-import { charge, daysAgo, metresFromHome, numberedVehicle, VIN } from '../support/records';
+import {
+  charge,
+  daysAgo,
+  metresFromHome,
+  numberedVehicle,
+  VIN,
+} from '../support/records';
 import { expectStoredCostsToBeCurrent } from '../support/storedCosts';
 import { keyOf, setUpWorld } from '../support/testOwner';
 
@@ -127,7 +133,10 @@ test('an override and a rate can be changed and removed', async () => {
 
 test('a session that syncs later takes the rate and the default price in force', async () => {
   const owner = await world.synced({
-    charges: [charge(daysAgo(3), 10), charge(daysAgo(2), 10, metresFromHome(500))],
+    charges: [
+      charge(daysAgo(3), 10),
+      charge(daysAgo(2), 10, metresFromHome(500)),
+    ],
   });
   await setRate(owner, world.car.charges[0], 0.1);
   await owner.costEdits.setDefaultPrice(0);
@@ -161,8 +170,14 @@ test('an override belongs to one session of one car', async () => {
   await owner.costEdits.removeOverride(keyOf(charges[0]));
   await owner.reread();
   expect([await costsOf(owner), await costsOf(owner, cars[1].vin)]).toEqual([
-    [[600, 'estimated'], [200, 'override']],
-    [[600, 'estimated'], [600, 'estimated']],
+    [
+      [600, 'estimated'],
+      [200, 'override'],
+    ],
+    [
+      [600, 'estimated'],
+      [600, 'estimated'],
+    ],
   ]);
   await expectStoredCostsToBeCurrent(owner);
 });
@@ -170,7 +185,9 @@ test('an override belongs to one session of one car', async () => {
 test('a price is no preference, and an unknown setting is refused', async () => {
   const owner = await world.synced({ charges: [charge(daysAgo(1), 40)] });
   for (const change of [{ defaultKwhPrice: 99 }, { colour: 'red' }]) {
-    await expect(owner.settings.update(change)).rejects.toThrow('no such preference');
+    await expect(owner.settings.update(change)).rejects.toThrow(
+      'no such preference',
+    );
   }
   expect(() => putSettings({ colour: 'red' })).toThrow('no setting called');
   expect((await owner.overview()).settings.defaultKwhPrice).toBe(0.15);
@@ -178,7 +195,10 @@ test('a price is no preference, and an unknown setting is refused', async () => 
 
 test('costs that an earlier rule stored are worked out again when the file is opened', async () => {
   const file = { name: 'data.sqlite', location: world.folder };
-  const earlier = await world.synced({ charges: [charge(daysAgo(1), 40)] }, { file });
+  const earlier = await world.synced(
+    { charges: [charge(daysAgo(1), 40)] },
+    { file },
+  );
   await earlier.db.write(() => [
     ['UPDATE charge_sessions SET cost_cents = 1', [[]]],
     putSettings({ rulesVersion: 0 }),

@@ -14,10 +14,22 @@ const TOWNS = [
   { zone: 'America/St_Johns', latitude: 47.5615, longitude: -52.7126 },
 ];
 // Clock changes, and the ends of a week, a month and a year.
-const EDGES = ['2025-03-09', '2025-06-01', '2025-08-11', '2025-11-02', '2026-01-01', '2026-03-08'];
+const EDGES = [
+  '2025-03-09',
+  '2025-06-01',
+  '2025-08-11',
+  '2025-11-02',
+  '2026-01-01',
+  '2026-03-08',
+];
 
-const price = fc.oneof(fc.nat(2e6), fc.constantFrom(0, 150000, 400000)).map(micros => micros / 1e6);
-const minuteOfDay = fc.oneof(fc.nat(1439), fc.constantFrom(0, 60, 90, 120, 150, 180, 1380));
+const price = fc
+  .oneof(fc.nat(2e6), fc.constantFrom(0, 150000, 400000))
+  .map(micros => micros / 1e6);
+const minuteOfDay = fc.oneof(
+  fc.nat(1439),
+  fc.constantFrom(0, 60, 90, 120, 150, 180, 1380),
+);
 const anyRate = fc.record({
   usdPerKwh: price,
   firstDay: fc.option(fc.constantFrom(...EDGES), { freq: 2 }),
@@ -27,12 +39,17 @@ const anyRate = fc.record({
       fromMinute: minuteOfDay,
       toMinute: minuteOfDay,
       days: fc.constantFrom('all', 'all', 'weekdays', 'weekends'),
-      months: fc.oneof(fc.constant(ALL_MONTHS), fc.subarray(ALL_MONTHS, { minLength: 1 })),
+      months: fc.oneof(
+        fc.constant(ALL_MONTHS),
+        fc.subarray(ALL_MONTHS, { minLength: 1 }),
+      ),
     }),
     { maxLength: 6 },
   ),
 });
-const kwh = fc.oneof(fc.integer({ min: -500, max: 9000 }), fc.constant(670)).map(whole => whole / 100);
+const kwh = fc
+  .oneof(fc.integer({ min: -500, max: 9000 }), fc.constant(670))
+  .map(whole => whole / 100);
 const anySession = fc.record({
   minutesAfterEdge: fc.integer({ min: -600, max: 900 }),
   minutes: fc.oneof(fc.nat(720), fc.constantFrom(0, 1500)),
@@ -42,21 +59,37 @@ const anySession = fc.record({
   metres: fc.constantFrom(20, 35, 49, 51, 70),
   bearing: fc.nat(7),
 });
-const anyCar = fc.array(anySession, { minLength: EDGES.length, maxLength: EDGES.length });
+const anyCar = fc.array(anySession, {
+  minLength: EDGES.length,
+  maxLength: EDGES.length,
+});
 
 function chargesOf(car, town) {
   const around = car.map((session, index) => {
     const angle = (session.bearing * Math.PI) / 4;
-    return charge(Date.parse(EDGES[index]) + session.minutesAfterEdge * MINUTE, session.added, {
-      id: index,
-      hours: session.minutes / 60,
-      energy_used: session.used,
-      isInside: session.metres < 50,
-      ...metresFromHome(session.metres * Math.cos(angle), session.metres * Math.sin(angle), town),
-    });
+    return charge(
+      Date.parse(EDGES[index]) + session.minutesAfterEdge * MINUTE,
+      session.added,
+      {
+        id: index,
+        hours: session.minutes / 60,
+        energy_used: session.used,
+        isInside: session.metres < 50,
+        ...metresFromHome(
+          session.metres * Math.cos(angle),
+          session.metres * Math.sin(angle),
+          town,
+        ),
+      },
+    );
   });
   const inTheMiddle = EDGES.map((day, index) =>
-    charge(Date.parse(day) + 9 * DAY, 10, { id: 100 + index, hours: 0.1, isInside: true, ...metresFromHome(0, 0, town) }),
+    charge(Date.parse(day) + 9 * DAY, 10, {
+      id: 100 + index,
+      hours: 0.1,
+      isInside: true,
+      ...metresFromHome(0, 0, town),
+    }),
   );
   return [...inTheMiddle, ...around];
 }
@@ -77,7 +110,10 @@ test('random tariffs cost what a minute-by-minute sum gives, wherever the phone 
         // The second car's sessions arrive after the rates, so both ways of pricing run.
         let served = [vehicles[0], { ...vehicles[1], charges: [] }];
         const owner = await openOwner(null, {
-          sources: createLocalSources({ getVehicles: () => served, getPrices: () => [] }),
+          sources: createLocalSources({
+            getVehicles: () => served,
+            getPrices: () => [],
+          }),
           clock: testClock(Date.parse('2026-04-01')),
         });
         await owner.sync.run();
@@ -102,7 +138,9 @@ test('random tariffs cost what a minute-by-minute sum gives, wherever the phone 
           };
           expect(charges.map(centsAtRate)).toEqual(
             charges.map(each =>
-              each.isInside ? naiveRateCents(each, [...saved.values()], town.zone) : null,
+              each.isInside
+                ? naiveRateCents(each, [...saved.values()], town.zone)
+                : null,
             ),
           );
           const { places } = await owner.places.list(vin, 'forever');
@@ -114,5 +152,10 @@ test('random tariffs cost what a minute-by-minute sum gives, wherever the phone 
         await owner.close();
       },
     ),
-    { seed: 12, numRuns: 60, interruptAfterTimeLimit: 60000, markInterruptAsFailure: true },
+    {
+      seed: 12,
+      numRuns: 60,
+      interruptAfterTimeLimit: 60000,
+      markInterruptAsFailure: true,
+    },
   ));

@@ -7,10 +7,17 @@ function wallClock(timeZone, seconds) {
   if (!clocks.has(timeZone)) {
     clocks.set(
       timeZone,
-      new Intl.DateTimeFormat('sv-SE', { timeZone, dateStyle: 'short', timeStyle: 'short' }),
+      new Intl.DateTimeFormat('sv-SE', {
+        timeZone,
+        dateStyle: 'short',
+        timeStyle: 'short',
+      }),
     );
   }
-  const [day, time] = clocks.get(timeZone).format(seconds * 1000).split(' ');
+  const [day, time] = clocks
+    .get(timeZone)
+    .format(seconds * 1000)
+    .split(' ');
   const [hour, minute] = time.split(':').map(Number);
   return { day, minute: hour * 60 + minute };
 }
@@ -18,7 +25,13 @@ function wallClock(timeZone, seconds) {
 function priceAt(rate, { day, minute }) {
   const isWeekend = [0, 6].includes(new Date(day).getUTCDay());
   let price = rate.usdPerKwh;
-  for (const { usdPerKwh, fromMinute, toMinute, days, months } of rate.windows) {
+  for (const {
+    usdPerKwh,
+    fromMinute,
+    toMinute,
+    days,
+    months,
+  } of rate.windows) {
     const length = (toMinute - fromMinute + 1440) % 1440 || 1440;
     if (
       (minute - fromMinute + 1440) % 1440 < length &&
@@ -44,7 +57,9 @@ export function naiveRateCents(charge, rates, zone) {
   const minutes = Math.max(1, (charge.ended_at - charge.started_at) / 60);
   let prices = Big(0);
   for (let minute = 0; minute < minutes; minute++) {
-    prices = prices.plus(priceAt(rate, wallClock(zone, charge.started_at + minute * 60)));
+    prices = prices.plus(
+      priceAt(rate, wallClock(zone, charge.started_at + minute * 60)),
+    );
   }
   return prices
     .times(Math.max(0, charge.energy_added, charge.energy_used))

@@ -60,8 +60,15 @@ export async function openOwner(
       workspace.lists.sessionPage(vin, 'forever', { size: 10000 }),
     /** Saves a rate at the place of a session in Tessie's format. */
     async setRate(session, rate, vin = VIN) {
-      const { placeId } = await workspace.lists.session({ ...keyOf(session), vin });
-      await workspace.costEdits.saveRate(placeId, { firstDay: null, windows: [], ...rate });
+      const { placeId } = await workspace.lists.session({
+        ...keyOf(session),
+        vin,
+      });
+      await workspace.costEdits.saveRate(placeId, {
+        firstDay: null,
+        windows: [],
+        ...rate,
+      });
       return placeId;
     },
     reread: () => workspace.sync.requestReread().then(workspace.sync.run),

@@ -19,7 +19,9 @@ export function createDirectory({ spots, pinIds, counts }, pins) {
     pins.map(pin => [pin.pinId, { ...pin, id: spotOf(pin), spots: [] }]),
   );
   const isLoose = (_, index) => pinIds[index] === null;
-  pinIds.forEach((pinId, index) => pinId && pinned.get(pinId).spots.push(spots[index]));
+  pinIds.forEach(
+    (pinId, index) => pinId && pinned.get(pinId).spots.push(spots[index]),
+  );
   const centreOf = joinSpots(spots.filter(isLoose), counts.filter(isLoose));
 
   const loose = new Map();

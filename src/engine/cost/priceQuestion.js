@@ -8,7 +8,10 @@ export const isWorthAsking = (estimatedCents, cents) =>
  * The price that would settle the most estimated dollars, or null. `subject` is
  * place, fast or default. What rests on a price that the owner gave is settled.
  */
-export function nextPriceQuestion(places, { fastKwhPrice, hasOwnDefaultPrice }) {
+export function nextPriceQuestion(
+  places,
+  { fastKwhPrice, hasOwnDefaultPrice },
+) {
   const fast = {
     subject: 'fast',
     estimatedCents: sum(places, place => place.fastEstimatedCents),

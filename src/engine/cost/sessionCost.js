@@ -50,6 +50,9 @@ export function sessionCost(session, pin, pricing) {
   }
   const addedKwh = Math.max(session.energyAddedKwh, 0);
   return pricing.fastShares && (session.isSupercharger || session.isFastCharger)
-    ? { ...metered('estimated', addedKwh, pricing.fastShares), isFastPrice: true }
+    ? {
+        ...metered('estimated', addedKwh, pricing.fastShares),
+        isFastPrice: true,
+      }
     : metered('estimated', addedKwh, pricing.defaultShares);
 }

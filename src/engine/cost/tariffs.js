@@ -6,7 +6,9 @@ const zoneAt = ({ lat, lon }) => zoneNamed(zoneNameAt(lat, lon));
 
 /** The day that it is at a place. */
 export const dayAt = (place, instant) =>
-  new Date(instant + zoneAt(place).offsetAt(instant)).toISOString().slice(0, 10);
+  new Date(instant + zoneAt(place).offsetAt(instant))
+    .toISOString()
+    .slice(0, 10);
 
 export const rateStart = (place, firstDay) =>
   firstDay === null ? 0 : zoneAt(place).startOfDay(firstDay);
@@ -51,13 +53,17 @@ function byTimeOfUse(rate, zone) {
     const shares = [];
     // A session with no length takes the price of its one instant.
     const end = Math.max(endedAt, startedAt + 1);
-    for (let from = startedAt; from < end; ) {
+    for (let from = startedAt; from < end;) {
       const wallClock = from + zone.offsetAt(from);
       const timeOfDay = wallClock % DAY;
       const { until, usdPerKwh } = pricesOn(wallClock - timeOfDay).find(
         price => price.until > timeOfDay,
       );
-      const to = Math.min(end, from + until - timeOfDay, zone.steadyUntil(from));
+      const to = Math.min(
+        end,
+        from + until - timeOfDay,
+        zone.steadyUntil(from),
+      );
       const share = shares.find(each => each.usdPerKwh === usdPerKwh);
       if (share) {
         share.weight += to - from;

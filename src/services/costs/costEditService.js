@@ -24,7 +24,8 @@ export function createCostEditService({ db }) {
   return {
     ...createPlaceEdits({ db }),
 
-    setOverride: (key, usd) => db.write(planOverride(key, putOverride(key, toCents(usd)))),
+    setOverride: (key, usd) =>
+      db.write(planOverride(key, putOverride(key, toCents(usd)))),
 
     removeOverride: key => db.write(planOverride(key, dropOverride(key))),
 

@@ -1,6 +1,10 @@
 import { dropPin, putPin, readMiddleOfSpot } from '@/db/places';
 import { SCOPES } from '@/db/sessionCosts';
-import { isLocatedSpot, positionOfSpot, spotsAround } from '@/engine/cost/places';
+import {
+  isLocatedSpot,
+  positionOfSpot,
+  spotsAround,
+} from '@/engine/cost/places';
 import { dayAt, rateStart } from '@/engine/cost/tariffs';
 import { readDirectory, readNames } from './placeNames';
 import { readEffect, readPricing, reprice } from './pricing';
@@ -47,7 +51,9 @@ async function readEdit(reader, id, { change, firstDay = null }) {
   const wasPinned = others.length < directory.pins.length;
   const isPinned = pin.ownName !== null || pin.rates.length > 0;
   return {
-    pins: isPinned ? [...others, pin].sort((a, b) => a.pinId - b.pinId) : others,
+    pins: isPinned
+      ? [...others, pin].sort((a, b) => a.pinId - b.pinId)
+      : others,
     commands: isPinned ? putPin(pin) : dropPin(pin.pinId),
     scope:
       wasPinned && isPinned
@@ -61,7 +67,9 @@ const withoutRate = (rates, firstDay) =>
 
 const savingRate = rate => ({
   firstDay: rate.firstDay,
-  change: ({ rates }) => ({ rates: [...withoutRate(rates, rate.firstDay), rate] }),
+  change: ({ rates }) => ({
+    rates: [...withoutRate(rates, rate.firstDay), rate],
+  }),
 });
 
 const removingRate = firstDay => ({

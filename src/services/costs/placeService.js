@@ -34,7 +34,8 @@ async function readTotalsByPlace(reader, vin, range) {
 async function readHomeId(reader) {
   const fast = new Set(await readFastSpots(reader));
   const candidates = [...(await readDirectory(reader)).sessionCounts()].filter(
-    ([{ id, spots }]) => isLocatedSpot(id) && !spots.every(spot => fast.has(spot)),
+    ([{ id, spots }]) =>
+      isLocatedSpot(id) && !spots.every(spot => fast.has(spot)),
   );
   return greatest(candidates, ([, sessions]) => sessions)?.[0].id ?? null;
 }
@@ -42,7 +43,11 @@ async function readHomeId(reader) {
 export function createPlaceService({ db, clock }) {
   async function readList(reader, vin, choice) {
     const periodRead = await readPeriod(reader, vin, choice, clock.now());
-    const places = await readTotalsByPlace(reader, vin, periodRead.period.range);
+    const places = await readTotalsByPlace(
+      reader,
+      vin,
+      periodRead.period.range,
+    );
     return { ...periodRead, places };
   }
   return {

@@ -2,13 +2,21 @@
 // Whoever changes an input lists one of these plans after it, in the same write.
 
 import { group } from 'd3-array';
-import { putSessions, readIsDriver, readSessionsAfter } from '@/db/chargeSessions';
+import {
+  putSessions,
+  readIsDriver,
+  readSessionsAfter,
+} from '@/db/chargeSessions';
 import { readOverrideCents } from '@/db/costOverrides';
 import { readPins } from '@/db/places';
 import { putCosts, readCostInputs, SCOPES } from '@/db/sessionCosts';
 import { readSettings } from '@/db/settings';
 import { nearestPin, spotOf } from '@/engine/cost/places';
-import { preparePricing, sessionCost, wallKwhOf } from '@/engine/cost/sessionCost';
+import {
+  preparePricing,
+  sessionCost,
+  wallKwhOf,
+} from '@/engine/cost/sessionCost';
 
 // Few enough that no step holds the thread for long.
 const WHOLE_SESSIONS_AT_ONCE = 400;
@@ -45,7 +53,11 @@ export const storeSessions = (vin, sessions) => async reader => {
 };
 
 const storeAgainAfter = rowId => async reader => {
-  const sessions = await readSessionsAfter(reader, rowId, WHOLE_SESSIONS_AT_ONCE);
+  const sessions = await readSessionsAfter(
+    reader,
+    rowId,
+    WHOLE_SESSIONS_AT_ONCE,
+  );
   return sessions.length === 0
     ? []
     : [
@@ -61,7 +73,12 @@ export const repriceAll = storeAgainAfter(0);
 
 /** One run of a scope's sessions: those that `pricing` changes, and where the next run starts. */
 async function readChanges(reader, scope, pricing, afterRowId) {
-  const sessions = await readCostInputs(reader, scope, afterRowId, COST_INPUTS_AT_ONCE);
+  const sessions = await readCostInputs(
+    reader,
+    scope,
+    afterRowId,
+    COST_INPUTS_AT_ONCE,
+  );
   const pinsById = new Map(pricing.pins.map(pin => [pin.pinId, pin]));
   const changes = [];
   for (let index = 0; index < sessions.length; index++) {
@@ -87,7 +104,10 @@ export const reprice = scope => async reader => {
   const pricing = await readPricing(reader);
   const repriceAfter = rowId => async () => {
     const { changes, next } = await readChanges(reader, scope, pricing, rowId);
-    return [...putCosts(changes), ...(next === null ? [] : [repriceAfter(next)])];
+    return [
+      ...putCosts(changes),
+      ...(next === null ? [] : [repriceAfter(next)]),
+    ];
   };
   return [repriceAfter(0)];
 };
@@ -103,12 +123,15 @@ export async function readEffect(reader, scope, pricing) {
     sourceSessions: 0,
     sourceCents: 0,
   };
-  for (let rowId = 0; rowId !== null; ) {
+  for (let rowId = 0; rowId !== null;) {
     const { changes, next } = await readChanges(reader, scope, pricing, rowId);
     for (let index = 0; index < changes.length; index++) {
       const { session, cost } = changes[index];
       const { costCents, costOrigin } = session;
-      if (session.counts && (cost.cents !== costCents || cost.origin !== costOrigin)) {
+      if (
+        session.counts &&
+        (cost.cents !== costCents || cost.origin !== costOrigin)
+      ) {
         effect.sessions++;
         effect.beforeCents += costCents;
         effect.afterCents += cost.cents;

@@ -38,23 +38,35 @@ const readSessions = (reader, condition) =>
 /** Where one pin cannot stand for rates at several positions, a session keeps its cost as an override. */
 async function readUnfitSessions(reader, rates, pins) {
   const overlap = rates.some(a =>
-    rates.some(b => metresBetween(a, b) > 0 && metresBetween(a, b) <= 2 * REACH),
+    rates.some(
+      b => metresBetween(a, b) > 0 && metresBetween(a, b) <= 2 * REACH,
+    ),
   );
   const sessions = overlap
-    ? await readSessions(reader, 'NOT (is_supercharger AND ifnull(source_cost, 0) > 0)')
+    ? await readSessions(
+        reader,
+        'NOT (is_supercharger AND ifnull(source_cost, 0) > 0)',
+      )
     : [];
   return sessions.filter(session => {
     const before = rates.filter(rate => metresBetween(rate, session) <= REACH);
-    const ofItsKind = pins.filter(pin => pin.isSupercharger === session.is_supercharger);
+    const ofItsKind = pins.filter(
+      pin => pin.isSupercharger === session.is_supercharger,
+    );
     const after = nearest(ofItsKind, session)?.rates ?? [];
     return priceAt(before, session) !== priceAt(after, session);
   });
 }
 
 export default async function ratesToPins(reader) {
-  const rates = await reader.all('SELECT * FROM place_rates ORDER BY starts_at, id');
+  const rates = await reader.all(
+    'SELECT * FROM place_rates ORDER BY starts_at, id',
+  );
   const ordinary = groupIntoPins(rates);
-  const covered = await readSessions(reader, "is_supercharger AND cost_origin = 'rate'");
+  const covered = await readSessions(
+    reader,
+    "is_supercharger AND cost_origin = 'rate'",
+  );
   const twins = ordinary
     .filter(pin => covered.some(session => nearest(ordinary, session) === pin))
     .map(pin => ({ ...pin, isSupercharger: 1 }));
@@ -62,12 +74,21 @@ export default async function ratesToPins(reader) {
   return [
     [
       'INSERT INTO pins (id, lat, lon, is_supercharger) VALUES (?, ?, ?, ?)',
-      pins.map((pin, index) => [index + 1, pin.lat, pin.lon, pin.isSupercharger]),
+      pins.map((pin, index) => [
+        index + 1,
+        pin.lat,
+        pin.lon,
+        pin.isSupercharger,
+      ]),
     ],
     [
       "INSERT OR REPLACE INTO rates (pin_id, first_day, usd_per_kwh, windows) VALUES (?, ?, ?, '[]')",
       pins.flatMap((pin, index) =>
-        pin.rates.map(rate => [index + 1, rate.first_day ?? '', rate.usd_per_kwh]),
+        pin.rates.map(rate => [
+          index + 1,
+          rate.first_day ?? '',
+          rate.usd_per_kwh,
+        ]),
       ),
     ],
     [

@@ -1,0 +1,67 @@
+import { openAsync } from '@op-engineering/op-sqlite';
+
+// Databases are in the pool of op-sqlite's worker: see sqlite-wasm.js. Other files stay in memory.
+const blobs = new Map();
+let connection;
+
+async function inPool(name, ...values) {
+  const db = await (connection ??= openAsync({ name: ':memory:' }));
+  const sql = `SELECT ${name}(${values.map(() => '?')}) AS result`;
+  return (await db.execute(sql, values)).rows[0].result;
+}
+
+const plain = path => new URL(path, 'file:///').pathname;
+
+async function filesAt(path) {
+  const all = [...blobs.keys(), ...JSON.parse(await inPool('list_files'))];
+  return all.filter(file => `${file}/`.startsWith(`${plain(path)}/`));
+}
+
+export const readBlob = async path =>
+  blobs.get(plain(path)) ??
+  new Blob([(await inPool('read_file', plain(path))) ?? '']);
+
+const writeDatabase = async (path, blob) =>
+  inPool('write_file', plain(path), new Uint8Array(await blob.arrayBuffer()));
+
+/** Makes a picked file readable by `cp`, and gives its URI. */
+export function lend(file) {
+  blobs.set('/picked', file);
+  return '/picked';
+}
+
+export const Dirs = { DatabaseDir: '' };
+
+export const FileSystem = {
+  exists: async path => (await filesAt(path)).length > 0,
+  stat: async path => ({ size: (await readBlob(path)).size }),
+  // A folder is only the start of its files' names.
+  mkdir: async path => path,
+  cp: async (source, target) => writeDatabase(target, await readBlob(source)),
+
+  async mv(source, target) {
+    await FileSystem.cp(source, target);
+    await FileSystem.unlink(source);
+  },
+
+  async unlink(path) {
+    for (const file of await filesAt(path)) {
+      blobs.delete(file);
+      await inPool('remove_file', file);
+    }
+  },
+
+  async writeFile(path, data, encoding) {
+    const content =
+      encoding === 'base64'
+        ? Uint8Array.from(atob(data), letter => letter.charCodeAt(0))
+        : data;
+    blobs.set(plain(path), new Blob([content]));
+  },
+
+  async concatFiles(source, target) {
+    const added = await readBlob(source);
+    blobs.set(plain(target), new Blob([await readBlob(target), added]));
+    return added.size;
+  },
+};

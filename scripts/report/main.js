@@ -46,14 +46,34 @@ async function synchronise({ sync }, { full, keys }) {
   return outcome;
 }
 
-async function printReport(workspace, options) {
-  await workspace.settings.update(options.settings);
+async function saveSettings({ settings, costEdits }, options) {
+  await settings.update(options.settings);
   if (options.kwhPrice !== undefined) {
-    await workspace.costEdits.setDefaultPrice(options.kwhPrice);
+    await costEdits.setDefaultPrice(options.kwhPrice);
   }
+  if (options.fastPrice !== undefined) {
+    await costEdits.setFastPrice(options.fastPrice);
+  }
+}
+
+async function saveHomeRate({ places, costEdits }, rate) {
+  const homeId = await places.homeId();
+  if (homeId === null) {
+    throw new Error(
+      '--home-rate was not saved: no charging is stored at a place that is not a fast charger.',
+    );
+  }
+  await costEdits.saveRate(homeId, rate);
+}
+
+async function printReport(workspace, options) {
+  await saveSettings(workspace, options);
   const sync = options.offline
     ? 'skipped'
     : await synchronise(workspace, options);
+  if (options.homeRate) {
+    await saveHomeRate(workspace, options.homeRate);
+  }
   const { vehicles } = await workspace.overview();
   const reports = await Promise.all(
     vehicles
@@ -61,6 +81,8 @@ async function printReport(workspace, options) {
       .map(async vehicle => ({
         vehicle,
         report: await workspace.reports.working(vehicle.vin, options.period),
+        places: (await workspace.places.list(vehicle.vin, options.period))
+          .places,
       })),
   );
   console.log((options.json ? asJson : asText)(sync, reports));

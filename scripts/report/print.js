@@ -1,3 +1,4 @@
+import { max } from 'd3-array';
 import { BLOCKER_REASONS } from '@/config/wording';
 import * as show from '@/utils/format';
 
@@ -9,13 +10,17 @@ export const asJson = (sync, reports) =>
   JSON.stringify(
     {
       sync,
-      vehicles: reports.map(({ vehicle, report }) => ({
+      vehicles: reports.map(({ vehicle, report, places }) => ({
         vin: vehicle.vin,
         name: vehicle.displayName,
         complete: report.complete,
+        syncedThrough:
+          report.syncedThrough && new Date(report.syncedThrough).toISOString(),
         drives: report.drives,
         sessions: report.sessions,
         skipped: report.skipped,
+        leftOut: report.leftOut,
+        unloggedCharges: report.unloggedCharges,
         miles: rounded(report.miles, 3),
         whPerMile: rounded(report.whPerMile, 1),
         evCost: usd(report.evCents),
@@ -29,6 +34,13 @@ export const asJson = (sync, reports) =>
           month,
           evCost: usd(evCents),
         })),
+        places: places.map(({ name, sessions, kwh, cents }) => ({
+          name,
+          sessions,
+          kwh: rounded(kwh, 3),
+          cost: usd(cents),
+        })),
+        weeks: report.weeks,
         cars: report.cars.map(({ label, mpg, gasCents, savingsCents }) => ({
           label,
           mpg,
@@ -42,24 +54,33 @@ export const asJson = (sync, reports) =>
   );
 
 function table(rows) {
-  const width = column => Math.max(...rows.map(row => row[column].length));
+  const widths = rows[0].map((_, column) =>
+    max(rows, row => row[column].length),
+  );
   return rows.map(row =>
     row
       .map((cell, column) =>
-        column === 0 ? cell.padEnd(width(0)) : cell.padStart(width(column)),
+        column === 0 ? cell.padEnd(widths[0]) : cell.padStart(widths[column]),
       )
       .join('   '),
   );
 }
 
-// A car's name is Tessie's text, and must not steer the terminal.
+// A name is Tessie's or the owner's text, and must not steer the terminal.
 const printable = text => text.replace(/\p{Cc}/gu, ' ');
 
-function describe({ vehicle, report }) {
+function describe({ vehicle, report, places }) {
   const lines = [
     `${printable(vehicle.displayName)} (${vehicle.vin}), ${show.periodTitle(report.period)}: ${show.dateRange(report.period.range)}`,
     `${show.counted(report.drives, 'drive')}, ${show.distance(report.miles, 'mi')}, ${show.efficiency(report.whPerMile, 'mi')}`,
     `${show.counted(report.sessions, 'charging session')}, ${show.dollars(report.evCents)} (${show.dollars(report.estimatedCents)} of it estimated)`,
+    !report.complete &&
+      'Part of this period has not been read, so these figures are too low.',
+    report.throughDay !== null &&
+      `Read through ${show.date(report.throughDay)}`,
+    report.leftOut > 0 && `${show.counted(report.leftOut, 'record')} left out`,
+    report.unloggedCharges > 0 &&
+      `${show.counted(report.unloggedCharges, 'charge')} not logged, so savings are too high`,
     report.skipped > 0 &&
       `${show.counted(report.skipped, 'record')} could not be read`,
     report.unloggedMiles > 0 &&
@@ -72,10 +93,20 @@ function describe({ vehicle, report }) {
     ...table([
       ['Car', 'MPG', 'Gas cost', 'Savings'],
       ...report.cars.map(car => [
-        car.label,
+        printable(car.label),
         String(car.mpg),
         show.dollars(car.gasCents),
         show.dollars(car.savingsCents),
+      ]),
+    ]),
+    '',
+    ...table([
+      ['Place', 'Sessions', 'kWh', 'EV cost'],
+      ...places.map(place => [
+        printable(place.name),
+        String(place.sessions),
+        place.kwh.toFixed(1),
+        show.dollars(place.cents),
       ]),
     ]),
     '',

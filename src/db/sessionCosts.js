@@ -1,3 +1,4 @@
+import { groups } from 'd3-array';
 import { IS_DRIVER } from './chargeSessions';
 import { COUNTS } from './history';
 
@@ -92,29 +93,35 @@ export async function readCostInputs(reader, scope, afterRowId, size) {
   );
 }
 
+const SET_COSTS = `cost_origin = ?, cost_cents = cost.value
+  FROM json_each(?) cost WHERE charge_sessions.rowid = CAST(cost.key AS INTEGER)`;
+
+const rowsOf = changes => {
+  const byOrigin = {};
+  for (let index = 0; index < changes.length; index++) {
+    const { session, cost } = changes[index];
+    (byOrigin[cost.origin] ??= []).push(`"${session.rowId}":${cost.cents}`);
+  }
+  return Object.entries(byOrigin).map(([origin, costs]) => [
+    origin,
+    `{${costs}}`,
+  ]);
+};
+
 /** `changes` hold a `session` from `readCostInputs`, with its new `cost` and `pinId`. */
 export function putCosts(changes) {
-  const moved = new Map();
-  const costs = {};
-  for (const { session, cost, pinId } of changes) {
-    (costs[cost.origin] ??= {})[session.rowId] = cost.cents;
-    if (pinId !== session.pinId) {
-      moved.get(pinId)?.push(session.rowId) ??
-        moved.set(pinId, [session.rowId]);
-    }
-  }
+  const isMoved = change => change.pinId !== change.session.pinId;
+  const moves = groups(changes.filter(isMoved), change => change.pinId);
   return [
     [
-      `UPDATE charge_sessions SET cost_origin = ?, cost_cents = cost.value
-      FROM json_each(?) cost WHERE charge_sessions.rowid = CAST(cost.key AS INTEGER)`,
-      Object.entries(costs).map(([origin, cents]) => [
-        origin,
-        JSON.stringify(cents),
-      ]),
+      `UPDATE charge_sessions SET ${SET_COSTS}`,
+      rowsOf(changes.filter(change => !isMoved(change))),
     ],
     [
-      'UPDATE charge_sessions SET pin_id = ? WHERE rowid IN (SELECT value FROM json_each(?))',
-      [...moved].map(([pinId, rowIds]) => [pinId, JSON.stringify(rowIds)]),
+      `UPDATE charge_sessions SET pin_id = ?, ${SET_COSTS}`,
+      moves.flatMap(([pinId, moved]) =>
+        rowsOf(moved).map(row => [pinId, ...row]),
+      ),
     ],
   ];
 }

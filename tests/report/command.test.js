@@ -1,11 +1,11 @@
-import { execFile } from 'node:child_process';
 import { existsSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { SAMPLE_MODELS, simulateVehicle } from '@/api/local/sampleHistory';
 import { naiveReport } from '../support/naiveReport';
-import { FUEL_KEY, TOKEN } from '../support/providerServer';
 import {
+  AWAY,
   charge,
+  dailyHistory,
   daysAgo,
   drive,
   NOW,
@@ -13,49 +13,13 @@ import {
   vehicle,
   VIN,
 } from '../support/records';
+import { reportFile, runReport, ZONE } from '../support/reportCommand';
 import { setUpWorld } from '../support/testOwner';
 
 const world = setUpWorld();
 
-const ZONE = 'America/Los_Angeles';
-const dbFile = () => join(world.folder, 'report.db');
-
-function report(flags, env = {}) {
-  const { tessie, eia } = world.providers.origins;
-  const fixed = [
-    '--db',
-    dbFile(),
-    '--now',
-    new Date(NOW).toISOString(),
-    '--tessie-url',
-    tessie,
-    '--eia-url',
-    eia,
-  ];
-  const options = {
-    env: {
-      ...process.env,
-      TZ: ZONE,
-      TESSIE_TOKEN: ` Bearer ${TOKEN}\n`,
-      EIA_KEY: FUEL_KEY,
-      ...env,
-    },
-  };
-  return new Promise(resolve => {
-    execFile(
-      'npm',
-      ['run', '-s', 'report', '--', ...fixed, ...flags],
-      options,
-      (error, stdout, stderr) =>
-        resolve({
-          status: error?.code ?? 0,
-          stdout,
-          stderr,
-          json: flags.includes('--json') && stdout && JSON.parse(stdout),
-        }),
-    );
-  });
-}
+const dbFile = () => reportFile(world);
+const report = (flags, env) => runReport(world, flags, env);
 
 beforeEach(() => {
   world.providers.vehicles = [
@@ -152,6 +116,10 @@ test.each([
   ['--region', 'R1B', /must be one of NUS/],
   ['--period', '2Y', /3M, 1Y or forever/],
   ['--now', '2026-02-30', /ISO 8601/],
+  ['--from', '2026-01-01', /needs --to/],
+  ['--hours', '23:00-07:00=0.1', /needs --home-rate/],
+  ['--fast-price', '45', /too high/],
+  ['--csv', 'trips', /charges or drives/],
   ['--eia-url', 'ftp://127.0.0.1', /https:\/\/ origin/],
 ])(
   '%s %s is refused before anything is saved',
@@ -164,6 +132,57 @@ test.each([
     expect(existsSync(dbFile())).toBe(false);
   },
 );
+
+test('a home rate with hours, a fast price and two days give places that add up', async () => {
+  const [car] = world.providers.vehicles;
+  car.charges = [
+    charge('2026-06-10T21:00-07:00', 36, {
+      hours: 4,
+      energy_used: 40,
+      saved_location: 'Home',
+    }),
+    charge('2026-06-11T12:00-07:00', 40, { ...AWAY, is_fast_charger: true }),
+    charge('2026-06-12T00:00-07:00', 40),
+  ];
+  const days = ['--json', '--from', '2026-06-10', '--to', ' 2026-06-11'];
+  await report([
+    '--fast-price',
+    '45¢',
+    '--home-rate',
+    '0,40',
+    '--hours',
+    '11pm – 7:00 AM=$0.10',
+  ]);
+  const [printed] = (await report([...days, '--offline'])).json.vehicles;
+  expect(printed).toMatchObject({
+    evCost: 28,
+    syncedThrough: new Date(NOW).toISOString(),
+    places: [
+      { name: 'San Francisco', sessions: 1, kwh: 40, cost: 18 },
+      { name: 'Home', sessions: 1, kwh: 40, cost: 10 },
+    ],
+  });
+});
+
+test('a home rate with no home to take it says so', async () => {
+  world.providers.vehicles[0].charges = [];
+  expect(await report(['--home-rate', '0.3'])).toMatchObject({
+    status: 2,
+    stderr: expect.stringContaining('--home-rate was not saved'),
+  });
+});
+
+test('two commands on one file leave every session at the saved price', async () => {
+  world.providers.vehicles = [vehicle(dailyHistory(900))];
+  await report([]);
+  const runs = await Promise.all([
+    report(['--full']),
+    report(['--offline', '--kwh-price', '0.60']),
+  ]);
+  expect(runs.map(run => run.status)).toEqual([0, 0]);
+  const { json } = await report(['--json', '--offline', '--period', 'forever']);
+  expect(json.vehicles[0].evCost).toBe(5400);
+});
 
 const REAL_PRICES =
   process.env.EIA_PRICES_CSV ??

@@ -1,4 +1,4 @@
-import { HOME, roadMiles, windingPath } from './samplePlaces';
+import { describePlace, HOME, roadMiles, windingPath } from './samplePlaces';
 
 const HOME_KW = 9;
 const SUPERCHARGER_KW = 95;
@@ -83,6 +83,7 @@ export default class SampleCar {
       ...this.spend(earliest, used / (atHome ? HOME_KW : SUPERCHARGER_KW)),
       latitude,
       longitude,
+      ...describePlace(this.place),
       is_supercharger: !atHome,
       energy_added: added,
       energy_used: used,
@@ -92,6 +93,26 @@ export default class SampleCar {
       odometer: this.odometer,
     });
     this.level = level;
+  }
+
+  /** On arriving at work: last night's charge, if there was one, is put off until now. */
+  chargeHereInstead() {
+    const [charge, drive] = [this.charges.at(-1), this.drives.at(-1)];
+    if (charge?.id !== drive.id - 1) {
+      return;
+    }
+    const spent = Math.round(charge.ending_battery - this.level);
+    const start = drive.ended_at + 120;
+    Object.assign(charge, describePlace(this.place), {
+      started_at: start,
+      ended_at: start + charge.ended_at - charge.started_at,
+      latitude: drive.ending_latitude,
+      longitude: drive.ending_longitude,
+      starting_battery: charge.starting_battery - spent,
+      ending_battery: charge.ending_battery - spent,
+      cost: 0,
+      odometer: this.odometer,
+    });
   }
 
   /** The vehicle as Tessie would know it at `now`. */

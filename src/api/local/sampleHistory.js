@@ -1,4 +1,5 @@
 import { randomLcg } from 'd3-random';
+import { DAY } from '@/config/constants';
 import SampleCar from './sampleCar';
 import { ERRANDS, HOME, OFFICES, TRIPS } from './samplePlaces';
 
@@ -62,6 +63,9 @@ function liveOneDay(car, date) {
   } else if (car.random() < 0.93) {
     if (weekday >= 1 && weekday <= 5) {
       car.driveTo(car.model.office, at(7.3, 8.5), weather);
+      if (weekday <= 3) {
+        car.chargeHereInstead();
+      }
     }
     if (car.place === HOME || car.random() < 0.4) {
       car.driveTo(
@@ -89,7 +93,8 @@ export function simulateVehicle(model, since, now) {
   const date = new Date(since);
   for (
     date.setHours(0, 0, 0, 0);
-    date.getTime() <= now;
+    // Tomorrow can still move tonight's charge.
+    date.getTime() <= now + DAY;
     date.setDate(date.getDate() + 1)
   ) {
     liveOneDay(car, date);

@@ -12,10 +12,36 @@ export const ERRANDS = [
   [30.2341, -97.8231],
 ];
 export const TRIPS = [
-  { charger: [29.6897, -96.5386], destination: [29.7604, -95.3698] },
-  { charger: [31.5822, -97.1093], destination: [32.7767, -96.797] },
-  { charger: [29.8275, -97.9796], destination: [29.4241, -98.4936] },
+  {
+    town: 'Columbus',
+    charger: [29.6897, -96.5386],
+    destination: [29.7604, -95.3698],
+  },
+  {
+    town: 'Waco',
+    charger: [31.5822, -97.1093],
+    destination: [32.7767, -96.797],
+  },
+  {
+    town: 'San Marcos',
+    charger: [29.8275, -97.9796],
+    destination: [29.4241, -98.4936],
+  },
 ];
+
+/** How Tessie would describe a place where the sample cars charge. */
+export function describePlace(place) {
+  const town = TRIPS.find(trip => trip.charger === place)?.town ?? 'Austin';
+  const labels = new Map([
+    [HOME, 'Home'],
+    [OFFICES[0], 'Campus'],
+    [OFFICES[1], 'Work'],
+  ]);
+  return {
+    location: `1 Sample Road, ${town}, Texas, United States`,
+    saved_location: labels.get(place) ?? null,
+  };
+}
 
 const MILES_PER_DEGREE = 69;
 const ROAD_WINDING = 1.22;

@@ -1,5 +1,4 @@
-import { MAX_FUEL_PAGES } from '@/config/syncLimits';
-import { US_AVERAGE } from '@/config/fuelRegions';
+import { FUEL_REGIONS } from '@/config/fuelRegions';
 import { EIA_WEEKLY_PRICES_PATH } from './paths';
 import ProviderError from './ProviderError';
 import { numberBetween } from './values';
@@ -7,38 +6,49 @@ import { numberBetween } from './values';
 export const EIA = 'The EIA';
 
 const PRODUCTS = { regular: 'EPMR', midgrade: 'EPMM', premium: 'EPMP' };
+const AREAS = Object.keys(FUEL_REGIONS);
 const PAGE_LENGTH = 5000;
+// About a year of every area.
+const EARLIER_PAGE_LENGTH = 1500;
+// Every area since the series began is about 45,000 rows.
+const MOST_ROWS = 80000;
+const MOST_PAGES = 200;
 
 const isMonday = day =>
-  /^\d{4}-\d\d-\d\d$/.test(day) && new Date(day).getUTCDay() === 1;
+  /^(199|2\d\d)\d-\d\d-\d\d$/.test(day) && new Date(day).getUTCDay() === 1;
 
-function readPrices(rows, { region, grade }) {
-  return rows
+const readPrices = (rows, grade) =>
+  rows
     .filter(
       row =>
-        row?.duoarea === region &&
+        AREAS.includes(row?.duoarea) &&
         row.product === PRODUCTS[grade] &&
         isMonday(row.period),
     )
     .map(row => ({
-      region,
+      region: row.duoarea,
       grade,
       weekOf: row.period,
       usdPerGallon: numberBetween(row.value, 0.001, 1000),
     }))
     .filter(price => price.usdPerGallon !== null);
-}
 
-/** The FuelSource, over a function that GETs the EIA's JSON. */
+/**
+ * The FuelSource, over a function that GETs the EIA's JSON. Every request is
+ * for all areas, so that none tells the EIA where the owner is.
+ */
 export function createFuelSource(getJson) {
-  async function getPage({ region, grade }, query) {
+  async function getPage(grade, direction, query) {
     const reply = await getJson(EIA_WEEKLY_PRICES_PATH, {
       frequency: 'weekly',
       'data[0]': 'value',
-      'facets[duoarea][]': region,
+      'facets[duoarea][]': AREAS,
       'facets[product][]': PRODUCTS[grade],
       'sort[0][column]': 'period',
-      'sort[0][direction]': 'asc',
+      'sort[0][direction]': direction,
+      // Sorted by week alone, rows repeat or go missing between pages.
+      'sort[1][column]': 'series',
+      'sort[1][direction]': 'asc',
       ...query,
     });
     if (!Array.isArray(reply?.response?.data)) {
@@ -47,40 +57,48 @@ export function createFuelSource(getJson) {
     return reply.response;
   }
 
+  async function getPages(grade, direction, query, isEnough = () => false) {
+    let prices = [];
+    let offset = 0;
+    for (let pages = 0; pages < MOST_PAGES && offset < MOST_ROWS; pages++) {
+      const { data, total } = await getPage(grade, direction, {
+        ...query,
+        offset,
+      });
+      offset += data.length;
+      if (offset > MOST_ROWS) {
+        break;
+      }
+      prices = prices.concat(readPrices(data, grade));
+      // `total` has been wrong before, so an empty page is an end too.
+      if (
+        data.length === 0 ||
+        offset >= (numberBetween(total, 0, Infinity) ?? Infinity) ||
+        isEnough(prices)
+      ) {
+        return prices;
+      }
+    }
+    throw new ProviderError(EIA, 'failed', 'sent more prices than there are');
+  }
+
   return {
     async verify() {
-      await getPage({ region: US_AVERAGE, grade: 'regular' }, { length: 1 });
+      await getPage('regular', 'desc', { length: 1 });
     },
 
-    /** One region's and grade's prices from the day `since`, or all of them. */
-    async getWeeklyPrices(series, since) {
-      const prices = [];
-      let offset = 0;
-      for (
-        let pages = 0;
-        pages < MAX_FUEL_PAGES && offset < 4 * PAGE_LENGTH;
-        pages++
-      ) {
-        const { data, total } = await getPage(series, {
-          ...(since && { start: since }),
-          offset,
-          length: PAGE_LENGTH,
-        });
-        prices.push(readPrices(data, series));
-        offset += data.length;
-        // `total` has been wrong before, so an empty page is an end too.
-        if (
-          data.length === 0 ||
-          offset >= (numberBetween(total, 0, Infinity) ?? Infinity)
-        ) {
-          return prices.flat();
-        }
-      }
-      throw new ProviderError(
-        EIA,
-        'failed',
-        'sent more prices than one region can have',
-      );
-    },
+    /** A grade's prices from the day `start`, through the day `end` if there is one. */
+    getWeeklyPrices: (grade, { start, end }) =>
+      getPages(grade, 'asc', {
+        start,
+        ...(end && { end }),
+        length: PAGE_LENGTH,
+      }),
+
+    /** Prices back from the day `end`: a year's, and more until each of `regions` has one. */
+    getEarlierPrices: (grade, end, regions) =>
+      getPages(grade, 'desc', { end, length: EARLIER_PAGE_LENGTH }, prices =>
+        regions.every(region => prices.some(price => price.region === region)),
+      ),
   };
 }

@@ -1,19 +1,54 @@
 import dayjs from 'dayjs';
+import utc from 'dayjs/plugin/utc';
+import { DAY } from '@/config/constants';
+import { zoneNamed } from './zones';
 
 // Days are 'YYYY-MM-DD' and months 'YYYY-MM', in the phone's present time zone.
-// They are stepped on the calendar, never by 24 hours: clocks change.
+// Date's local fields are never used: Hermes caches their offsets, and after a
+// flight drops them at whichever call first misses. Intl asks the system.
 
-export const dayOf = instant => dayjs(instant).format('YYYY-MM-DD');
+dayjs.extend(utc);
 
-export const monthOf = instant => dayjs(instant).format('YYYY-MM');
+let heldZone = null;
+let holders = 0;
 
-export const startOfDay = day => dayjs(day).valueOf();
+/** Keeps the calendar in one zone until `work` ends. */
+export async function inOneZone(work) {
+  holders++;
+  try {
+    return await work();
+  } finally {
+    if (--holders === 0) {
+      heldZone = null;
+    }
+  }
+}
 
-export const addDays = (day, count) => dayOf(dayjs(day).add(count, 'day'));
+export function phoneZone() {
+  if (heldZone === null) {
+    heldZone = zoneNamed(new Intl.DateTimeFormat().resolvedOptions().timeZone);
+    // Asking is slow, so the answer serves all that runs without a pause.
+    inOneZone(() => {});
+  }
+  return heldZone;
+}
 
-const addMonths = (month, count) => monthOf(dayjs(month).add(count, 'month'));
+const clockAt = instant => instant + phoneZone().offsetAt(instant);
 
-export const mondayOf = day => addDays(day, -((dayjs(day).day() + 6) % 7));
+const asDay = clock => new Date(clock).toISOString().slice(0, 10);
+
+/** An instant, a day or a month as the phone's clock shows it, for formatting. */
+export const onClock = moment =>
+  dayjs.utc(typeof moment === 'string' ? moment : clockAt(Number(moment)));
+
+export const dayOf = moment =>
+  typeof moment === 'string' ? moment : asDay(clockAt(Number(moment)));
+
+export const monthOf = moment => dayOf(moment).slice(0, 7);
+
+export const startOfDay = day => phoneZone().startOfDay(day);
+
+export const addDays = (day, count) => asDay(Date.parse(day) + count * DAY);
 
 /** Whole days as instants: `from` is inside the range and `to` is not. */
 export const rangeOfDays = (firstDay, lastDay) => ({
@@ -23,41 +58,65 @@ export const rangeOfDays = (firstDay, lastDay) => ({
 
 export const rangeOfMonth = month => ({
   from: startOfDay(`${month}-01`),
-  to: startOfDay(`${addMonths(month, 1)}-01`),
+  to: startOfDay(`${monthOf(addDays(`${month}-01`, 31))}-01`),
 });
 
-// The two lists below use Date itself: dayjs is too slow for ten years of weeks.
+// Weeks start on Monday, and are numbered from the one that holds 1970-01-01.
+const WEEK = 7 * DAY;
+const FIRST_MONDAY = -3 * DAY;
 
-/** Each month that the range touches, with the instant at which it starts. */
-export function monthsIn({ from, to }) {
-  const first = new Date(from);
-  const firstYear = first.getFullYear();
-  const months = [];
-  for (let index = first.getMonth(); from < to; index++) {
-    const startsAt = new Date(firstYear, index, 1).getTime();
-    if (startsAt >= to) {
-      break;
+/** The week of a clock's reading. Given an instant, that is its week in UTC. */
+export const weekOnClock = clock => Math.floor((clock - FIRST_MONDAY) / WEEK);
+
+export const weekOf = instant => weekOnClock(clockAt(instant));
+
+export const weekOfDay = day => weekOnClock(Date.parse(day));
+
+export const mondayOf = week => asDay(FIRST_MONDAY + week * WEEK);
+
+/** Gives the instant of each midnight, asked in order, with few calls to the zone. */
+function createMidnights() {
+  const zone = phoneZone();
+  let offset = 0;
+  let steadyUntil = -Infinity;
+  return midnight => {
+    if (midnight - offset < steadyUntil) {
+      return midnight - offset;
     }
+    offset = zone.offsetAt(midnight - DAY);
+    steadyUntil = zone.steadyUntil(midnight - DAY);
+    if (midnight - offset >= steadyUntil) {
+      return zone.startOfDay(asDay(midnight));
+    }
+    return midnight - offset;
+  };
+}
+
+/** Each month that a range touches, with its own whole range. */
+export function monthsIn({ from, to }) {
+  const [firstYear, first] = dayOf(from).split('-').map(Number);
+  const instantOf = createMidnights();
+  const months = [];
+  let startsAt = instantOf(Date.UTC(firstYear, first - 1));
+  for (let index = first - 1; from < to && startsAt < to; index++) {
+    const endsAt = instantOf(Date.UTC(firstYear, index + 1));
     const year = firstYear + Math.floor(index / 12);
-    const number = String((index % 12) + 1).padStart(2, '0');
-    months.push({ month: `${year}-${number}`, startsAt });
+    const number = (index % 12) + 1;
+    const month = `${year}-${number < 10 ? '0' : ''}${number}`;
+    months.push({ month, startsAt, endsAt });
+    startsAt = endsAt;
   }
   return months;
 }
 
-/** A day as a number that orders days and is the same in every time zone. */
-export const dayKey = Date.parse;
-
-/** Each week that the range touches: when it starts, and its Monday's key. */
-export function weeksIn({ from, to }) {
-  const [year, month, day] = mondayOf(dayOf(from)).split('-').map(Number);
-  const weeks = [];
-  for (let date = day; from < to; date += 7) {
-    const startsAt = new Date(year, month - 1, date).getTime();
-    if (startsAt >= to) {
-      break;
-    }
-    weeks.push({ startsAt, monday: Date.UTC(year, month - 1, date) });
+/** When each week from `firstWeek` on ends, up to the first that reaches `to`. */
+export function weekEnds(firstWeek, to) {
+  const instantOf = createMidnights();
+  const ends = [];
+  let monday = FIRST_MONDAY + firstWeek * WEEK;
+  for (let end = -Infinity; end < to; ends.push(end)) {
+    monday += WEEK;
+    end = instantOf(monday);
   }
-  return weeks;
+  return ends;
 }

@@ -1,32 +1,43 @@
-import { monthsIn, weeksIn } from './calendar';
+import { dayOf, monthsIn, rangeOfDays, weekEnds, weekOf } from './calendar';
 
-/** The range cut at each month's start. A month that it cuts short is partial. */
+/**
+ * The range cut at each month's start. A month is partial when the range, or
+ * today, leaves out some of its days. `through` is where its days so far end.
+ */
 export function monthSpans(range, now) {
-  const months = monthsIn(range);
-  return months.map(({ month, startsAt }, index) => {
-    const to = months[index + 1]?.startsAt ?? range.to;
-    return {
-      month,
-      from: Math.max(startsAt, range.from),
-      to,
-      partial: startsAt < range.from || to > now,
-    };
+  const today = dayOf(now);
+  const tomorrow = rangeOfDays(today, today).to;
+  return monthsIn(range).map(({ month, startsAt, endsAt }) => {
+    const from = startsAt < range.from ? range.from : startsAt;
+    const to = endsAt < range.to ? endsAt : range.to;
+    const through = from < tomorrow && tomorrow < to ? tomorrow : to;
+    const partial = from > startsAt || through < endsAt;
+    return { month, from, to, through, partial, isFuture: from >= tomorrow };
   });
 }
 
-/** Months cut at each Monday, so that a span has one month and one pump price. */
-export function weekSpans(range, months) {
-  const weeks = weeksIn(range);
+/**
+ * Months cut at each Monday and each change of region, so that a span has one
+ * month and one pump price. `route` is a Route, see gas/regions.js.
+ */
+export function priceSpans(range, months, { regions, ends }) {
+  const firstWeek = weekOf(range.from);
+  const mondays = weekEnds(firstWeek, range.to);
   const spans = [];
-  let week = 0;
-  months.forEach((month, monthIndex) => {
-    for (let from = month.from; from < month.to;) {
-      const nextWeek =
-        week + 1 < weeks.length ? weeks[week + 1].startsAt : range.to;
-      const to = nextWeek < month.to ? nextWeek : month.to;
-      spans.push({ from, to, monthIndex, monday: weeks[week].monday });
-      if (to === nextWeek) {
-        week++;
+  let weeks = 0;
+  let leg = 0;
+  months.forEach(({ from, to: monthEnd }, monthIndex) => {
+    while (from < monthEnd) {
+      while (ends[leg] <= from) {
+        leg++;
+      }
+      const weekEnd = mondays[weeks];
+      const next = ends[leg] < weekEnd ? ends[leg] : weekEnd;
+      const to = next < monthEnd ? next : monthEnd;
+      const week = firstWeek + weeks;
+      spans.push({ from, to, monthIndex, week, region: regions[leg] });
+      if (to === weekEnd) {
+        weeks++;
       }
       from = to;
     }

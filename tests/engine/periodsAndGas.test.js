@@ -78,7 +78,7 @@ test('G4: a session belongs to the month in which it starts; empty months are ze
     ['2026-03', 0, false],
     ['2026-04', 0, false],
     ['2026-05', 0, false],
-    ['2026-06', 0, true],
+    ['2026-06', 0, false],
   ]);
 });
 

@@ -1,22 +1,30 @@
 /** The EIA's reply to a GET. `getPrices` gives a series' [Monday, value] pairs. */
 export function answerAsEia(getPrices, query) {
-  const duoarea = query['facets[duoarea][]'];
   const product = query['facets[product][]'];
-  const rows = getPrices(duoarea, product).filter(
-    ([period]) => period >= (query.start ?? ''),
-  );
+  const { start = '', end = '9999' } = query;
+  const areasByWeek = new Map();
+  for (const duoarea of [query['facets[duoarea][]']].flat().sort()) {
+    for (const [period, value] of getPrices(duoarea, product)) {
+      if (period >= start && period <= end) {
+        if (!areasByWeek.has(period)) {
+          areasByWeek.set(period, []);
+        }
+        areasByWeek.get(period).push({ period, duoarea, product, value });
+      }
+    }
+  }
+  const weeks = [...areasByWeek.keys()].sort();
+  if (query['sort[0][direction]'] === 'desc') {
+    weeks.reverse();
+  }
+  const rows = weeks.flatMap(week => areasByWeek.get(week));
   const offset = Number(query.offset ?? 0);
   return {
     response: {
       total: String(rows.length),
       data: rows
         .slice(offset, offset + Number(query.length))
-        .map(([period, value]) => ({
-          period,
-          duoarea,
-          product,
-          value: value && String(value),
-        })),
+        .map(row => ({ ...row, value: row.value && String(row.value) })),
     },
   };
 }

@@ -1,23 +1,20 @@
-import { sum } from 'd3-array';
+import { sort, sum } from 'd3-array';
 import { centsForGas } from '../money';
 
 export const centsPerMile = (cents, miles) =>
   cents !== null && miles > 0 ? cents / miles : null;
 
-/** Why gas cannot be priced, or null. */
-export function gasBlocker({ hasFuelKey, fuelKeyRefused, hasPrices }) {
+/** Why no pump price may be used, or null. */
+export function keyBlocker({ hasFuelKey, fuelKeyRefused }) {
   if (!hasFuelKey) {
     return 'no-key';
   }
-  if (fuelKeyRefused) {
-    return 'key-refused';
-  }
-  return hasPrices ? null : 'no-prices';
+  return fuelKeyRefused ? 'key-refused' : null;
 }
 
 /** Why gas that is priced cannot be held against the EV's cost, or null. */
-export function savingsBlocker({ complete, fuelRegion, mostlyOutsideUs }) {
-  if (mostlyOutsideUs && fuelRegion === null) {
+export function savingsBlocker({ complete, outsideUs }) {
+  if (outsideUs) {
     return 'outside-us';
   }
   return complete ? null : 'history-loading';
@@ -54,3 +51,19 @@ export function compareCars(cars, { months, miles, gas, comparable }) {
     };
   });
 }
+
+/**
+ * The slot of the car to quote: the owner's pick, or else the middle MPG. Of
+ * two in the middle it is the more frugal, so the figure is never flattered.
+ */
+export function quotedSlot(cars) {
+  const middle = sort(cars, car => car.mpg)[Math.floor(cars.length / 2)];
+  return (cars.find(car => car.isPicked) ?? middle)?.slot ?? null;
+}
+
+// A car is delivered with a few miles, and its odometer runs ahead of a sync.
+const WHOLE_ODOMETER = 0.98;
+
+/** The odometer, when the miles on record fall well short of it. Otherwise null. */
+export const uncoveredOdometer = (miles, odometerMi) =>
+  miles < odometerMi * WHOLE_ODOMETER ? odometerMi : null;

@@ -1,26 +1,52 @@
-import { FUEL_REVISION_DAYS } from '@/config/syncLimits';
-import { readChargingSpots } from '@/db/chargeSessions';
-import { putPrices, readLatestWeek } from '@/db/fuelPrices';
+import { group, max } from 'd3-array';
+import { FUEL_REGIONS } from '@/config/fuelRegions';
+import {
+  markPricesDue,
+  putFuelProgress,
+  putSeries,
+  readFuelProgress,
+  readSeries,
+} from '@/db/fuelPrices';
+import { readOldestDriveStart } from '@/db/reportTotals';
 import { putSettings, readSettings } from '@/db/settings';
-import { readVehicles } from '@/db/vehicles';
-import { addDays, dayOf, mondayOf } from '@/engine/calendar';
-import { fuelSeries, suggestRegion } from '@/engine/gas/regions';
+import { mondayOf, weekOf, weekOfDay } from '@/engine/calendar';
+import {
+  MARGIN_WEEKS,
+  olderRead,
+  recentRead,
+  unanchoredRegions,
+} from '@/engine/gas/priceReads';
+import { mergeSeries, NO_SERIES } from '@/engine/gas/priceSeries';
+
+const byRegion = prices => group(prices, price => price.region);
+
+// Each series is a plan of its own, so the thread is let go between them.
+const storeSeries =
+  ({ grade, region, replied = [], knownFrom, now }) =>
+  async reader => {
+    const stored = (await readSeries(reader, grade, [region]))[region];
+    const merged = mergeSeries(stored ?? NO_SERIES, replied, knownFrom);
+    return JSON.stringify(merged) === JSON.stringify(stored)
+      ? []
+      : [putSeries(grade, region, merged, now)];
+  };
 
 export function createFuelSync(context, { secrets, sources, signal }) {
-  const triedRegions = new Set();
+  const { now } = context;
+  // From which week on this sync has read a grade's prices whole.
+  const freshFrom = {};
 
-  // A series' first request is for all of it: under 2,000 rows, and no older
-  // drive can then need another.
-  async function fetchPrices(key, series, latestWeek) {
-    const since = latestWeek && addDays(latestWeek, -FUEL_REVISION_DAYS);
+  async function ask(request) {
     try {
-      const prices = await context.askEia(() =>
-        sources.fuel(key, signal).getWeeklyPrices(series, since),
-      );
-      await context.write(() => [
-        putPrices(prices, context.now),
-        putSettings({ fuelKeyRefused: false }),
-      ]);
+      const prices = await context.askEia(request);
+      const thisWeek = weekOf(now);
+      return prices
+        .map(({ region, weekOf: monday, usdPerGallon }) => ({
+          region,
+          week: weekOfDay(monday),
+          usdPerGallon,
+        }))
+        .filter(price => price.week <= thisWeek);
     } catch (error) {
       if (error.kind === 'unauthorized') {
         await context.write(() => [putSettings({ fuelKeyRefused: true })]);
@@ -29,48 +55,94 @@ export function createFuelSync(context, { secrets, sources, signal }) {
     }
   }
 
-  async function updateSuggestion() {
-    const vehicles = await context.read(readVehicles);
-    if (!vehicles.some(vehicle => vehicle.selected && vehicle.hasHistory)) {
-      return;
+  /** A read's prices. Where they start in a gap, those before it too. */
+  async function fetchPrices(key, grade, { knownFrom, before, isUpdate }) {
+    const source = sources.fuel(key, signal);
+    const firstWeek = knownFrom - MARGIN_WEEKS;
+    const prices = await ask(() =>
+      source.getWeeklyPrices(grade, {
+        start: mondayOf(firstWeek),
+        end: Number.isFinite(before) && mondayOf(before),
+      }),
+    );
+    const { all, resumed } = unanchoredRegions(byRegion(prices), knownFrom);
+    if (isUpdate || all.length === 0) {
+      return prices;
     }
-    const suggestion = suggestRegion(await context.read(readChargingSpots));
-    await context.write(async reader => {
-      const settings = await readSettings(reader);
-      const changes = Object.entries(suggestion).filter(
-        ([name, value]) => settings[name] !== value,
-      );
-      return [putSettings(Object.fromEntries(changes))];
+    const earlier = await ask(() =>
+      source.getEarlierPrices(grade, mondayOf(firstWeek - 1), resumed),
+    );
+    return earlier.concat(prices);
+  }
+
+  /** Fetches and stores a read, and then `progressAfter(latestWeek)` of its reply. */
+  async function carryOut(read, { key, grade }, progressAfter) {
+    const prices = await fetchPrices(key, grade, read);
+    const progress = progressAfter(max(prices, price => price.week));
+    const replied = byRegion(prices);
+    const storeAll = () => [
+      ...Object.keys(FUEL_REGIONS).map(region =>
+        storeSeries({
+          grade,
+          region,
+          replied: replied.get(region),
+          knownFrom: progress.knownFrom,
+          now,
+        }),
+      ),
+      putFuelProgress(grade, progress),
+    ];
+    await context.write(() => [
+      // A first reply with no price at all shows nothing, so it is asked for again.
+      ...(progress.latestWeek === undefined ? [] : storeAll()),
+      putSettings({ fuelKeyRefused: false }),
+    ]);
+  }
+
+  async function readState() {
+    const key = await secrets.get('fuelKey');
+    return context.read(async reader => {
+      const { fuelGrade: grade, fuelKeyRefused } = await readSettings(reader);
+      const progress = await readFuelProgress(reader, grade);
+      return { key, grade, progress, keyInDoubt: fuelKeyRefused };
     });
   }
 
-  /** Asks once for each region, when one is known and a newer week can exist. */
-  async function updatePrices() {
-    const settings = await context.read(readSettings);
-    const series = fuelSeries(settings);
-    if (
-      (settings.fuelRegion ?? settings.suggestedRegion) === null ||
-      triedRegions.has(series.region)
-    ) {
-      return;
-    }
-    triedRegions.add(series.region);
-    const key = await secrets.get('fuelKey');
-    const latestWeek = await context.read(reader =>
-      readLatestWeek(reader, series),
-    );
-    const upToDate =
-      latestWeek !== null && latestWeek >= mondayOf(dayOf(context.now));
-    if (key !== null && (!upToDate || settings.fuelKeyRefused)) {
-      await fetchPrices(key, series, latestWeek);
-    }
-  }
-
   return {
-    readRecent: updatePrices,
-    async readRest() {
-      await updateSuggestion();
-      await updatePrices();
+    async readRecent() {
+      const state = await readState();
+      const read = state.key && recentRead(state.progress, now, state);
+      if (!read) {
+        return;
+      }
+      const before = state.progress ?? { ...read, rereadDue: false };
+      await carryOut(read, state, latestWeek => ({
+        ...before,
+        latestWeek: latestWeek ?? before.latestWeek,
+      }));
+      if (!read.isUpdate) {
+        freshFrom[state.grade] = read.knownFrom;
+      }
+    },
+
+    async readRest({ historyWasReread }) {
+      // Stored, so that it outlasts a failure here and reaches the other grades.
+      if (historyWasReread) {
+        await context.write(() => [markPricesDue()]);
+      }
+      const state = await readState();
+      const { key, grade, progress } = state;
+      if (!key || progress === null) {
+        return;
+      }
+      const oldest = await context.read(readOldestDriveStart);
+      const read = olderRead(progress, oldest, freshFrom[grade] ?? Infinity);
+      const done = { ...progress, rereadDue: false };
+      if (read) {
+        await carryOut(read, state, () => ({ ...done, ...read }));
+      } else if (progress.rereadDue) {
+        await context.write(() => [putFuelProgress(grade, done)]);
+      }
     },
   };
 }

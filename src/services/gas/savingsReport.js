@@ -1,0 +1,103 @@
+import { sum } from 'd3-array';
+import { readCars } from '@/db/comparisonCars';
+import { readDriveTotals } from '@/db/drives';
+import {
+  readChargingLines,
+  readCostsInSpans,
+  readMilesInSpans,
+} from '@/db/reportTotals';
+import { readVehicleState } from '@/db/snapshots';
+import { whPerMile } from '@/engine/efficiency';
+import { regionOnRoute } from '@/engine/gas/regions';
+import {
+  centsPerMile,
+  compareCars,
+  quotedSlot,
+  savingsBlocker,
+  uncoveredOdometer,
+} from '@/engine/gas/savings';
+import { priceMiles, weeklyRows } from '@/engine/gas/weeklyGas';
+import { monthSpans, priceSpans } from '@/engine/timeline';
+import { readShortfalls } from '../counting/shortfalls';
+import { readCoverage, readPeriod } from '../periodReads';
+import { readGasPricing } from './gasPricing';
+
+async function readMonths(reader, { vin, now }, { period, complete }) {
+  const months = monthSpans(period.range, now);
+  const costs = await readCostsInSpans(reader, vin, months);
+  const coverage = complete ? null : await readCoverage(reader, vin, now);
+  months.forEach((month, index) => {
+    month.sessions = costs[index][0];
+    month.evCents = costs[index][1];
+    month.estimatedCents = costs[index][2];
+    month.incomplete = !complete && !coverage.isComplete(month);
+  });
+  return months;
+}
+
+async function readReport(reader, request) {
+  const { vin, choice, now } = request;
+  const periodRead = await readPeriod(reader, vin, choice, now);
+  const { period, complete } = periodRead;
+  const { range } = period;
+  const pricing = await readGasPricing(reader, request);
+  const months = await readMonths(reader, request, periodRead);
+  const spans = priceSpans(range, months, pricing.route);
+  const millionths = await readMilesInSpans(reader, vin, spans);
+  const priced = priceMiles(spans, millionths, pricing.series, months.length);
+  const cars = await readCars(reader);
+
+  const { miles } = priced;
+  const lastRegion = regionOnRoute(pricing.route, range.to - 1);
+  const regions = miles > 0 ? priced.regions : [lastRegion];
+  const hasPrices = priced.unpricedMiles === 0 && regions[0] in pricing.series;
+  const noGas = pricing.keyProblem ?? (hasPrices ? null : 'no-prices');
+  const noSavings = savingsBlocker({ complete, outsideUs: pricing.outsideUs });
+  const gas = noGas ? null : priced;
+  const evCents = sum(months, month => month.evCents);
+  const { odometerMi = null } =
+    period.openEnded && complete ? await readVehicleState(reader, vin) : {};
+  const savings = {
+    ...periodRead,
+    ...(await readShortfalls(reader, vin, period)),
+    region: regions[0],
+    regions,
+    grade: pricing.grade,
+    series: { region: regions[0], grade: pricing.grade },
+    averagePumpPrice: null,
+    blocker: noGas ?? noSavings,
+    months,
+    miles,
+    uncoveredOdometerMi: uncoveredOdometer(miles, odometerMi),
+    sessions: sum(months, month => month.sessions),
+    evCents,
+    estimatedCents: sum(months, month => month.estimatedCents),
+    evCentsPerMile: centsPerMile(evCents, miles),
+    substitutedMiles: gas?.substitutedMiles ?? 0,
+    staleMiles: gas?.staleMiles ?? 0,
+    milesTimesPrice: gas && sum(gas.monthlyMileDollars) / 1e9,
+    cars: compareCars(cars, { months, miles, gas, comparable: !noSavings }),
+    quotedSlot: quotedSlot(cars),
+  };
+  const listWeeks = () => weeklyRows(spans, millionths, pricing.series);
+  return { savings, listWeeks };
+}
+
+export const readSavings = async (reader, request) =>
+  (await readReport(reader, request)).savings;
+
+export async function readWorking(reader, request) {
+  const { savings, listWeeks } = await readReport(reader, request);
+  const { range } = savings.period;
+  const totals = await readDriveTotals(reader, request.vin, range);
+  const origins = await readChargingLines(reader, request.vin, range);
+  return {
+    ...savings,
+    weeks: listWeeks(),
+    drives: totals.drives,
+    whPerMile: whPerMile(totals),
+    origins,
+    freeSessions:
+      origins.find(({ origin }) => origin === 'source')?.freeSessions ?? 0,
+  };
+}

@@ -12,6 +12,8 @@ const { default: App } = await import('../App');
 const tipOutcome =
   new URLSearchParams(window.location.search).get('tip') ?? undefined;
 const parts = {
+  // op-sqlite's web build keeps every file in one folder.
+  location: '.',
   sources: createHttpSources({
     ...PROVIDER_ORIGINS,
     ...import.meta.env.PROVIDER_ORIGINS,

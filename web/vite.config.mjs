@@ -13,6 +13,8 @@ const SHIMS = {
   'react-native-pager-view': 'pager.jsx',
   'react-native-keychain': 'keychain.js',
   'react-native-inappbrowser-reborn': 'inappbrowser.js',
+  '@react-native-documents/picker': 'documentPicker.js',
+  'react-native-file-access': 'fileAccess.js',
 };
 
 // react-native-modal's animation library ships JSX in .js files.

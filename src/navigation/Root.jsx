@@ -1,20 +1,41 @@
 import { NavigationContainer } from '@react-navigation/native';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import FailSafe from '@/components/common/FailSafe';
 import Spinner from '@/components/common/Spinner';
 import { navigationThemeOf } from '@/config/theme';
-import { useIsSetUp } from '@/hooks/useOverview';
-import { useLaunch } from '@/hooks/useStorage';
+import { ServicesContext, useAppService } from '@/hooks/common/useServices';
+import { useIsSetUp } from '@/hooks/storage/useOverview';
+import { useLaunch } from '@/hooks/storage/useStorage';
 import StorageFailure from '@/screens/Setup/StorageFailure';
 import OwnerStack from './stacks/OwnerStack';
 import SetupStack from './stacks/SetupStack';
+
+function OpenWorkspace() {
+  const app = useAppService();
+  const theme = useTheme();
+  const isSetUp = useIsSetUp();
+  const [services] = useState(() => ({ ...app.workspace(), clock: app.clock }));
+  return (
+    <ServicesContext value={services}>
+      {/* The key keeps one stack from inheriting the other's screens of the same name. */}
+      <NavigationContainer
+        key={String(isSetUp)}
+        theme={navigationThemeOf(theme)}
+        documentTitle={{ enabled: false }}
+      >
+        {isSetUp ? <OwnerStack /> : <SetupStack />}
+      </NavigationContainer>
+    </ServicesContext>
+  );
+}
 
 export default function Root() {
   const theme = useTheme();
   const { left, right } = useSafeAreaInsets();
   const { phase, failure, retry } = useLaunch();
-  const isSetUp = useIsSetUp();
   return (
     <View
       style={[
@@ -26,20 +47,13 @@ export default function Root() {
         },
       ]}
     >
-      {phase === 'opening' && <Spinner />}
-      {phase === 'failed' && (
-        <StorageFailure failure={failure} onRetry={retry} />
-      )}
-      {phase === 'ready' && (
-        // The key keeps one stack from inheriting the other's screens of the same name.
-        <NavigationContainer
-          key={String(isSetUp)}
-          theme={navigationThemeOf(theme)}
-          documentTitle={{ enabled: false }}
-        >
-          {isSetUp ? <OwnerStack /> : <SetupStack />}
-        </NavigationContainer>
-      )}
+      <FailSafe what="This screen" style={styles.root}>
+        {phase === 'opening' && <Spinner />}
+        {phase === 'failed' && (
+          <StorageFailure failure={failure} onRetry={retry} />
+        )}
+        {phase === 'ready' && <OpenWorkspace />}
+      </FailSafe>
     </View>
   );
 }

@@ -2,11 +2,12 @@ import { MAX_VEHICLES } from '@/config/constants';
 import { VEHICLE_LIMIT } from '@/config/wording';
 import { putSettings } from '@/db/settings';
 import { putSelection } from '@/db/vehicles';
+import { ExpectedError } from '@/utils/failures';
 
 export const createVehicleService = ({ db, sync }) => ({
   async select(vins) {
     if (vins.length > MAX_VEHICLES) {
-      throw new Error(VEHICLE_LIMIT);
+      throw new ExpectedError(VEHICLE_LIMIT);
     }
     await sync.pausedFor(() =>
       db.write(() => [

@@ -1,21 +1,30 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { createAppService } from '@/services/appService';
-import storage, { storedDataChanged } from './slices/storageSlice';
+import { createChangePacer } from './changePacer';
+import storage, {
+  refreshOverview,
+  storedDataChanged,
+} from './slices/storageSlice';
 import sync, { syncStatusChanged } from './slices/syncSlice';
 import view from './slices/viewSlice';
 
 /** SQLite is the truth. The store holds status, choices and small results, and no key. */
 export function createAppStore(parts, build) {
+  const pacer = createChangePacer(() => store.dispatch(storedDataChanged()));
   const app = createAppService({
     ...parts,
-    onChange: () => store.dispatch(storedDataChanged()),
-    onSyncStatus: status => store.dispatch(syncStatusChanged(status)),
+    // A change with no tables is the keychain's.
+    onChange: tables =>
+      tables ? pacer.written(tables) : store.dispatch(refreshOverview()),
+    onSyncStatus(status) {
+      store.dispatch(syncStatusChanged(status));
+      pacer.setSyncing(store.getState().sync.running);
+    },
   });
   const store = configureStore({
     reducer: { storage, sync, view, build: () => build },
-    middleware: getDefault =>
-      getDefault({ thunk: { extraArgument: { app, clock: parts.clock } } }),
+    middleware: getDefault => getDefault({ thunk: { extraArgument: { app } } }),
     devTools: false,
   });
-  return store;
+  return { store, app: { ...app, clock: parts.clock } };
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Notice from '@/components/common/Notice';
 import { BLOCKER_REASONS } from '@/config/wording';
-import { useRetryActions, useSyncStatus } from '@/hooks/useSync';
+import { useRetryActions, useSyncStatus } from '@/hooks/sync/useSync';
 
 /** Why a report has dashes, and what to do. A refused key shows above every tab instead. */
 export default function BlockerNotice({ blocker }) {

@@ -8,7 +8,7 @@ import {
   useTheme,
 } from 'react-native-paper';
 import { CORNER, GUTTER, TOUCH_TARGET } from '@/config/theme';
-import { useUnits } from '@/hooks/useOverview';
+import { useUnits } from '@/hooks/storage/useOverview';
 import {
   costPerDistance,
   dateRange,

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import Caption from '@/components/common/Caption';
 import Dollars from '@/components/common/Dollars';
+import FailSafe from '@/components/common/FailSafe';
 import Stepper from '@/components/common/Stepper';
 import {
   axisDollars,
@@ -42,8 +43,7 @@ function Axes({ geometry: { amountTicks, monthTicks } }) {
   );
 }
 
-/** A line for each of `series` (`key`, `label`, `color`, `values` in cents) over `months`. */
-export default function MonthChart({ name, months, series }) {
+function Chart({ name, months, series }) {
   const [width, setWidth] = useState(0);
   const [chosenMonth, setChosenMonth] = useState(null);
   if (months.length === 0) {
@@ -117,6 +117,15 @@ export default function MonthChart({ name, months, series }) {
         </View>
       ))}
     </View>
+  );
+}
+
+/** A line for each of `series` (`key`, `label`, `color`, `values` in cents) over `months`. */
+export default function MonthChart(props) {
+  return (
+    <FailSafe what="The chart" resetKeys={[props.months]}>
+      <Chart {...props} />
+    </FailSafe>
   );
 }
 

@@ -5,7 +5,7 @@ import { useTheme } from 'react-native-paper';
 import EmptyState from '@/components/common/EmptyState';
 import WhenRead from '@/components/common/WhenRead';
 import { GUTTER } from '@/config/theme';
-import { usePullToRefresh } from '@/hooks/useSync';
+import { usePullToRefresh } from '@/hooks/sync/useSync';
 
 /** A virtualized list of `pages`, under a heading for each `groupOf(startedAt)`. */
 export default function GroupedList({
@@ -20,7 +20,7 @@ export default function GroupedList({
   const refresh = usePullToRefresh();
   const sections = useMemo(
     () =>
-      groups(pages.data ?? [], row => groupOf(row.startedAt)).map(
+      groups(pages.data?.rows ?? [], row => groupOf(row.startedAt)).map(
         ([key, data]) => ({ key, data }),
       ),
     [pages.data, groupOf],

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, TouchableRipple, useTheme } from 'react-native-paper';
 import Caption from '@/components/common/Caption';
 import { TOUCH_TARGET } from '@/config/theme';
-import { useSettings } from '@/hooks/useOverview';
-import { useSyncNow, useSyncStatus } from '@/hooks/useSync';
+import { useSettings } from '@/hooks/storage/useOverview';
+import { useSyncNow, useSyncStatus } from '@/hooks/sync/useSync';
 import { shortDateTime } from '@/utils/format';
 
 export default function LastSynced() {

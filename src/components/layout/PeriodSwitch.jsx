@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { SegmentedButtons } from 'react-native-paper';
 import { PERIODS } from '@/config/constants';
-import { usePeriodChoice } from '@/hooks/useView';
+import { usePeriodChoice } from '@/hooks/view/useView';
 
 export default function PeriodSwitch() {
   const { period, choosePeriod } = usePeriodChoice();

@@ -1,5 +1,5 @@
 import { RefreshControl } from 'react-native';
-import { usePullToRefresh } from '@/hooks/useSync';
+import { usePullToRefresh } from '@/hooks/sync/useSync';
 import ScrollingColumn from './ScrollingColumn';
 
 export default function RefreshingColumn({ children }) {

@@ -5,9 +5,9 @@ import {
   useSessionsToReview,
   useHasKey,
   useSettings,
-} from '@/hooks/useOverview';
-import { useRetryActions, useSyncStatus } from '@/hooks/useSync';
-import { useVehicleChoice } from '@/hooks/useView';
+} from '@/hooks/storage/useOverview';
+import { useRetryActions, useSyncStatus } from '@/hooks/sync/useSync';
+import { useVehicleChoice } from '@/hooks/view/useView';
 import { counted, dateTime, monthName, time } from '@/utils/format';
 
 function SyncNotice({ openKeys }) {

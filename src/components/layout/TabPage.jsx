@@ -1,12 +1,30 @@
 import { useNavigation } from '@react-navigation/native';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import IconAction from '@/components/common/IconAction';
+import Notice from '@/components/common/Notice';
 import { GUTTER } from '@/config/theme';
+import { useOverviewFailure } from '@/hooks/storage/useOverview';
 import LastSynced from './LastSynced';
 import PeriodSwitch from './PeriodSwitch';
 import StatusNotices from './StatusNotices';
 import TitleBar from './TitleBar';
 import VehicleSwitch from './VehicleSwitch';
+
+function Notices() {
+  const { failure, retry } = useOverviewFailure();
+  return failure ? (
+    <Notice
+      alert
+      icon="database-alert-outline"
+      actions={{ Retry: retry }}
+      detail={failure}
+    >
+      What is shown may be out of date.
+    </Notice>
+  ) : (
+    <StatusNotices />
+  );
+}
 
 export default function TabPage({ title, hasPeriod = true, children }) {
   const navigation = useNavigation();
@@ -30,7 +48,7 @@ export default function TabPage({ title, hasPeriod = true, children }) {
         contentContainerStyle={styles.controlsContent}
         bounces={false}
       >
-        <StatusNotices />
+        <Notices />
         <VehicleSwitch />
         {hasPeriod && <PeriodSwitch />}
       </ScrollView>

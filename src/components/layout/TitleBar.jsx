@@ -3,7 +3,7 @@ import { Text, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ActionButton from '@/components/common/ActionButton';
 import { GUTTER } from '@/config/theme';
-import { useIsSample, useWorkspaceActions } from '@/hooks/useStorage';
+import { useIsSample, useWorkspaceActions } from '@/hooks/storage/useStorage';
 
 /** The top of every screen, which is why the sample label is here. */
 export default function TitleBar({ title, before, after }) {

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import ActionButton from '@/components/common/ActionButton';
 import Caption from '@/components/common/Caption';
 import { TOUCH_TARGET } from '@/config/theme';
-import { useVehicleChoice } from '@/hooks/useView';
+import { useVehicleChoice } from '@/hooks/view/useView';
 
 export default function VehicleSwitch() {
   const { vehicles, vehicle, chooseVehicle } = useVehicleChoice();

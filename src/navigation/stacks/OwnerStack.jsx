@@ -1,6 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import useSyncTriggers from '@/hooks/useSyncTriggers';
-import { useVehicleChoice } from '@/hooks/useView';
+import useSyncTriggers from '@/hooks/sync/useSyncTriggers';
+import { useVehicleChoice } from '@/hooks/view/useView';
 import ComparisonSet from '@/screens/Savings/ComparisonSet';
 import Working from '@/screens/Savings/Working';
 import About from '@/screens/Settings/About';

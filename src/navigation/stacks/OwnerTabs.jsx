@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { Icon, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useFollowToday from '@/hooks/view/useFollowToday';
 import ChargeList from '@/screens/Charges/ChargeList';
 import Dashboard from '@/screens/Dashboard/Dashboard';
 import DriveList from '@/screens/Drives/DriveList';
@@ -28,6 +29,7 @@ const TABS = [
 ];
 
 export default function OwnerTabs() {
+  useFollowToday();
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   return (

@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useHasKey } from '@/hooks/useOverview';
+import { useHasKey } from '@/hooks/storage/useOverview';
 import Keys from '@/screens/Setup/Keys';
 import VehiclePicker from '@/screens/Setup/VehiclePicker';
 

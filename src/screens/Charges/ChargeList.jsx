@@ -3,8 +3,8 @@ import WhenRead from '@/components/common/WhenRead';
 import GroupedList from '@/components/layout/GroupedList';
 import TabPage from '@/components/layout/TabPage';
 import { monthOf } from '@/engine/calendar';
-import { useMonthlyCosts, useSessionPages } from '@/hooks/useLists';
-import { usePeriodChoice, useVehicleChoice } from '@/hooks/useView';
+import { useMonthlyCosts, useSessionPages } from '@/hooks/charges/useCharges';
+import { usePeriodChoice, useVehicleChoice } from '@/hooks/view/useView';
 import { counted, dollars, monthTitle } from '@/utils/format';
 import ChargeRow from './ChargeRow';
 import SessionSheet from './SessionSheet';
@@ -58,12 +58,7 @@ export default function ChargeList({ navigation, route }) {
   const open = session => navigation.setParams({ session });
   return (
     <TabPage title="Charges">
-      <Charges
-        key={`${vin} ${period}`}
-        vin={vin}
-        period={period}
-        onOpen={open}
-      />
+      <Charges vin={vin} period={period} onOpen={open} />
       {opened && (
         <SessionSheet sessionKey={opened} onClose={() => open(undefined)} />
       )}

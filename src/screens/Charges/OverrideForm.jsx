@@ -1,7 +1,7 @@
 import FormButtons from '@/components/common/FormButtons';
 import FormField from '@/components/common/FormField';
-import { useCostEdits } from '@/hooks/useEdits';
-import useSchemaForm from '@/hooks/useSchemaForm';
+import { useCostEdits } from '@/hooks/charges/useCharges';
+import useSchemaForm from '@/hooks/common/useSchemaForm';
 import { dollars } from '@/utils/format';
 import { overrideSchema } from '@/utils/schemas';
 

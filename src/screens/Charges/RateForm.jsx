@@ -5,8 +5,8 @@ import FormField from '@/components/common/FormField';
 import Notice from '@/components/common/Notice';
 import RadioGroup from '@/components/common/RadioGroup';
 import { dayOf } from '@/engine/calendar';
-import { useCostEdits } from '@/hooks/useEdits';
-import useSchemaForm from '@/hooks/useSchemaForm';
+import { useCostEdits } from '@/hooks/charges/useCharges';
+import useSchemaForm from '@/hooks/common/useSchemaForm';
 import { counted, date, dollars } from '@/utils/format';
 import { priceSchema } from '@/utils/schemas';
 

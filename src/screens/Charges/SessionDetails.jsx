@@ -7,8 +7,8 @@ import FailureText from '@/components/common/FailureText';
 import Notice from '@/components/common/Notice';
 import { COST_ORIGINS } from '@/config/wording';
 import { hasPosition } from '@/engine/cost/places';
-import useAction from '@/hooks/useAction';
-import { useCostEdits } from '@/hooks/useEdits';
+import { useCostEdits } from '@/hooks/charges/useCharges';
+import useAction from '@/hooks/common/useAction';
 import * as show from '@/utils/format';
 
 function workingOf({ origin, cents, kwh, usdPerKwh }) {

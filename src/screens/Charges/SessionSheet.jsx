@@ -2,7 +2,7 @@ import { useState } from 'react';
 import EmptyState from '@/components/common/EmptyState';
 import WhenRead from '@/components/common/WhenRead';
 import Sheet from '@/components/layout/Sheet';
-import { useSession } from '@/hooks/useLists';
+import { useSession } from '@/hooks/charges/useCharges';
 import OverrideForm from './OverrideForm';
 import RateForm from './RateForm';
 import SessionDetails from './SessionDetails';

@@ -2,7 +2,7 @@ import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import PagerView from 'react-native-pager-view';
 import TabPage from '@/components/layout/TabPage';
-import { useVehicleChoice } from '@/hooks/useView';
+import { useVehicleChoice } from '@/hooks/view/useView';
 import VehiclePage from './VehiclePage';
 
 function VehiclePager() {

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import Notice from '@/components/common/Notice';
-import useAction from '@/hooks/useAction';
-import { useSettingsEdits } from '@/hooks/useEdits';
-import { useSettings } from '@/hooks/useOverview';
+import useAction from '@/hooks/common/useAction';
+import useSettingsEdits from '@/hooks/settings/useSettingsEdits';
+import { useSettings } from '@/hooks/storage/useOverview';
 import { kwhPrice } from '@/utils/format';
 
 /** Asked after the first sync, until the owner answers once. */

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import FigureCard from '@/components/cards/FigureCard';
 import { GAP } from '@/config/theme';
 import { MEANINGFUL_MILES } from '@/engine/efficiency';
-import { useUnits } from '@/hooks/useOverview';
+import { useUnits } from '@/hooks/storage/useOverview';
 import {
   distance,
   efficiency,

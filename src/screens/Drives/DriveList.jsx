@@ -3,8 +3,8 @@ import Heading from '@/components/common/Heading';
 import GroupedList from '@/components/layout/GroupedList';
 import TabPage from '@/components/layout/TabPage';
 import { dayOf } from '@/engine/calendar';
-import { useDrivePages } from '@/hooks/useLists';
-import { usePeriodChoice, useVehicleChoice } from '@/hooks/useView';
+import useDrivePages from '@/hooks/drives/useDrivePages';
+import { usePeriodChoice, useVehicleChoice } from '@/hooks/view/useView';
 import { weekdayDate } from '@/utils/format';
 import DriveRow from './DriveRow';
 
@@ -37,7 +37,7 @@ export default function DriveList() {
   const { period } = usePeriodChoice();
   return (
     <TabPage title="Drives">
-      <Drives key={`${vin} ${period}`} vin={vin} period={period} />
+      <Drives vin={vin} period={period} />
     </TabPage>
   );
 }

@@ -1,6 +1,6 @@
 import ListRow from '@/components/common/ListRow';
 import { driveWhPerMile } from '@/engine/efficiency';
-import { useUnits } from '@/hooks/useOverview';
+import { useUnits } from '@/hooks/storage/useOverview';
 import { distance, duration, efficiency, energy, time } from '@/utils/format';
 
 export default function DriveRow({ drive, icon = 'steering', onPress }) {

@@ -10,7 +10,7 @@ import WhenRead from '@/components/common/WhenRead';
 import Sheet from '@/components/layout/Sheet';
 import { CORNER, TOUCH_TARGET } from '@/config/theme';
 import { addDays, monthOf } from '@/engine/calendar';
-import { useDaysWithDrives } from '@/hooks/useRoutes';
+import { useDaysWithDrives } from '@/hooks/routes/useRoutes';
 import { monthName, weekdayDate } from '@/utils/format';
 
 const WEEKDAYS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];

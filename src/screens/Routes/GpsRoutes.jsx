@@ -6,8 +6,8 @@ import WhenRead from '@/components/common/WhenRead';
 import RefreshingColumn from '@/components/layout/RefreshingColumn';
 import TabPage from '@/components/layout/TabPage';
 import { MAP_DAYS } from '@/config/constants';
-import { useDayOfDrives, useDots } from '@/hooks/useRoutes';
-import { useVehicleChoice } from '@/hooks/useView';
+import { useDayOfDrives, useDots } from '@/hooks/routes/useRoutes';
+import { useVehicleChoice } from '@/hooks/view/useView';
 import { counted, date, dollars } from '@/utils/format';
 import DayPanel from './DayPanel';
 import DotSheet from './DotSheet';
@@ -84,7 +84,6 @@ export default function GpsRoutes({ navigation, route }) {
   return (
     <TabPage title="GPS Routes" hasPeriod={false}>
       <VehicleRoutes
-        key={vin}
         vin={vin}
         day={chosen.day}
         driveId={chosen.driveId}

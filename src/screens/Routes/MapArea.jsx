@@ -1,10 +1,11 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import FailSafe from '@/components/common/FailSafe';
 import Notice from '@/components/common/Notice';
 import { SECOND } from '@/config/constants';
 import { GUTTER } from '@/config/theme';
-import { useHasMapsKey } from '@/hooks/useOverview';
-import { useSyncStatus } from '@/hooks/useSync';
+import { useHasMapsKey } from '@/hooks/storage/useOverview';
+import { useSyncStatus } from '@/hooks/sync/useSync';
 import RouteMap from './RouteMap';
 
 const TILE_TIMEOUT = 12 * SECOND;
@@ -38,7 +39,9 @@ function WatchedMap(props) {
 
 export default function MapArea(props) {
   return useHasMapsKey() ? (
-    <WatchedMap {...props} />
+    <FailSafe what="The map">
+      <WatchedMap {...props} />
+    </FailSafe>
   ) : (
     <View style={styles.message}>
       <Notice icon="map-outline">

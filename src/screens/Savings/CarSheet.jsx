@@ -6,13 +6,13 @@ import FormField from '@/components/common/FormField';
 import RadioGroup from '@/components/common/RadioGroup';
 import Sheet from '@/components/layout/Sheet';
 import { CAR_CATEGORIES } from '@/config/constants';
-import { useSettingsEdits } from '@/hooks/useEdits';
-import useSchemaForm from '@/hooks/useSchemaForm';
+import useSchemaForm from '@/hooks/common/useSchemaForm';
+import useComparisonEdits from '@/hooks/savings/useComparisonEdits';
 import { carSchema } from '@/utils/schemas';
 
 export default function CarSheet({ slot, car, onClose }) {
   const { colors } = useTheme();
-  const { saveCar, deleteCar } = useSettingsEdits();
+  const { saveCar, deleteCar } = useComparisonEdits();
   const form = useSchemaForm({
     schema: carSchema,
     defaultValues: {

@@ -4,7 +4,7 @@ import Caption from '@/components/common/Caption';
 import ListRow from '@/components/common/ListRow';
 import StackPage from '@/components/layout/StackPage';
 import { CAR_CATEGORIES, COMPARISON_SLOTS } from '@/config/constants';
-import { useComparisonCars } from '@/hooks/useOverview';
+import { useComparisonCars } from '@/hooks/storage/useOverview';
 import CarSheet from './CarSheet';
 
 const ICONS = {

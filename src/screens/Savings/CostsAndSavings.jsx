@@ -9,8 +9,8 @@ import ListRow from '@/components/common/ListRow';
 import WhenRead from '@/components/common/WhenRead';
 import RefreshingColumn from '@/components/layout/RefreshingColumn';
 import TabPage from '@/components/layout/TabPage';
-import { useSavings } from '@/hooks/useReports';
-import { usePeriodChoice, useVehicleChoice } from '@/hooks/useView';
+import { useSavings } from '@/hooks/savings/useReports';
+import { usePeriodChoice, useVehicleChoice } from '@/hooks/view/useView';
 import { seriesName } from '@/utils/format';
 import SavingsTable from './SavingsTable';
 
@@ -74,7 +74,7 @@ export default function CostsAndSavings() {
   return (
     <TabPage title="Costs & Savings">
       <RefreshingColumn>
-        <VehicleSavings key={vin} vin={vin} />
+        <VehicleSavings vin={vin} />
       </RefreshingColumn>
     </TabPage>
   );

@@ -7,7 +7,7 @@ import Dollars from '@/components/common/Dollars';
 import ListRow from '@/components/common/ListRow';
 import { COMPARISON_SLOTS } from '@/config/constants';
 import { GUTTER } from '@/config/theme';
-import { useUnits } from '@/hooks/useOverview';
+import { useUnits } from '@/hooks/storage/useOverview';
 import { costPerDistance, dollars } from '@/utils/format';
 
 /** On a narrow screen or with large text, the figures drop below the name. */

@@ -4,9 +4,9 @@ import FactLine from '@/components/common/FactLine';
 import WhenRead from '@/components/common/WhenRead';
 import StackPage from '@/components/layout/StackPage';
 import { BLOCKER_REASONS } from '@/config/wording';
-import { useSettings, useUnits } from '@/hooks/useOverview';
-import { useWorking } from '@/hooks/useReports';
-import { usePeriodChoice, useVehicleChoice } from '@/hooks/useView';
+import { useWorking } from '@/hooks/savings/useReports';
+import { useSettings, useUnits } from '@/hooks/storage/useOverview';
+import { usePeriodChoice, useVehicleChoice } from '@/hooks/view/useView';
 import * as show from '@/utils/format';
 
 const ORIGIN_LABELS = {

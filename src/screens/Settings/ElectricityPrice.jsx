@@ -3,9 +3,9 @@ import Caption from '@/components/common/Caption';
 import FormButtons from '@/components/common/FormButtons';
 import FormField from '@/components/common/FormField';
 import StackPage from '@/components/layout/StackPage';
-import { useCostEdits } from '@/hooks/useEdits';
-import { useSettings } from '@/hooks/useOverview';
-import useSchemaForm from '@/hooks/useSchemaForm';
+import { useCostEdits } from '@/hooks/charges/useCharges';
+import useSchemaForm from '@/hooks/common/useSchemaForm';
+import { useSettings } from '@/hooks/storage/useOverview';
 import { priceSchema } from '@/utils/schemas';
 
 export default function ElectricityPrice({ navigation }) {

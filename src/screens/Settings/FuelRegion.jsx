@@ -6,9 +6,9 @@ import FailureText from '@/components/common/FailureText';
 import StackPage from '@/components/layout/StackPage';
 import { FUEL_REGIONS } from '@/config/fuelRegions';
 import { fuelSeries } from '@/engine/gas/regions';
-import useAction from '@/hooks/useAction';
-import { useSettingsEdits } from '@/hooks/useEdits';
-import { useSettings } from '@/hooks/useOverview';
+import useAction from '@/hooks/common/useAction';
+import useSettingsEdits from '@/hooks/settings/useSettingsEdits';
+import { useSettings } from '@/hooks/storage/useOverview';
 
 const CODES_BY_KIND = groups(
   Object.keys(FUEL_REGIONS),

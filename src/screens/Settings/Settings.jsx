@@ -8,11 +8,15 @@ import StackPage from '@/components/layout/StackPage';
 import { FUEL_GRADES } from '@/config/constants';
 import { FUEL_REGIONS } from '@/config/fuelRegions';
 import { fuelSeries } from '@/engine/gas/regions';
-import useAction from '@/hooks/useAction';
-import { useSettingsEdits } from '@/hooks/useEdits';
-import { useComparisonCars, useHasKey, useSettings } from '@/hooks/useOverview';
-import { useIsSample, useWorkspaceActions } from '@/hooks/useStorage';
-import { useVehicleChoice } from '@/hooks/useView';
+import useAction from '@/hooks/common/useAction';
+import useSettingsEdits from '@/hooks/settings/useSettingsEdits';
+import {
+  useComparisonCars,
+  useHasKey,
+  useSettings,
+} from '@/hooks/storage/useOverview';
+import { useIsSample, useWorkspaceActions } from '@/hooks/storage/useStorage';
+import { useVehicleChoice } from '@/hooks/view/useView';
 import { counted, kwhPrice } from '@/utils/format';
 import TipSheet from './TipSheet';
 

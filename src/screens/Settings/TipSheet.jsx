@@ -6,8 +6,8 @@ import FailureText from '@/components/common/FailureText';
 import Notice from '@/components/common/Notice';
 import WhenRead from '@/components/common/WhenRead';
 import Sheet from '@/components/layout/Sheet';
-import useAction from '@/hooks/useAction';
-import { useTipOffer, useGiveTip } from '@/hooks/useTips';
+import useAction from '@/hooks/common/useAction';
+import { useTipOffer, useGiveTip } from '@/hooks/tips/useTips';
 
 export default function TipSheet({ onClose }) {
   const offer = useTipOffer();

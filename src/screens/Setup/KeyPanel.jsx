@@ -9,8 +9,9 @@ import ConfirmDialog from '@/components/common/ConfirmDialog';
 import FailureText from '@/components/common/FailureText';
 import FormField from '@/components/common/FormField';
 import { KEY_NAMES, KEY_PAGES } from '@/config/providers';
-import useAction from '@/hooks/useAction';
-import { useHasKey } from '@/hooks/useOverview';
+import useAction from '@/hooks/common/useAction';
+import { useHasKey } from '@/hooks/storage/useOverview';
+import { ExpectedError } from '@/utils/failures';
 import openPage from '@/utils/openPage';
 
 export default function KeyPanel({ form, name, explanation, onRemove }) {
@@ -23,7 +24,9 @@ export default function KeyPanel({ form, name, explanation, onRemove }) {
   async function paste() {
     const text = await Clipboard.getString();
     if (!text) {
-      throw new Error(`There is nothing to paste. Copy your ${label} first.`);
+      throw new ExpectedError(
+        `There is nothing to paste. Copy your ${label} first.`,
+      );
     }
     form.setValue(name, text);
     form.clearErrors(name);

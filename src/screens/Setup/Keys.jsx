@@ -5,10 +5,11 @@ import FailureText from '@/components/common/FailureText';
 import StackPage from '@/components/layout/StackPage';
 import { KEY_NAMES } from '@/config/providers';
 import { TOKEN_REFUSED } from '@/config/wording';
-import { useKeyEdits } from '@/hooks/useEdits';
-import { useHasKey, useIsSetUp } from '@/hooks/useOverview';
-import useSchemaForm from '@/hooks/useSchemaForm';
-import { useWorkspaceActions } from '@/hooks/useStorage';
+import useSchemaForm from '@/hooks/common/useSchemaForm';
+import { useHasKey, useIsSetUp } from '@/hooks/storage/useOverview';
+import { useWorkspaceActions } from '@/hooks/storage/useStorage';
+import useKeyEdits from '@/hooks/sync/useKeyEdits';
+import { ExpectedError } from '@/utils/failures';
 import { keysSchema } from '@/utils/schemas';
 import KeyPanel from './KeyPanel';
 
@@ -41,7 +42,7 @@ export default function Keys({ navigation, route }) {
     context: { tokenOptional: hasKey.vehicleToken || isSetUp },
     async save(keys, { setError }) {
       if (!keys.vehicleToken && !keys.fuelKey) {
-        throw new Error('Enter a new key to verify.');
+        throw new ExpectedError('Enter a new key to verify.');
       }
       const failures = Object.entries(await verifyAndSave(keys));
       failures.forEach(([name, failure]) =>

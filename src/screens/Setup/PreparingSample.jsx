@@ -1,7 +1,7 @@
-import Spinner from '@/components/common/Spinner';
 import EmptyState from '@/components/common/EmptyState';
+import Spinner from '@/components/common/Spinner';
 import TitleBar from '@/components/layout/TitleBar';
-import { useSyncStatus } from '@/hooks/useSync';
+import { useSyncStatus } from '@/hooks/sync/useSync';
 
 /** Shown until the sample's first sync has listed its cars. */
 export default function PreparingSample() {

@@ -8,10 +8,11 @@ import FailureText from '@/components/common/FailureText';
 import StackPage from '@/components/layout/StackPage';
 import { MAX_VEHICLES } from '@/config/constants';
 import { VEHICLE_LIMIT } from '@/config/wording';
-import useAction from '@/hooks/useAction';
-import { useSettingsEdits } from '@/hooks/useEdits';
-import { useIsSetUp, useKnownVehicles } from '@/hooks/useOverview';
-import { useSyncNow } from '@/hooks/useSync';
+import useAction from '@/hooks/common/useAction';
+import { useIsSetUp, useKnownVehicles } from '@/hooks/storage/useOverview';
+import { useSyncNow } from '@/hooks/sync/useSync';
+import useSelectVehicles from '@/hooks/vehicles/useSelectVehicles';
+import { ExpectedError } from '@/utils/failures';
 import { maskedVin } from '@/utils/format';
 
 const describe = ({ year, model, vin, inAccount }) =>
@@ -30,7 +31,7 @@ function NoVehicles() {
   async function retry() {
     const { problem } = await syncNow();
     if (problem) {
-      throw new Error(problem.message);
+      throw new ExpectedError(problem.message);
     }
   }
 
@@ -51,7 +52,7 @@ function NoVehicles() {
 export default function VehiclePicker({ navigation }) {
   const vehicles = useKnownVehicles();
   const isSetUp = useIsSetUp();
-  const { selectVehicles } = useSettingsEdits();
+  const selectVehicles = useSelectVehicles();
   const { perform, busy, failure } = useAction();
   const [ticked, setTicked] = useState(() =>
     vehicles.filter(vehicle => vehicle.selected).map(vehicle => vehicle.vin),

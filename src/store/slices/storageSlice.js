@@ -3,11 +3,7 @@ import {
   createSelector,
   createSlice,
 } from '@reduxjs/toolkit';
-
-const asFailure = error => ({
-  kind: error.kind ?? null,
-  message: error.message,
-});
+import { asFailure } from '@/utils/failures';
 
 /** `way` is launch, enterSample, leaveSample or eraseEverything. */
 export const openWorkspace = createAsyncThunk(
@@ -21,9 +17,12 @@ export const openWorkspace = createAsyncThunk(
 
 export const refreshOverview = createAsyncThunk(
   'storage/refreshOverview',
-  (_, { extra: { app } }) => app.workspace().overview(),
+  (_, { extra: { app } }) =>
+    app
+      .workspace()
+      .overview()
+      .catch(error => Promise.reject(asFailure(error))),
   {
-    serializeError: asFailure,
     condition: (_, { getState }) => getState().storage.phase === 'ready',
   },
 );
@@ -33,6 +32,8 @@ const initialState = {
   failure: null,
   isSample: false,
   overview: null,
+  overviewFailure: null,
+  // Moves when what screens have read may be out of date.
   revision: 0,
 };
 
@@ -40,13 +41,16 @@ const storageSlice = createSlice({
   name: 'storage',
   initialState,
   reducers: {
-    revised(state) {
+    readsOutdated(state) {
       state.revision++;
     },
   },
   extraReducers: builder =>
     builder
-      .addCase(openWorkspace.pending, () => initialState)
+      .addCase(openWorkspace.pending, ({ revision }) => ({
+        ...initialState,
+        revision,
+      }))
       .addCase(openWorkspace.fulfilled, (state, { payload }) => ({
         ...state,
         ...payload,
@@ -61,6 +65,7 @@ const storageSlice = createSlice({
         if (state.phase !== 'ready') {
           return;
         }
+        state.overviewFailure = null;
         // Parts that did not change keep their identity, so nothing redraws for them.
         for (const part of Object.keys(payload)) {
           if (
@@ -68,22 +73,24 @@ const storageSlice = createSlice({
             JSON.stringify(payload[part])
           ) {
             state.overview[part] = payload[part];
+            // Reports depend on the keys too, which no table holds.
+            if (part === 'hasKey') {
+              state.revision++;
+            }
           }
         }
       })
-      .addCase(refreshOverview.rejected, (state, { error }) =>
-        state.phase === 'ready'
-          ? {
-              ...initialState,
-              phase: 'failed',
-              failure: { ...error, way: 'launch' },
-            }
-          : state,
-      ),
+      .addCase(refreshOverview.rejected, (state, { error }) => {
+        if (state.phase === 'ready') {
+          state.overviewFailure = error.message;
+        }
+      }),
 });
 
+export const { readsOutdated } = storageSlice.actions;
+
 export const storedDataChanged = () => dispatch => {
-  dispatch(storageSlice.actions.revised());
+  dispatch(readsOutdated());
   dispatch(refreshOverview());
 };
 

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { useAppService } from '@/hooks/common/useServices';
 import { openWorkspace } from '@/store/slices/storageSlice';
 
 export const useIsSample = () => useSelector(state => state.storage.isSample);
@@ -7,6 +8,7 @@ export const useIsSample = () => useSelector(state => state.storage.isSample);
 export function useWorkspaceActions() {
   const dispatch = useDispatch();
   return {
+    launch: () => dispatch(openWorkspace('launch')),
     enterSample: () => dispatch(openWorkspace('enterSample')),
     leaveSample: () => dispatch(openWorkspace('leaveSample')),
     eraseEverything: () => dispatch(openWorkspace('eraseEverything')),
@@ -14,6 +16,7 @@ export function useWorkspaceActions() {
 }
 
 export function useLaunch() {
+  const app = useAppService();
   const dispatch = useDispatch();
   const phase = useSelector(state => state.storage.phase);
   const failure = useSelector(state => state.storage.failure);
@@ -21,9 +24,9 @@ export function useLaunch() {
   useEffect(() => {
     dispatch(openWorkspace('launch'));
     return () => {
-      dispatch((_dispatch, _getState, { app }) => app.close());
+      app.close();
     };
-  }, [dispatch]);
+  }, [app, dispatch]);
 
   return { phase, failure, retry: () => dispatch(openWorkspace(failure.way)) };
 }

@@ -1,21 +1,23 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useSelector } from 'react-redux';
-import useServices from './useServices';
-import useStoredData from './useStoredData';
+import useServices from '@/hooks/common/useServices';
+import useStoredData from '@/hooks/common/useStoredData';
+import { asFailure } from '@/utils/failures';
 
 export const useDots = vin =>
-  useStoredData(useCallback(({ routes }) => routes.dots(vin), [vin]));
+  useStoredData([vin], ({ routes }) => routes.dots(vin));
 
 export const useDayOfDrives = (vin, day) =>
-  useStoredData(useCallback(({ routes }) => routes.day(vin, day), [vin, day]));
+  useStoredData([vin, day], ({ routes }) => routes.day(vin, day), {
+    keepsWhile: vin,
+  });
 
 export const useDaysWithDrives = (vin, month) =>
   useStoredData(
-    useCallback(
-      ({ routes }) => routes.daysWithDrives(vin, month),
-      [vin, month],
-    ),
+    [vin, month],
+    ({ routes }) => routes.daysWithDrives(vin, month),
+    { keepsWhile: vin },
   );
 
 /** Fetches the paths that `drives` lack, one by one. Gives why it could not, or null. */
@@ -33,7 +35,10 @@ export function usePathFetching(vin, drives) {
       if (id && isConnected) {
         routes
           .fetchPath(vin, { id, startedAt, endedAt }, request.signal)
-          .catch(error => request.signal.aborted || setProblem(error.message));
+          .catch(
+            error =>
+              request.signal.aborted || setProblem(asFailure(error).message),
+          );
       }
       return () => request.abort();
     }, [routes, vin, id, startedAt, endedAt, isConnected]),

@@ -4,8 +4,8 @@ import { AppState } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { FOREGROUND_SYNC_AFTER } from '@/config/syncLimits';
 import { syncStatusChanged } from '@/store/slices/syncSlice';
-import useServices from './useServices';
-import { useIsSample } from './useStorage';
+import useServices from '@/hooks/common/useServices';
+import { useIsSample } from '@/hooks/storage/useStorage';
 
 // Left alone, NetInfo polls an outside address to test the connection.
 NetInfo.configure({ reachabilityShouldRun: () => false });

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import useServices from './useServices';
+import useServices from '@/hooks/common/useServices';
 
 export const useSyncStatus = () => useSelector(state => state.sync);
 

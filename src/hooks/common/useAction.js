@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { asFailure } from '@/utils/failures';
 
 /** `perform(work)` runs something that can fail, and keeps its message for the screen. */
 export default function useAction() {
@@ -11,7 +12,7 @@ export default function useAction() {
     try {
       await work();
     } catch (error) {
-      setFailure(error.message);
+      setFailure(asFailure(error).message);
     } finally {
       setBusy(false);
     }

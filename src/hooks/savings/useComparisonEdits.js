@@ -1,0 +1,5 @@
+import useServices from '@/hooks/common/useServices';
+
+export default function useComparisonEdits() {
+  return useServices().comparison;
+}

@@ -15,6 +15,7 @@ const SHIMS = {
   'react-native-inappbrowser-reborn': 'inappbrowser.js',
   '@react-native-documents/picker': 'documentPicker.js',
   'react-native-file-access': 'fileAccess.js',
+  '@sqlite.org/sqlite-wasm': 'sqlite-wasm.js',
 };
 
 // react-native-modal's animation library ships JSX in .js files.

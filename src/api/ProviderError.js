@@ -1,33 +1,53 @@
+import { MINUTE } from '@/config/constants';
+
 /**
  * `kind` is offline, unauthorized, rate-limited or failed. It never has a
  * cause: the HTTP client's errors carry the request, and with it the key.
+ *
+ * `facts` may hold the HTTP `status`, `retryAfter` in ms, `timedOut`, and
+ * `overloaded` when asking for less at once may help.
  */
 export default class ProviderError extends Error {
-  constructor(provider, kind, detail) {
+  constructor(provider, kind, detail, facts) {
     super(`${provider} ${detail}.`);
-    this.name = 'ProviderError';
-    this.kind = kind;
+    Object.assign(this, { name: 'ProviderError', kind, ...facts });
   }
 
   static offline(provider) {
     return new ProviderError(provider, 'offline', 'could not be reached');
   }
 
-  static fromStatus(provider, status) {
-    if ([401, 402, 403].includes(status)) {
-      return new ProviderError(
-        provider,
-        'unauthorized',
-        `refused the key (${status})`,
-      );
+  static timeout(provider) {
+    return new ProviderError(provider, 'offline', 'did not answer in time', {
+      timedOut: true,
+      overloaded: true,
+    });
+  }
+
+  static rateLimited(provider, retryAfter = 0) {
+    const wait =
+      retryAfter > MINUTE
+        ? `${Math.ceil(retryAfter / MINUTE)} minutes`
+        : 'a minute';
+    return new ProviderError(
+      provider,
+      'rate-limited',
+      `is limiting requests. Try again in ${wait}`,
+      { status: 429, retryAfter },
+    );
+  }
+
+  static fromStatus(provider, status, retryAfter) {
+    if (status === 429) {
+      return ProviderError.rateLimited(provider, retryAfter);
     }
-    return status === 429
-      ? new ProviderError(
-          provider,
-          'rate-limited',
-          'is limiting requests. Try again in a few minutes',
-        )
-      : new ProviderError(provider, 'failed', `answered with error ${status}`);
+    const [kind, detail] = [401, 402, 403].includes(status)
+      ? ['unauthorized', `refused the key (${status})`]
+      : ['failed', `answered with error ${status}`];
+    return new ProviderError(provider, kind, detail, {
+      status,
+      overloaded: status >= 500 || status === 408,
+    });
   }
 
   static unreadable(provider) {

@@ -1,5 +1,12 @@
 import axios from 'axios';
-import { MAX_REPLY_MEGABYTES, REQUEST_TIMEOUT } from '@/config/syncLimits';
+import { SECOND } from '@/config/constants';
+import {
+  LONGEST_RETRY_AFTER,
+  MAX_REPLY_MEGABYTES,
+  MAX_REPLY_VALUES,
+  SILENCE_TIMEOUT,
+  TOTAL_TIMEOUT,
+} from '@/config/syncLimits';
 import { safeOrigin } from './origins.mjs';
 import ProviderError from './ProviderError';
 
@@ -12,6 +19,14 @@ const tooLarge = provider =>
     `sent a reply of more than ${MAX_REPLY_MEGABYTES} MB`,
   );
 
+/** The header holds seconds, or a date by the server's own clock. */
+function retryAfterOf({ 'retry-after': value, date }) {
+  const wait = /^\d+$/.test(value)
+    ? value * SECOND
+    : Date.parse(value) - (Date.parse(date) || Date.now());
+  return wait > 0 ? Math.min(wait, LONGEST_RETRY_AFTER) : 0;
+}
+
 function describeFailure(provider, error) {
   if (error.message.includes('maxContentLength')) {
     return tooLarge(provider);
@@ -19,14 +34,32 @@ function describeFailure(provider, error) {
   if (axios.isCancel(error) || !error.response) {
     return ProviderError.offline(provider);
   }
-  return error.response.status < 300
+  const { status, headers } = error.response;
+  return status < 300
     ? ProviderError.unreadable(provider)
-    : ProviderError.fromStatus(provider, error.response.status);
+    : ProviderError.fromStatus(provider, status, retryAfterOf(headers));
+}
+
+// Millions of tiny values fit in a reply, and take many times its size once parsed.
+function hasTooManyValues(text) {
+  const opensValue = /[,[{]/g;
+  let values = 0;
+  while (values <= MAX_REPLY_VALUES && opensValue.test(text)) {
+    values++;
+  }
+  return values > MAX_REPLY_VALUES;
 }
 
 function parseReply(provider, text) {
   if (text.length > MAX_REPLY_BYTES) {
     throw tooLarge(provider);
+  }
+  if (text.length > MAX_REPLY_VALUES && hasTooManyValues(text)) {
+    throw new ProviderError(
+      provider,
+      'failed',
+      'sent a reply of more than a million values',
+    );
   }
   try {
     return JSON.parse(text);
@@ -43,7 +76,7 @@ export function createJsonGetter({
   headers,
   params,
   signal,
-  timeout = REQUEST_TIMEOUT,
+  timeouts: { silence = SILENCE_TIMEOUT, total = TOTAL_TIMEOUT } = {},
 }) {
   const client = axios.create({
     baseURL: safeOrigin(origin),
@@ -65,9 +98,16 @@ export function createJsonGetter({
   // without bound on a phone, so the request is stopped from here.
   return async (path, query) => {
     const request = new AbortController();
+    let reason = null;
     const stop = () => request.abort();
-    const deadline = setTimeout(stop, timeout);
-    let oversized = false;
+    const stopFor = failure => () => {
+      reason ??= failure(provider);
+      stop();
+    };
+    const timeOut = stopFor(ProviderError.timeout);
+    const deadline = setTimeout(timeOut, total);
+    let quiet = setTimeout(timeOut, silence);
+    let isOver = false;
     signal.addEventListener('abort', stop);
     if (signal.aborted) {
       stop();
@@ -76,17 +116,21 @@ export function createJsonGetter({
       return await client.get(path, {
         params: query,
         signal: request.signal,
-        onDownloadProgress: ({ loaded }) => {
-          oversized = loaded > MAX_REPLY_BYTES;
-          if (oversized) {
-            stop();
+        onDownloadProgress({ loaded }) {
+          clearTimeout(quiet);
+          if (loaded > MAX_REPLY_BYTES) {
+            stopFor(tooLarge)();
+          } else if (!isOver) {
+            quiet = setTimeout(timeOut, silence);
           }
         },
       });
     } catch (error) {
-      throw oversized ? tooLarge(provider) : error;
+      throw reason ?? error;
     } finally {
+      isOver = true;
       clearTimeout(deadline);
+      clearTimeout(quiet);
       signal.removeEventListener('abort', stop);
     }
   };

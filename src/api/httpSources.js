@@ -3,7 +3,7 @@ import { createJsonGetter } from './httpClient';
 import { createVehicleSource, TESSIE } from './vehicleSource';
 
 /** The real providers. Each key is handed to its own provider's client alone. */
-export const createHttpSources = (origins, timeout) => ({
+export const createHttpSources = (origins, timeouts) => ({
   vehicles: (token, signal) =>
     createVehicleSource(
       createJsonGetter({
@@ -11,7 +11,7 @@ export const createHttpSources = (origins, timeout) => ({
         origin: origins.tessie,
         headers: { Authorization: `Bearer ${token}` },
         signal,
-        timeout,
+        timeouts,
       }),
     ),
   fuel: (key, signal) =>
@@ -21,7 +21,7 @@ export const createHttpSources = (origins, timeout) => ({
         origin: origins.eia,
         params: { api_key: key },
         signal,
-        timeout,
+        timeouts,
       }),
     ),
 });

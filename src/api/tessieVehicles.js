@@ -39,6 +39,8 @@ export function readVehicle({ vin, last_state: state }) {
       `${model} ${vin.slice(-6)}`,
     model,
     year: yearIndex < 0 ? null : 2010 + yearIndex,
+    // Null when Tessie has no state to tell from.
+    isDriver: state?.access_type ? state.access_type === 'DRIVER' : null,
   };
 }
 

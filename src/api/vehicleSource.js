@@ -1,3 +1,4 @@
+import { MAX_RECORD_LIMIT } from '@/config/syncLimits';
 import { TESSIE_PATHS } from './paths';
 import ProviderError from './ProviderError';
 import { readCharges, readDrives, readPath } from './tessieRecords';
@@ -14,6 +15,42 @@ const secondsBetween = (since, until) => ({
   from: Math.floor(since / 1000),
   to: Math.ceil(until / 1000),
 });
+
+/**
+ * A reply as `read` sorts it, whose `joinedWith` gives one reply that also
+ * holds whatever is new in further ones.
+ */
+function asReply(entries, read) {
+  const identity = entry => entry?.id ?? JSON.stringify(entry);
+  const reply = {
+    ...read(entries),
+    entries,
+    joinedWith(others) {
+      const extra = new Map(
+        others
+          .flatMap(other => other.entries)
+          .map(entry => [identity(entry), entry]),
+      );
+      entries.forEach(entry => extra.delete(identity(entry)));
+      return extra.size === 0
+        ? reply
+        : asReply([...entries, ...extra.values()], read);
+    },
+  };
+  return reply;
+}
+
+// Only a refusal of the vehicle list says anything about the token.
+function blameVehicle(error) {
+  throw error.kind === 'unauthorized'
+    ? new ProviderError(
+        TESSIE,
+        'failed',
+        `refused access to this vehicle (${error.status})`,
+        { status: error.status },
+      )
+    : error;
+}
 
 /** The VehicleSource, over a function that GETs Tessie's JSON. Times are in ms. */
 export function createVehicleSource(getJson) {
@@ -36,12 +73,21 @@ export function createVehicleSource(getJson) {
     return listed.map(readVehicle);
   }
 
-  const getWindow = (path, since, until, limit) =>
-    getList(path, {
+  const historyOf = (pathOf, read) => async (vin, since, until, limit) => {
+    const entries = await getList(pathOf(vin), {
       ...secondsBetween(since, until),
       limit,
       distance_format: 'mi',
-    });
+    }).catch(blameVehicle);
+    if (entries.length > MAX_RECORD_LIMIT) {
+      throw new ProviderError(
+        TESSIE,
+        'failed',
+        'sent far more records than were asked for',
+      );
+    }
+    return asReply(entries, read);
+  };
 
   return {
     listVehicles,
@@ -60,15 +106,9 @@ export function createVehicleSource(getJson) {
         .filter(hasVin)
         .map(readHealth),
 
-    getDrives: async (vin, since, until, limit) =>
-      readDrives(
-        await getWindow(TESSIE_PATHS.drives(vin), since, until, limit),
-      ),
+    getDrives: historyOf(TESSIE_PATHS.drives, readDrives),
 
-    getCharges: async (vin, since, until, limit) =>
-      readCharges(
-        await getWindow(TESSIE_PATHS.charges(vin), since, until, limit),
-      ),
+    getCharges: historyOf(TESSIE_PATHS.charges, readCharges),
 
     getPath: async (vin, since, until) =>
       readPath(

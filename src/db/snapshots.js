@@ -1,5 +1,13 @@
+/** A reading that repeats the vehicle's latest one adds no row. */
 export const putSnapshots = snapshots => [
-  'INSERT OR REPLACE INTO snapshots (vin, taken_at, odometer_mi, battery_level_pct, rated_range_mi, full_range_mi) VALUES (?, ?, ?, ?, ?, ?)',
+  `INSERT OR REPLACE INTO snapshots (vin, taken_at, odometer_mi, battery_level_pct, rated_range_mi, full_range_mi)
+  SELECT * FROM (SELECT ? AS vin, ? AS taken_at, ? AS miles, ? AS level, ? AS rated, ?) reading
+  WHERE NOT EXISTS (
+    SELECT 1 FROM (
+      SELECT * FROM snapshots WHERE vin = reading.vin AND taken_at <= reading.taken_at
+      ORDER BY taken_at DESC LIMIT 1
+    ) WHERE (odometer_mi, battery_level_pct, rated_range_mi) IS (miles, level, rated)
+  )`,
   snapshots.map(snapshot => [
     snapshot.vin,
     snapshot.takenAt,

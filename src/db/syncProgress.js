@@ -1,25 +1,50 @@
-export const readProgress = (reader, vin) =>
-  reader.one(
-    `SELECT history_from AS historyFrom, pass_from AS passFrom,
-      pass_started_at AS passStartedAt, catch_up_from AS catchUpFrom
-    FROM sync_progress WHERE vin = ?`,
+import { upsertRows } from './statements';
+
+export const readStretches = (reader, vin) =>
+  reader.all(
+    `SELECT starts_at AS "from", ends_at AS "to", due_at AS dueAt
+    FROM read_stretches WHERE vin = ? ORDER BY starts_at`,
     [vin],
   );
 
-export const putProgress = (vin, progress) => [
-  'INSERT OR REPLACE INTO sync_progress (vin, history_from, pass_from, pass_started_at, catch_up_from) VALUES (?, ?, ?, ?, ?)',
+/** Replaces all of a vehicle's stretches. */
+export const putStretches = (vin, stretches) => [
   [
-    [
-      vin,
-      progress.historyFrom,
-      progress.passFrom,
-      progress.passStartedAt,
-      progress.catchUpFrom,
-    ],
+    `DELETE FROM read_stretches
+    WHERE vin = ? AND starts_at NOT IN (SELECT value FROM json_each(?))`,
+    [[vin, JSON.stringify(stretches.map(stretch => stretch.from))]],
   ],
+  upsertRows(
+    {
+      table: 'read_stretches',
+      key: ['vin', 'starts_at'],
+      shared: { vin },
+      columns: { starts_at: 'from', ends_at: 'to', due_at: 'dueAt' },
+    },
+    stretches,
+  ),
 ];
 
 export const makeRereadDue = () => [
-  'UPDATE sync_progress SET pass_started_at = ?',
-  [[0]],
+  'UPDATE read_stretches SET due_at = 0 WHERE due_at > 0',
+  [[]],
 ];
+
+// Notes are what one sync has learnt about a provider and leaves for the next.
+
+export const readSyncNotes = reader =>
+  reader.json(
+    'SELECT json_group_object(key, json(json)) AS json FROM sync_notes',
+  );
+
+export const putSyncNote = (key, value) =>
+  upsertRows(
+    {
+      table: 'sync_notes',
+      key: ['key'],
+      columns: { key: 'key', json: 'json' },
+    },
+    [{ key, json: JSON.stringify(value) }],
+  );
+
+export const dropSyncNotes = () => ['DELETE FROM sync_notes WHERE true', [[]]];

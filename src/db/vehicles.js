@@ -1,41 +1,52 @@
+import { upsertRows } from './statements';
+
+const VEHICLES = {
+  table: 'vehicles',
+  key: ['vin'],
+  shared: { in_account: 1 },
+  columns: {
+    vin: 'vin',
+    display_name: 'displayName',
+    model: 'model',
+    year: 'year',
+    is_driver: 'isDriver',
+    added_at: 'addedAt',
+  },
+};
+
 export async function readVehicles(reader) {
   const rows = await reader.all(
     `SELECT vin, display_name AS displayName, model, year, selected, in_account AS inAccount,
-      EXISTS (SELECT 1 FROM sync_progress WHERE vin = vehicles.vin) AS hasHistory
+      is_driver AS isDriver, added_at AS addedAt,
+      (SELECT max(ends_at) FROM read_stretches WHERE vin = vehicles.vin) AS syncedThrough
     FROM vehicles ORDER BY rowid`,
   );
   return rows.map(row => ({
     ...row,
     selected: Boolean(row.selected),
     inAccount: Boolean(row.inAccount),
-    hasHistory: Boolean(row.hasHistory),
+    isDriver: Boolean(row.isDriver),
+    hasHistory: row.syncedThrough !== null,
   }));
 }
 
 /** A vehicle that has left the account stays if it is selected or has history. */
-export const putAccountVehicles = (vehicles, now) => {
+export const putAccountVehicles = vehicles => {
   const listed = [[JSON.stringify(vehicles.map(vehicle => vehicle.vin))]];
   const unlisted = 'vin NOT IN (SELECT value FROM json_each(?))';
+  const absentFrom = table =>
+    `NOT EXISTS (SELECT 1 FROM ${table} WHERE vin = vehicles.vin)`;
   return [
-    [`UPDATE vehicles SET in_account = 0 WHERE ${unlisted}`, listed],
     [
-      `DELETE FROM vehicles
-      WHERE ${unlisted} AND NOT selected AND vin NOT IN (SELECT vin FROM sync_progress)`,
+      `UPDATE vehicles SET in_account = 0 WHERE in_account AND ${unlisted}`,
       listed,
     ],
     [
-      `INSERT INTO vehicles (vin, display_name, model, year, in_account, added_at)
-      VALUES (?, ?, ?, ?, 1, ?)
-      ON CONFLICT (vin) DO UPDATE SET display_name = excluded.display_name,
-        model = excluded.model, year = excluded.year, in_account = 1`,
-      vehicles.map(vehicle => [
-        vehicle.vin,
-        vehicle.displayName,
-        vehicle.model,
-        vehicle.year,
-        now,
-      ]),
+      `DELETE FROM vehicles WHERE ${unlisted} AND NOT selected
+      AND ${['read_stretches', 'drives', 'charge_sessions'].map(absentFrom).join(' AND ')}`,
+      listed,
     ],
+    upsertRows(VEHICLES, vehicles),
   ];
 };
 
@@ -45,6 +56,7 @@ export const putSelection = vins => [
 ];
 
 export const putSourceHealth = readings => [
-  'UPDATE vehicles SET source_health_pct = ? WHERE vin = ? AND selected',
-  readings.map(({ vin, healthPct }) => [healthPct, vin]),
+  `UPDATE vehicles SET source_health_pct = reading.value ->> 1 FROM json_each(?) reading
+  WHERE vin = reading.value ->> 0 AND selected AND source_health_pct IS NOT reading.value ->> 1`,
+  [[JSON.stringify(readings.map(({ vin, healthPct }) => [vin, healthPct]))]],
 ];

@@ -1,10 +1,21 @@
 const LOWEST_TRUSTED_LEVEL = 50;
+const LONGEST_FULL_RANGE_MI = 700;
+// Below this, one point of rounding is too large a part of the level.
+const LOWEST_TELLING_LEVEL = 5;
 
-/** Rated range at 100%, or null: at a low charge the reading is too coarse. */
-export const fullRangeMi = ({ batteryLevelPct, ratedRangeMi }) =>
-  batteryLevelPct >= LOWEST_TRUSTED_LEVEL && ratedRangeMi > 0
-    ? (ratedRangeMi * 100) / batteryLevelPct
-    : null;
+/**
+ * A snapshot's rated range, or null if no car has it, and that range at 100%,
+ * or null: at a low charge the reading is too coarse.
+ */
+export function readRanges({ batteryLevelPct, ratedRangeMi }) {
+  const level = Math.max(batteryLevelPct ?? 100, LOWEST_TELLING_LEVEL);
+  const atFull = (ratedRangeMi * 100) / level;
+  if (atFull > LONGEST_FULL_RANGE_MI) {
+    return { ratedRangeMi: null, fullRangeMi: null };
+  }
+  const isTrusted = batteryLevelPct >= LOWEST_TRUSTED_LEVEL && atFull > 0;
+  return { ratedRangeMi, fullRangeMi: isTrusted ? atFull : null };
+}
 
 export function batteryHealth({
   sourceHealthPct,

@@ -11,5 +11,8 @@ export const systemClock = {
       };
       const timer = setTimeout(wake, duration);
       signal?.addEventListener('abort', wake);
+      if (signal?.aborted) {
+        wake();
+      }
     }),
 };

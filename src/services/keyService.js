@@ -1,7 +1,8 @@
 import ProviderError from '@/api/ProviderError';
 import { putSettings } from '@/db/settings';
-import { makeRereadDue } from '@/db/syncProgress';
-import { putAccountVehicles, readVehicles } from '@/db/vehicles';
+import { dropSyncNotes, makeRereadDue } from '@/db/syncProgress';
+import { readVehicles } from '@/db/vehicles';
+import { storeAccountVehicles } from './sync/accountSync';
 
 async function planNewAccount(reader, listed, now) {
   const known = (await readVehicles(reader)).filter(
@@ -13,7 +14,7 @@ async function planNewAccount(reader, listed, now) {
       .sort()
       .join();
   return [
-    ...putAccountVehicles(listed, now),
+    storeAccountVehicles(listed, now),
     // Another account may hold other records for the same car.
     makeRereadDue(),
     putSettings(
@@ -65,6 +66,8 @@ export const createKeyService = ({
         ...(vehicleToken
           ? await planNewAccount(reader, listed, clock.now())
           : []),
+        // A wait or a cap that held for the old key may not hold for this one.
+        dropSyncNotes(),
         putSettings(fuelKey ? { fuelKeyRefused: false } : {}),
       ]);
     });

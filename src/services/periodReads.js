@@ -1,21 +1,37 @@
-import { LATE_RECORD_MARGIN } from '@/config/syncLimits';
 import { readCostsInSpans } from '@/db/chargeSessions';
 import { readStoredRange } from '@/db/history';
-import { readProgress } from '@/db/syncProgress';
+import { readStretches } from '@/db/syncProgress';
 import { dayOf, startOfDay } from '@/engine/calendar';
 import { reachOf, resolvePeriod } from '@/engine/periods';
+import {
+  afterClockWentBack,
+  holesIn,
+  isComplete,
+  lastGoodRead,
+} from '@/engine/sync/stretches';
 import { monthSpans } from '@/engine/timeline';
 
-/** What has been read of one vehicle's history. */
-export async function readCoverage(reader, vin, now) {
-  const progress = await readProgress(reader, vin);
-  const syncedThrough = progress && progress.catchUpFrom + LATE_RECORD_MARGIN;
+/** One vehicle's stretches, as far as they can be believed at `now`. */
+export async function readBelievedStretches(reader, vin, now) {
+  const stretches = await readStretches(reader, vin);
+  if (lastGoodRead(stretches) <= now) {
+    return stretches;
+  }
+  const { last } = await readStoredRange(reader, vin);
+  return afterClockWentBack(stretches, Math.min(now, last ?? 0));
+}
+
+/** What has been read of one vehicle's history. Every figure's completeness comes from here. */
+export async function readCoverage(reader, vin, now = Infinity) {
+  const stretches = await readBelievedStretches(reader, vin, now);
+  const syncedThrough = lastGoodRead(stretches);
   return {
     syncedThrough,
-    isComplete: range =>
-      progress !== null && progress.historyFrom <= range.from,
+    holes: holesIn(stretches),
+    isComplete: range => isComplete(stretches, range),
     throughDay: range =>
-      progress && syncedThrough < Math.min(range.to, startOfDay(dayOf(now)))
+      syncedThrough !== null &&
+      syncedThrough < Math.min(range.to, startOfDay(dayOf(now)))
         ? dayOf(syncedThrough)
         : null,
   };

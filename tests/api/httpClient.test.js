@@ -1,15 +1,16 @@
 import { inspect } from 'node:util';
 import { createHttpSources } from '@/api/httpSources';
 import { safeOrigin } from '@/api/origins.mjs';
-import { FUEL_KEY, TOKEN } from '../support/providerServer';
+import { DAY, HOUR } from '@/config/constants';
+import { FUEL_KEY, TOKEN, tooManyRequests } from '../support/providerServer';
 import { dailyHistory } from '../support/records';
 import { setUpWorld } from '../support/testOwner';
 
 const world = setUpWorld();
 
-function failuresFor(reply, timeout) {
+function failuresFor(reply, timeouts) {
   world.providers.intercept = () => reply;
-  const sources = createHttpSources(world.providers.origins, timeout);
+  const sources = createHttpSources(world.providers.origins, timeouts);
   const { signal } = new AbortController();
   const requests = [
     sources.vehicles(TOKEN, signal).listVehicles(),
@@ -63,17 +64,51 @@ test('a redirect is not followed', async () => {
 });
 
 function trickle(response) {
-  const timer = setInterval(() => response.write(' '), 20);
+  const timer = setInterval(
+    () => response.writableEnded || response.write(' '),
+    20,
+  );
   response.on('close', () => clearInterval(timer));
 }
 
-test.each(['hang', trickle])(
-  'a reply that never ends (%p) is a timeout',
-  async reply => {
-    expect((await failuresFor(reply, 200)).map(error => error.kind)).toEqual([
-      'offline',
-      'offline',
-    ]);
+test.each([
+  ['hang', { silence: 200 }],
+  [trickle, { total: 200 }],
+])('a reply that never ends (%p) is a timeout', async (reply, timeouts) => {
+  const timeout = { kind: 'offline', timedOut: true };
+  expect(await failuresFor(reply, timeouts)).toMatchObject([timeout, timeout]);
+});
+
+test('a reply may take longer than the silence allowed, while bytes keep coming', async () => {
+  const slowly = response => {
+    trickle(response);
+    setTimeout(() => response.end('{"results":[]}'), 4000);
+  };
+  expect((await failuresFor(slowly, { silence: 3000 }))[0]).toEqual([]);
+});
+
+test.each([
+  ['3600', HOUR],
+  ['99999999999', DAY],
+  ['Tue, 30 Jun 2026 16:00:00 GMT', HOUR],
+  ['Tue, 30 Jun 2026 14:00:00 GMT', 0],
+  ['soon', 0],
+])('Retry-After: %s is a wait of %d ms', async (value, retryAfter) => {
+  const [error] = await failuresFor(response => {
+    response.setHeader('Date', 'Tue, 30 Jun 2026 15:00:00 GMT');
+    tooManyRequests(value)(response);
+  });
+  expect(error).toMatchObject({ kind: 'rate-limited', retryAfter });
+});
+
+test.each(['null,', '{},', '['])(
+  '24 MB of %s is refused before it is parsed',
+  async value => {
+    const text = `{"results":[${value.repeat(24e6 / value.length)}0]}`;
+    const [error] = await failuresFor(response => response.end(text));
+    expect(error.message).toBe(
+      'Tessie sent a reply of more than a million values.',
+    );
   },
 );
 

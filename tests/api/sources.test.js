@@ -18,6 +18,7 @@ const world = setUpWorld();
 
 test('a vehicle is named and dated from its state, or else from its VIN', () => {
   const state = {
+    access_type: 'DRIVER',
     display_name: ' ',
     vehicle_state: { vehicle_name: 'Red' },
     vehicle_config: { car_type: 'lychee' },
@@ -26,12 +27,19 @@ test('a vehicle is named and dated from its state, or else from its VIN', () => 
     readVehicle({ vin: VIN }),
     readVehicle({ vin: '5YJSA1E20VF000009', last_state: state }),
   ]).toEqual([
-    { vin: VIN, displayName: 'Model Y 000001', model: 'Model Y', year: 2023 },
+    {
+      vin: VIN,
+      displayName: 'Model Y 000001',
+      model: 'Model Y',
+      year: 2023,
+      isDriver: null,
+    },
     {
       vin: '5YJSA1E20VF000009',
       displayName: 'Red',
       model: 'Model S',
       year: 2027,
+      isDriver: true,
     },
   ]);
 });

@@ -15,9 +15,12 @@ const TESTED_ENDS = {
   start: ['started_at'],
   end: ['ended_at'],
   both: ['started_at', 'ended_at'],
+  nothing: [],
 };
 
-function listRecords({ order, windowTests, inclusive }, records, query) {
+/** The records that Tessie picks for a query, by the habits of `world`. */
+export function listRecords(world, records, query) {
+  const { order, windowTests, inclusive, cap } = world;
   const [from, to] = [Number(query.from), Number(query.to)];
   const timeOf = (record, end) =>
     (record[FILED] ?? record)[end] ?? record.started_at;
@@ -31,7 +34,7 @@ function listRecords({ order, windowTests, inclusive }, records, query) {
     .sort(
       (a, b) => direction * (timeOf(a, 'started_at') - timeOf(b, 'started_at')),
     )
-    .slice(0, Number(query.limit));
+    .slice(0, Math.min(Number(query.limit), cap));
 }
 
 function tessieReply(world, { path, query, headers }) {
@@ -83,6 +86,9 @@ const MISBEHAVIOURS = {
   },
 };
 
+export const tooManyRequests = retryAfter => response =>
+  response.writeHead(429, { 'Retry-After': retryAfter }).end();
+
 /** A reply is a status, a misbehaviour's name, `{ json }`, or a function of the response. */
 function send(response, reply, request) {
   if (typeof reply === 'number') {
@@ -100,6 +106,7 @@ async function listen(world, provider, ordinaryReply) {
   const server = createServer(async (incoming, response) => {
     response.setHeader('Access-Control-Allow-Origin', '*');
     response.setHeader('Access-Control-Allow-Headers', 'authorization');
+    response.setHeader('Access-Control-Expose-Headers', 'retry-after, date');
     if (incoming.method === 'OPTIONS') {
       response.end();
       return;
@@ -133,6 +140,7 @@ const defaults = () => ({
   order: 'newest',
   windowTests: 'start',
   inclusive: true,
+  cap: Infinity,
   fuelPageCap: 5000,
   intercept: () => null,
   // Given a Map, each URL's reply is worked out once.

@@ -14,7 +14,8 @@ import { setUpWorld } from '../support/testOwner';
 
 const world = setUpWorld();
 
-const lastSyncOf = async owner => (await owner.overview()).settings.lastSyncAt;
+const lastSyncOf = async owner =>
+  (await owner.overview()).vehicles[0].syncedThrough;
 
 test('S1: a session with no end waits for a later sync', async () => {
   const session = charge(daysAgo(1), 10, { id: 7, ended_at: null });
@@ -140,12 +141,11 @@ test.each([
     const owner = await world.synced(dailyHistory(20));
     const before = await owner.report();
     owner.clock.time += HOUR;
-    for (const list of ['/vehicles', '/charges']) {
-      world.car.drives.push(drive(NOW, 99));
-      world.providers.intercept = ({ path }) => path.endsWith(list) && reply;
-      expect((await owner.sync.run()).outcome).toBe(outcome);
-      expect(await owner.report()).toEqual(before);
-    }
+    world.car.drives.push(drive(NOW, 99));
+    world.providers.intercept = ({ path }) =>
+      !path.endsWith('/drives') && reply;
+    expect((await owner.sync.run()).outcome).toBe(outcome);
+    expect(await owner.report()).toEqual(before);
     expect(await lastSyncOf(owner)).toBe(NOW);
     expect(Object.keys(owner.secrets.keys)).toHaveLength(2);
   },

@@ -145,7 +145,7 @@ async function playSync(game, { full, fault: failure, after, times }) {
   const lastTry = game.lastTry ?? owner.clock.time;
   game.lastTry = owner.clock.time;
   let requests = 0;
-  game.timeout = failure === 'hang' ? SHORT_TIMEOUT : undefined;
+  game.timeout = failure === 'hang' ? { silence: SHORT_TIMEOUT } : undefined;
   game.writesLeft = failure === 'stop' ? after : Infinity;
   world.providers.vehicles = [
     vehicle({ drives: lists[0].served(), charges: lists[1].served() }),

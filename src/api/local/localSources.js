@@ -6,6 +6,9 @@ import { answerAsTessie } from './replies';
 
 // A fault is an HTTP status, 'timeout' or 'no-network'.
 function raise(provider, fault) {
+  if (fault === 'timeout') {
+    throw ProviderError.timeout(provider);
+  }
   if (fault) {
     throw typeof fault === 'number'
       ? ProviderError.fromStatus(provider, fault)

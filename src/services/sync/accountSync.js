@@ -6,38 +6,63 @@ import {
   putSourceHealth,
   readVehicles,
 } from '@/db/vehicles';
-import { fullRangeMi } from '@/engine/batteryHealth';
+import { readRanges } from '@/engine/batteryHealth';
+import { repriceDriverBills } from '../costs/pricing';
 
-const vinsOf = vehicles => vehicles.map(vehicle => vehicle.vin);
-
-/** Stores the account's vehicles and snapshots, and gives the VINs to read. */
-export async function syncVehicleList(context, source, selectsFirstVehicles) {
-  const listed = await context.askTessie(source.listVehicles);
-  const listedVins = [...new Set(vinsOf(listed))];
-  const chosen = vinsOf(
-    (await context.read(readVehicles)).filter(vehicle => vehicle.selected),
+/** The plan that stores Tessie's list of vehicles. */
+export const storeAccountVehicles = (listed, now) => async reader => {
+  const known = new Map(
+    (await readVehicles(reader)).map(vehicle => [vehicle.vin, vehicle]),
   );
-  const selectsNow = selectsFirstVehicles && chosen.length === 0;
-  const vins = selectsNow
-    ? listedVins.slice(0, MAX_VEHICLES)
-    : chosen.filter(vin => listedVins.includes(vin));
+  const wasDriver = ({ vin }) => known.get(vin)?.isDriver ?? false;
+  const vehicles = listed.map(vehicle => ({
+    ...vehicle,
+    isDriver: vehicle.isDriver ?? wasDriver(vehicle),
+    addedAt: known.get(vehicle.vin)?.addedAt ?? now,
+  }));
+  const accessChanged = vehicles.some(
+    vehicle => vehicle.isDriver !== wasDriver(vehicle),
+  );
+  return [
+    ...putAccountVehicles(vehicles),
+    ...(accessChanged ? [repriceDriverBills] : []),
+  ];
+};
+
+/** Stores the account's vehicles and snapshots, and gives the listed ones to read. */
+export async function syncVehicleList(context, source, chosenVins) {
+  const { tessie, selectsFirstVehicles } = context;
+  const listed = await tessie.ask(source.listVehicles).catch(error => {
+    if (error.kind === 'unauthorized') {
+      tessie.end(error);
+    }
+    throw error;
+  });
+  const unique = [...new Map(listed.map(one => [one.vin, one])).values()];
+  const selectsNow = selectsFirstVehicles && chosenVins.length === 0;
+  const vehicles = selectsNow
+    ? unique.slice(0, MAX_VEHICLES)
+    : unique.filter(vehicle => chosenVins.includes(vehicle.vin));
+  const vins = vehicles.map(vehicle => vehicle.vin);
 
   const snapshots = (await Promise.all(vins.map(source.getSnapshot)))
     .filter(Boolean)
     .map(snapshot => ({
       ...snapshot,
+      ...readRanges(snapshot),
       takenAt: snapshot.takenAt ?? context.now,
-      fullRangeMi: fullRangeMi(snapshot),
     }));
   await context.write(() => [
-    ...putAccountVehicles(listed, context.now),
+    storeAccountVehicles(unique, context.now),
     ...(selectsNow ? [putSelection(vins)] : []),
     putSnapshots(snapshots),
   ]);
-  return vins;
+  return vehicles;
 }
 
 export async function syncBatteryHealth(context, source) {
-  const readings = await context.askTessie(source.getBatteryHealth);
-  await context.write(() => [putSourceHealth(readings)]);
+  const readings = await context.tessie.askInPassing(source.getBatteryHealth);
+  if (readings) {
+    await context.write(() => [putSourceHealth(readings)]);
+  }
 }

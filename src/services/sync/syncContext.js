@@ -1,55 +1,55 @@
-import ProviderError from '@/api/ProviderError';
-import {
-  MAX_REQUESTS_PER_SYNC,
-  RATE_LIMIT_RETRIES,
-  RATE_LIMIT_WAIT,
-} from '@/config/syncLimits';
-
-const isRateLimit = error =>
-  error instanceof ProviderError && error.kind === 'rate-limited';
+import { EIA } from '@/api/fuelSource';
+import { TESSIE } from '@/api/vehicleSource';
+import { putSyncNote, readSyncNotes } from '@/db/syncProgress';
+import { createProviderGate } from './providerGate';
 
 /** How one sync asks and writes: within its limits, and not once cancelled. */
-export function createSyncContext({ db, clock, signal, onProgress }) {
-  let requests = 0;
+export async function createSyncContext(parts) {
+  const { db, clock, signal, onProgress } = parts;
+  const notes = await db.read(readSyncNotes);
+  const now = clock.now();
+  const cancellation = new Error('The sync was cancelled.');
 
-  function checkNotCancelled() {
+  function stopIfCancelled() {
     if (signal.aborted) {
-      throw new Error('The sync was cancelled.');
+      throw cancellation;
     }
+    return [];
   }
 
-  async function ask(request, onWait, retriesLeft = RATE_LIMIT_RETRIES) {
-    checkNotCancelled();
-    if (++requests > MAX_REQUESTS_PER_SYNC) {
-      throw new Error(
-        `The sync stopped after ${MAX_REQUESTS_PER_SYNC} requests. The next one carries on.`,
-      );
+  const write = plan =>
+    db.write(() => [stopIfCancelled, plan, stopIfCancelled]);
+  const keepNote = (key, value) => write(() => [putSyncNote(key, value)]);
+
+  function openGate(provider, noteKey, statusKey) {
+    const { from = now, duration = 0 } = notes[noteKey] ?? {};
+    const gate = createProviderGate({
+      provider,
+      clock,
+      // A wait that has not begun yet was noted by a wrong clock.
+      owedWait: from <= now ? from + duration - now : 0,
+      keepWait: wait =>
+        keepNote(noteKey, { from: clock.now(), duration: wait }),
+      onWait: until => onProgress({ [statusKey]: until }),
+    });
+    const cancel = () => gate.end(cancellation);
+    signal.addEventListener('abort', cancel);
+    if (signal.aborted) {
+      cancel();
     }
-    try {
-      return await request();
-    } catch (error) {
-      if (!isRateLimit(error) || retriesLeft === 0 || signal.aborted) {
-        throw error;
-      }
-    }
-    onWait?.(clock.now() + RATE_LIMIT_WAIT);
-    await clock.sleep(RATE_LIMIT_WAIT, signal);
-    onWait?.(null);
-    return ask(request, onWait, retriesLeft - 1);
+    return gate;
   }
 
   return {
-    now: clock.now(),
+    now,
+    clock,
+    notes,
+    keepNote,
     onProgress,
-    askTessie: request =>
-      ask(request, waitingUntil => onProgress({ waitingUntil })),
-    askEia: request => ask(request),
+    selectsFirstVehicles: parts.selectsFirstVehicles,
+    tessie: openGate(TESSIE, 'tessieWait', 'waitingUntil'),
+    askEia: openGate(EIA, 'eiaWait', 'fuelWaitingUntil').ask,
     read: db.read,
-    write: plan =>
-      db.write(async reader => {
-        const commands = await plan(reader);
-        checkNotCancelled();
-        return commands;
-      }),
+    write,
   };
 }

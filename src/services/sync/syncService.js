@@ -1,61 +1,99 @@
+import { RETRY_DELAYS } from '@/config/syncLimits';
 import { makeRereadDue } from '@/db/syncProgress';
+import { asProblem, resultOf } from './problems';
 import { runSync } from './runSync';
 
-const CANCELLED = { outcome: 'cancelled', problem: null, fuelProblem: null };
+const CANCELLED = { ...resultOf([]), outcome: 'cancelled' };
+const IDLE = {
+  running: false,
+  loadingByVin: {},
+  waitingUntil: null,
+  fuelWaitingUntil: null,
+};
 
 /** One sync at a time. `run` never rejects: its result says what happened. */
 export function createSyncService(parts) {
-  const { db, onSyncStatus = () => {}, onChange } = parts;
+  const { db, clock, onSyncStatus = () => {}, onChange } = parts;
   let current = null;
+  let changes = Promise.resolve();
   let pauses = 0;
+  let isStopped = false;
+  let vinOnScreen = null;
+  let failuresInARow = 0;
 
-  async function runOnce(signal) {
-    onSyncStatus({ running: true });
-    const result = await runSync({
-      ...parts,
-      signal,
-      onProgress: onSyncStatus,
-    });
-    current = null;
-    const finished = signal.aborted ? CANCELLED : result;
-    onSyncStatus({
-      running: false,
-      loadingBackTo: null,
-      waitingUntil: null,
-      ...finished,
-    });
-    if (!signal.aborted) {
-      // Even when nothing was written, the day or the time zone may have moved.
-      onChange?.();
+  /** When to try again unasked, or null. A refused fuel key waits for the owner. */
+  function planRetry({ problem, fuelProblem }) {
+    const cause =
+      problem ?? (fuelProblem?.kind === 'unauthorized' ? null : fuelProblem);
+    if (!cause || cause.retryAfter === null) {
+      failuresInARow = 0;
+      return null;
     }
-    return finished;
+    const delay = RETRY_DELAYS[failuresInARow++] ?? RETRY_DELAYS.at(-1);
+    return clock.now() + Math.max(delay, cause.retryAfter);
   }
 
-  function run() {
-    if (pauses > 0) {
-      return Promise.resolve(CANCELLED);
+  async function runOnce(signal, allCharges) {
+    onSyncStatus({ running: true, retryAt: null });
+    const result = await runSync(
+      { ...parts, signal, onProgress: onSyncStatus },
+      { allCharges, vinOnScreen },
+    ).catch(error => resultOf([asProblem(error)]));
+    current = null;
+    if (signal.aborted) {
+      onSyncStatus({ ...IDLE, ...CANCELLED });
+      return CANCELLED;
+    }
+    onSyncStatus({ ...IDLE, ...result, retryAt: planRetry(result) });
+    // Even when nothing was written, the day or the time zone may have moved.
+    onChange?.();
+    return result;
+  }
+
+  async function startOrJoin(allCharges) {
+    while (pauses > 0) {
+      await changes;
+    }
+    if (isStopped) {
+      return CANCELLED;
     }
     if (!current) {
       const controller = new AbortController();
-      current = { controller, result: runOnce(controller.signal) };
+      const result = runOnce(controller.signal, allCharges);
+      current = { controller, result, allCharges };
     }
     return current.result;
   }
 
-  async function stop() {
-    pauses++;
+  /** A sync that was already running is only the answer if it did all that is asked. */
+  async function run({ allCharges = false } = {}) {
+    const joined = current;
+    if (joined) {
+      const result = await joined.result;
+      const wasDying = ['offline', 'failed', 'cancelled'].includes(
+        result.outcome,
+      );
+      const didLess = result.outcome === 'ok' && allCharges > joined.allCharges;
+      if (!wasDying && !didLess) {
+        return result;
+      }
+    }
+    return startOrJoin(allCharges);
+  }
+
+  async function cancel() {
     current?.controller.abort();
     await current?.result;
   }
 
   /** Cancels any sync, and lets none start, while `change` runs. */
-  async function pausedFor(change) {
-    await stop();
-    try {
-      await change();
-    } finally {
-      pauses--;
-    }
+  function pausedFor(change) {
+    pauses++;
+    const done = Promise.all([cancel(), changes])
+      .then(change)
+      .finally(() => pauses--);
+    changes = Promise.allSettled([done]);
+    return done;
   }
 
   return {
@@ -64,10 +102,17 @@ export function createSyncService(parts) {
     /** Resolves when the new sync has begun, not when it ends. */
     async restart() {
       await pausedFor(() => {});
-      run();
+      startOrJoin(false);
     },
     /** For good: nothing is written after it resolves. */
-    stop,
+    stop() {
+      isStopped = true;
+      return cancel();
+    },
+    /** Later syncs read this vehicle before the others. */
+    putFirst(vin) {
+      vinOnScreen = vin;
+    },
     requestReread: () => pausedFor(() => db.write(() => [makeRereadDue()])),
   };
 }

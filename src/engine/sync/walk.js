@@ -1,0 +1,162 @@
+import { DAY, SECOND } from '@/config/constants';
+import {
+  FIRST_MODEL_S,
+  FIRST_WINDOW,
+  LONGEST_WINDOW,
+  MAX_RECORD_LIMIT,
+  RECORD_LIMIT,
+  SHORTEST_WINDOW,
+  TARGET_WINDOW_RECORDS,
+  WINDOW_OVERLAP,
+} from '@/config/syncLimits';
+import { united, without } from './stretches';
+
+const QUICK_GROWTH = 3;
+const WARY_GROWTH = 1.25;
+
+// Only the longest reply needs a check for a cap, so an early one is made longer.
+const EARLY_TARGET = 1.125 * TARGET_WINDOW_RECORDS;
+
+// How much to pass over after each failure of a shortest window in a row. One
+// bad day fails three of them. After the last, the rest of the range is left.
+const SKIPS = [0, 0, 0, 32 * DAY, 256 * DAY];
+
+/** A model year goes on sale in the second half of the year before. */
+export const expectedStart = modelYear =>
+  modelYear === null ? FIRST_MODEL_S : Date.UTC(modelYear - 1, 6, 1);
+
+/**
+ * Cuts the `wanted` ranges of one vehicle into windows, newest first, and
+ * learns from how each batch went. A window is `{ from, to, limit }` to ask
+ * for, and the `stretch` that a whole reply proves to have been read. It is
+ * wider than that stretch, since Tessie may test either end of a record.
+ */
+export function createWalk({
+  wanted,
+  now,
+  historyStart,
+  firstLength = FIRST_WINDOW,
+  leadWith = null,
+}) {
+  let planned = wanted;
+  let pending = wanted;
+  let length = firstLength;
+  let growth = QUICK_GROWTH;
+  let batches = 0;
+  let isFailing = false;
+  let holesInARow = 0;
+  // A window that reaches past the first of these asks for all the rest. Each
+  // time that fails, one is dropped.
+  let restBefore = [...new Set([historyStart, FIRST_MODEL_S])];
+  let asksForEverything = false;
+
+  function take(range) {
+    const to = Math.min(range.to + WINDOW_OVERLAP, now);
+    const reach = to - length + SECOND;
+    const takesTheRest = reach < restBefore[0] && range.from < reach;
+    const start = takesTheRest ? range.from : Math.max(range.from, reach);
+    const stretch = {
+      from: start < FIRST_MODEL_S ? range.from : start,
+      to: range.to,
+    };
+    // The bounds may be exclusive.
+    const from = Math.max(0, start - SECOND);
+    const isShortest = to - from <= SHORTEST_WINDOW;
+    const isLast = isShortest || asksForEverything;
+    pending = without(pending, [stretch]);
+    return {
+      from,
+      to,
+      limit: isLast ? MAX_RECORD_LIMIT : RECORD_LIMIT,
+      stretch,
+      isShortest,
+      takesTheRest,
+      isFirst: batches === 1 || to === now,
+    };
+  }
+
+  function leaveHole({ stretch }) {
+    const next = pending.at(-1);
+    holesInARow = next?.to === stretch.from ? holesInARow + 1 : 0;
+    // The cause was the place, not the length.
+    growth = QUICK_GROWTH;
+    if (holesInARow > SKIPS.length) {
+      pending = pending.slice(0, -1);
+      holesInARow = 0;
+    } else if (holesInARow > 0) {
+      const half = Math.floor((next.to - next.from) / 2);
+      const skip = Math.min(SKIPS[holesInARow - 1], half);
+      pending = without(pending, [{ from: next.to - skip, to: next.to }]);
+    }
+  }
+
+  function retryShorter({ from, to, stretch, takesTheRest }) {
+    pending = united(pending, [stretch]);
+    length = Math.max(
+      SHORTEST_WINDOW,
+      Math.min(length, Math.floor((to - from) / 2)),
+    );
+    growth = WARY_GROWTH;
+    restBefore = restBefore.slice(takesTheRest ? 1 : 0);
+  }
+
+  // Growth is bounded, since a quiet stretch may be a gap in a busy history.
+  function lengthToFit(read) {
+    const target = batches === 1 ? EARLY_TARGET : TARGET_WINDOW_RECORDS;
+    const fitting = read.map(
+      ({ window, records }) =>
+        ((window.to - window.from) * target) / Math.max(records, 1),
+    );
+    return Math.max(
+      SHORTEST_WINDOW,
+      Math.floor(Math.min(...fitting, growth * length, LONGEST_WINDOW)),
+    );
+  }
+
+  return {
+    pending: () => pending,
+    planned: () => planned,
+    isFailing: () => isFailing,
+
+    /** Two windows side by side, once one has shown how long they can be. */
+    nextBatch() {
+      const isFirst = batches++ === 0;
+      const batch = isFirst && leadWith ? [take(leadWith)] : [];
+      const size = isFirst || isFailing ? 1 : 2;
+      while (batch.length < size && pending.length > 0) {
+        batch.push(take(pending.at(-1)));
+      }
+      return batch;
+    },
+
+    /** `read` holds `{ window, records }`; `failed` the windows that may be too long. */
+    learn(read, failed) {
+      isFailing = failed.length > 0;
+      if (read.length > 0) {
+        holesInARow = 0;
+      }
+      if (read.length > 0 && !isFailing) {
+        length = lengthToFit(read);
+      }
+      failed.forEach(window =>
+        window.isShortest ? leaveHole(window) : retryShorter(window),
+      );
+    },
+
+    add(ranges) {
+      planned = united(planned, ranges);
+      pending = united(pending, ranges);
+    },
+
+    /** For a server that sends everything whatever is asked. False if already tried. */
+    askForEverything() {
+      if (asksForEverything) {
+        return false;
+      }
+      asksForEverything = true;
+      planned = pending = [{ from: 0, to: now }];
+      restBefore = [Infinity];
+      return true;
+    },
+  };
+}

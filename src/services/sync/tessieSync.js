@@ -1,0 +1,93 @@
+import { FIRST_MODEL_S, HEALTH_GRACE } from '@/config/syncLimits';
+import { readVehicles } from '@/db/vehicles';
+import { requireToken } from '../openVehicleSource';
+import { readBelievedStretches } from '../periodReads';
+import { syncBatteryHealth, syncVehicleList } from './accountSync';
+import { createHistorySync } from './historySync';
+import { asProblem, WRONG_DATE } from './problems';
+
+async function readChosen(reader, now) {
+  const chosen = [];
+  for (const vehicle of await readVehicles(reader)) {
+    if (vehicle.selected) {
+      const stretches = await readBelievedStretches(reader, vehicle.vin, now);
+      chosen.push({ ...vehicle, stretches });
+    }
+  }
+  return chosen;
+}
+
+const errorOf = work =>
+  work.then(
+    () => null,
+    error => error,
+  );
+
+/** Reads the account and every chosen vehicle side by side, and says what failed. */
+export async function syncTessie(context, parts, options) {
+  const { tessie, clock, now } = context;
+  if (now < FIRST_MODEL_S) {
+    return { problems: [WRONG_DATE], historyWasReread: false };
+  }
+  const token = await requireToken(parts.secrets);
+  const source = parts.sources.vehicles(token, tessie.signal);
+  const history = createHistorySync(context, source);
+  const chosen = await context.read(reader => readChosen(reader, now));
+  const reads = new Map();
+  let health = null;
+
+  function start(vehicles) {
+    const isOnScreen = vehicle => vehicle.vin === options.vinOnScreen;
+    for (const vehicle of [...vehicles.filter(isOnScreen), ...vehicles]) {
+      if (!reads.has(vehicle.vin)) {
+        const { stretches = [] } =
+          chosen.find(({ vin }) => vin === vehicle.vin) ?? {};
+        const read = history.readVehicle(vehicle, stretches, options);
+        reads.set(vehicle.vin, errorOf(read));
+      }
+    }
+    if (reads.size > 0) {
+      health ??= errorOf(
+        history.whenAsked().then(() => syncBatteryHealth(context, source)),
+      );
+    }
+  }
+
+  const known = chosen.filter(vehicle => vehicle.inAccount);
+  let vehicles = known;
+  const listing = errorOf(
+    syncVehicleList(
+      context,
+      // Only this reply can show a refused token, so no other failure cuts it off.
+      parts.sources.vehicles(token, parts.signal),
+      chosen.map(vehicle => vehicle.vin),
+    ).then(listed => start((vehicles = listed))),
+  );
+  start(known);
+  const accountErrors = new Set([await listing]);
+  await Promise.all(reads.values());
+
+  // Whatever went wrong for a vehicle that has left the account is no news.
+  const ofVehicles = [];
+  for (const vehicle of vehicles) {
+    const error = await reads.get(vehicle.vin);
+    if (error && tessie.isEnding(error)) {
+      accountErrors.add(error);
+    } else if (error) {
+      ofVehicles.push(asProblem(error, vehicle));
+    }
+  }
+
+  await Promise.race([health, clock.sleep(HEALTH_GRACE, tessie.signal)]);
+  tessie.close();
+  // Its request cannot fail, but storing its reply can.
+  accountErrors.add(await health);
+
+  return {
+    problems: [
+      ...[...accountErrors].filter(Boolean).map(error => asProblem(error)),
+      ...ofVehicles,
+    ],
+    historyWasReread: history.wasReread(),
+  };
+}

@@ -1,0 +1,131 @@
+import ProviderError from '@/api/ProviderError';
+import { TESSIE } from '@/api/vehicleSource';
+import { SECOND } from '@/config/constants';
+import { SMALLEST_CAP, WINDOW_OVERLAP } from '@/config/syncLimits';
+
+const ROUND_COUNT = 50;
+
+const tooMany = ({ limit, isShortest }) =>
+  new ProviderError(
+    TESSIE,
+    'failed',
+    `sent ${limit} records or more at once, which no car can log`,
+    { overloaded: !isShortest },
+  );
+
+function checkFiltered({ records }, { from, to }) {
+  const strays = records.filter(
+    record =>
+      record.endedAt < from - WINDOW_OVERLAP ||
+      record.startedAt > to + WINDOW_OVERLAP,
+  );
+  if (strays.length > records.length / 2) {
+    throw new ProviderError(
+      TESSIE,
+      'failed',
+      'sent records from other dates than were asked for',
+      { ignoredWindow: true },
+    );
+  }
+}
+
+// A cut takes records from one end or the other.
+const ENDS = [
+  {
+    beyond: ({ firstStart, lastStart }, { from, to }) => ({
+      from,
+      // Tessie may test a record's end, so this reaches back into the reply.
+      to: Math.min(
+        to,
+        firstStart + Math.min(WINDOW_OVERLAP, (lastStart - firstStart) / 2),
+      ),
+    }),
+    getsFurther: (next, reply) => next.firstStart < reply.firstStart,
+  },
+  {
+    beyond: ({ lastStart }, { from, to }) => ({
+      from: Math.max(from, lastStart - SECOND),
+      to,
+    }),
+    getsFurther: (next, reply) => next.lastStart > reply.lastStart,
+  },
+];
+
+/**
+ * Reads one kind of record for a window, whatever cap Tessie may have below
+ * `limit`. A reply that is shorter than another was not cut, so only the
+ * longest are checked, by asking for what lies beyond their ends.
+ */
+export function createWholeReader(context, getList, noteKey) {
+  let remembered = context.notes[noteKey] ?? 0;
+  let longest = 0;
+  let takenOnTrust = [];
+
+  async function ask(vin, { from, to }, limit) {
+    const reply = await context.tessie.ask(() => getList(vin, from, to, limit));
+    longest = Math.max(longest, reply.count);
+    return reply;
+  }
+
+  const mayBeCut = ({ count, firstStart }) =>
+    count >= Math.max(SMALLEST_CAP, longest) && firstStart !== null;
+
+  // Saves an everyday sync the check. A cap that is new since then shows in
+  // any other window, and here too if it is a round number.
+  const isKnownToFit = ({ count }) =>
+    count < remembered && count % ROUND_COUNT !== 0;
+
+  async function readBeyond({ beyond, getsFurther }, vin, window, first) {
+    const pages = [];
+    for (let reply = first, total = first.count; ;) {
+      const range = beyond(reply, window);
+      if (range.from >= range.to) {
+        return pages;
+      }
+      const next = await ask(vin, range, window.limit);
+      pages.push(next);
+      if (!mayBeCut(next) || !getsFurther(next, reply)) {
+        return pages;
+      }
+      total += next.count;
+      if (total >= window.limit) {
+        throw tooMany(window);
+      }
+      reply = next;
+    }
+  }
+
+  async function read(vin, window) {
+    const first = await ask(vin, window, window.limit);
+    checkFiltered(first, window);
+    if (first.count >= window.limit) {
+      throw tooMany(window);
+    }
+    if (!mayBeCut(first)) {
+      return first;
+    }
+    if (window.isFirst && isKnownToFit(first)) {
+      takenOnTrust.push({ vin, count: first.count, stretch: window.stretch });
+      return first;
+    }
+    const pages = await Promise.all(
+      ENDS.map(end => readBeyond(end, vin, window, first)),
+    );
+    const whole = first.joinedWith(pages.flat());
+    if (whole !== first || longest > remembered) {
+      remembered = longest;
+      await context.keepNote(noteKey, remembered);
+    }
+    return whole;
+  }
+
+  /** The stretches that were taken on trust before a new cap came to light. */
+  function takeDoubts(vin) {
+    const isDoubted = one => one.vin === vin && one.count >= remembered;
+    const doubted = takenOnTrust.filter(isDoubted);
+    takenOnTrust = takenOnTrust.filter(one => !isDoubted(one));
+    return doubted.map(({ stretch }) => stretch);
+  }
+
+  return { read, takeDoubts };
+}

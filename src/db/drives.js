@@ -2,7 +2,6 @@ import {
   COUNTED,
   COUNTED_IN_RANGE,
   COUNTED_IN_SPAN,
-  markReplaced,
   PAGE,
   pageParams,
   spansAsJson,
@@ -34,13 +33,10 @@ export const putDrives = (vin, drives) =>
       table: 'drives',
       key: ['vin', 'id'],
       columns: COLUMNS,
-      shared: { vin, left_out: 0 },
+      shared: { vin },
     },
     drives,
   );
-
-export const markDrivesReplaced = (vin, ids) =>
-  markReplaced('drives', vin, ids);
 
 export const readDriveTimes = (reader, vin, { from, to }) =>
   reader.all(`SELECT ${TIMES} FROM drives WHERE ${COUNTED_IN_RANGE}`, [
@@ -79,19 +75,6 @@ export const readDriveTotals = (reader, vin, { from, to }) =>
     `SELECT count(*) AS drives, total(distance_mi) AS miles, total(energy_used_kwh) AS energyKwh,
       total(distance_mi) FILTER (WHERE energy_used_kwh IS NOT NULL) AS milesWithEnergy
     FROM drives WHERE ${COUNTED_IN_RANGE}`,
-    [vin, from, to],
-  );
-
-// Whole numbers in three flat lists are the quickest form to write and to parse.
-const inThousandths = column =>
-  `json_group_array(CAST(${column} * 1000 + 0.5 AS INTEGER))`;
-
-/** Lists of `starts`, `ends` and `distances`, oldest first, in thousandths of a mile. */
-export const readOdometerTrail = (reader, vin, { from, to }) =>
-  reader.json(
-    `SELECT printf('{"starts":%s,"ends":%s,"distances":%s}', ${inThousandths('start_odometer_mi')},
-      ${inThousandths('end_odometer_mi')}, ${inThousandths('distance_mi')}) AS json
-    FROM (SELECT * FROM drives WHERE ${COUNTED_IN_RANGE} ORDER BY started_at)`,
     [vin, from, to],
   );
 

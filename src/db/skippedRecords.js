@@ -1,32 +1,64 @@
-// Of a malformed record only a key and a date are kept, to count it once.
+// Of a malformed record only a key and its times are kept, to count it once.
 
-export const putSkipped = (vin, kind, records) => [
-  `INSERT INTO skipped_records (vin, kind, key, dated_at, seen_in_pass) VALUES (?, ?, ?, ?, 1)
-  ON CONFLICT (vin, kind, key) DO UPDATE
-    SET dated_at = max(dated_at, excluded.dated_at), seen_in_pass = 1`,
-  records.map(record => [vin, kind, record.key, record.datedAt]),
+const IN_JSON = 'IN (SELECT value FROM json_each(?))';
+const OF_KIND = 'vin = ? AND kind = ?';
+
+const putSkipped = (vin, kind, window, malformed) => {
+  // One with no start of its own is put in the middle of the window that held it.
+  const middle = Math.round((window.from + window.to) / 2);
+  const rows = malformed.map(({ key, startedAt, endedAt }) => [
+    key,
+    startedAt,
+    Math.max((endedAt ?? 0) - (startedAt ?? Infinity), 0),
+  ]);
+  return [
+    `INSERT INTO skipped_records (vin, kind, key, dated_at, duration, seen_in_pass)
+    SELECT ?, ?, value ->> 0, coalesce(value ->> 1, ?), value ->> 2, 1 FROM json_each(?) WHERE true
+    ON CONFLICT (vin, kind, key) DO UPDATE SET dated_at = excluded.dated_at, duration = excluded.duration
+    WHERE iif(excluded.dated_at = ?, dated_at NOT BETWEEN ? AND ?,
+      (dated_at, duration) <> (excluded.dated_at, excluded.duration))`,
+    rows.length > 0
+      ? [
+          [
+            vin,
+            kind,
+            middle,
+            JSON.stringify(rows),
+            middle,
+            window.from,
+            window.to,
+          ],
+        ]
+      : [],
+  ];
+};
+
+/** Makes a whole reply's malformed records the only ones of their kind in its window. */
+export const replaceSkipped = (vin, kind, window, { records, malformed }) => [
+  [
+    `DELETE FROM skipped_records INDEXED BY skipped_records_by_date
+    WHERE ${OF_KIND} AND dated_at > ? AND dated_at < ? AND dated_at + duration < ? AND key NOT ${IN_JSON}`,
+    [
+      [
+        vin,
+        kind,
+        window.from,
+        window.to,
+        window.to,
+        JSON.stringify(malformed.map(record => record.key)),
+      ],
+    ],
+  ],
+  [
+    `DELETE FROM skipped_records WHERE ${OF_KIND} AND key ${IN_JSON}`,
+    [[vin, kind, JSON.stringify(records.map(record => record.id))]],
+  ],
+  putSkipped(vin, kind, window, malformed),
 ];
 
-export const dropSkipped = (vin, kind, keys) => [
-  'DELETE FROM skipped_records WHERE vin = ? AND kind = ? AND key = ?',
-  keys.map(key => [vin, kind, key]),
-];
+export const markSkippedUnseen = () => ['', []];
 
-export const markSkippedUnseen = vin => [
-  'UPDATE skipped_records SET seen_in_pass = 0 WHERE vin = ?',
-  [[vin]],
-];
-
-export const dropSkippedUnseen = vin => [
-  'DELETE FROM skipped_records WHERE vin = ? AND NOT seen_in_pass',
-  [[vin]],
-];
-
-export const readSkipped = (reader, vin, kind) =>
-  reader.all(
-    'SELECT key, dated_at AS datedAt FROM skipped_records WHERE vin = ? AND kind = ?',
-    [vin, kind],
-  );
+export const dropSkippedUnseen = markSkippedUnseen;
 
 export const countSkipped = async (reader, vin, { from, to }) =>
   (

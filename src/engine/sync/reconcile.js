@@ -1,73 +1,82 @@
-import { bisector } from 'd3-array';
+import { bisector, max, min } from 'd3-array';
+import { ABSENCE } from '@/config/counting';
+import { byStart, durationOf, overlap } from '../counting/spans';
 
-const overlap = (a, b) => a.startedAt < b.endedAt && b.startedAt < a.endedAt;
 const sameTimes = (a, b) =>
   a.startedAt === b.startedAt && a.endedAt === b.endedAt;
-const byStart = bisector(record => record.startedAt);
+const starts = bisector(record => record.startedAt);
 
 function overlapFinder(records) {
-  const sorted = [...records].sort((a, b) => a.startedAt - b.startedAt);
-  const longest = sorted.reduce(
-    (most, one) => Math.max(most, one.endedAt - one.startedAt),
-    0,
-  );
-  return target =>
-    sorted
+  let sorted, longest;
+  return target => {
+    sorted ??= [...records].sort(byStart);
+    longest ??= max(records, durationOf) ?? 0;
+    return sorted
       .slice(
-        byStart.left(sorted, target.startedAt - longest),
-        byStart.left(sorted, target.endedAt),
+        starts.left(sorted, target.startedAt - longest),
+        starts.left(sorted, target.endedAt),
       )
       .filter(record => record.id !== target.id && overlap(record, target));
+  };
 }
 
+/** The span of starts that Tessie has shown, once `reply` is added to it. */
+export const widenHeld = (held, reply) => ({
+  first: min([held?.first, reply.firstStart]) ?? null,
+  last: max([held?.last, reply.lastStart]) ?? null,
+});
+
 /**
- * Holds a completely read window against the stored records that still count.
- * `withheldIds` came back unfinished or malformed, so they change nothing.
+ * Holds a window's whole reply against the stored records in or from it. One
+ * that came back unfinished or malformed stays as it is stored.
  *
- * - `replacedIds`: merged or split away, so they leave the totals.
- * - `reshapes`: for each stored record whose time is now laid out differently,
- *   the returned records that cover it.
- * - `earliestChange`: the first start among records that are new or moved.
+ * - `absences`: stored records, each with an `absence` that it did not have.
+ * - `added`: returned records that were not stored.
+ * - `kept`: the others, as `{ before, after }`.
+ * - `moves`: those of them whose times changed, with the `others` that now
+ *   cover time which they have given up.
  */
-export function reconcile({ stored, returned, withheldIds, window }) {
-  const storedById = new Map(stored.map(record => [record.id, record]));
-  const unmatched = new Map(storedById);
-  const moved = [];
-  let earliestChange = Infinity;
-  for (const record of returned) {
-    const before = storedById.get(record.id);
-    unmatched.delete(record.id);
-    if (!before || !sameTimes(before, record)) {
-      earliestChange = Math.min(
-        earliestChange,
-        record.startedAt,
-        before?.startedAt ?? Infinity,
-      );
-      if (before) {
-        moved.push({ before, after: record });
-      }
+export function reconcile({ stored, reply, window }) {
+  const unmatched = new Map(stored.map(record => [record.id, record]));
+  const added = [];
+  const kept = [];
+  for (const after of reply.records) {
+    const before = unmatched.get(after.id);
+    if (before) {
+      unmatched.delete(after.id);
+      kept.push({ before, after });
+    } else {
+      added.push(after);
     }
   }
-  const missing = [...unmatched.values()].filter(
-    ({ id, startedAt, endedAt }) =>
-      startedAt > window.from && endedAt < window.to && !withheldIds.has(id),
-  );
-  if (missing.length + moved.length === 0) {
-    return { replacedIds: [], reshapes: [], earliestChange };
-  }
 
-  const overlapping = overlapFinder(returned);
-  const replaced = missing
-    .map(before => ({ before, after: null, others: overlapping(before) }))
-    .filter(({ others }) => others.length > 0);
-  const shifted = moved.map(({ before, after }) => ({
-    before,
-    after,
-    others: overlapping(before).filter(other => !overlap(other, after)),
-  }));
-  return {
-    replacedIds: replaced.map(({ before }) => before.id),
-    reshapes: [...replaced, ...shifted],
-    earliestChange,
-  };
+  const overlapping = overlapFinder(reply.records);
+  const malformedStarts = new Set(reply.malformed.map(one => one.startedAt));
+  function absenceOf(record) {
+    const { id, startedAt, endedAt, absence } = record;
+    if (reply.withheldIds.has(id) || malformedStarts.has(startedAt)) {
+      return absence === ABSENCE.missing ? ABSENCE.none : absence;
+    }
+    // Which end of a record Tessie holds against the window is not known.
+    if (startedAt <= window.from || endedAt >= window.to || !reply.count) {
+      return absence;
+    }
+    return overlapping(record).length > 0
+      ? ABSENCE.merged
+      : absence || ABSENCE.missing;
+  }
+  const absences = [
+    ...kept.map(({ before }) => [before, ABSENCE.none]),
+    ...[...unmatched.values()].map(record => [record, absenceOf(record)]),
+  ]
+    .filter(([record, absence]) => absence !== record.absence)
+    .map(([record, absence]) => ({ ...record, absence }));
+  const moves = kept
+    .filter(({ before, after }) => !sameTimes(before, after))
+    .map(({ before, after }) => ({
+      before,
+      after,
+      others: overlapping(before).filter(other => !overlap(other, after)),
+    }));
+  return { absences, added, kept, moves };
 }

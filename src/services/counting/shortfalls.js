@@ -1,12 +1,18 @@
-import { readOdometerTrail } from '@/db/drives';
+import { countLeftOut } from '@/db/counting';
+import { readGapTotals } from '@/db/gaps';
 import { countSkipped } from '@/db/skippedRecords';
-import { unloggedMiles } from '@/engine/odometer';
 import { reachOf } from '@/engine/periods';
+import { readCoverage } from '../periodReads';
+
+export const readHoles = async (reader, vin) =>
+  (await readCoverage(reader, vin)).holes ?? [];
 
 /** What a period's figures lack. */
-export const readShortfalls = async (reader, vin, period) => ({
-  skipped: await countSkipped(reader, vin, reachOf(period)),
-  unloggedMiles: unloggedMiles(
-    await readOdometerTrail(reader, vin, period.range),
-  ),
-});
+export async function readShortfalls(reader, vin, period) {
+  const reach = reachOf(period);
+  return {
+    skipped: await countSkipped(reader, vin, reach),
+    leftOut: await countLeftOut(reader, vin, reach),
+    ...(await readGapTotals(reader, vin, reach, await readHoles(reader, vin))),
+  };
+}

@@ -1,104 +1,112 @@
-import { WINDOW_OVERLAP } from '@/config/syncLimits';
+import { min } from 'd3-array';
+import { ABSENCE } from '@/config/counting';
+import { putReviews } from '@/db/costReviews';
 import {
-  markSessionsCounted,
-  markSessionsReplaced,
-  readSessionTimes,
-} from '@/db/chargeSessions';
-import { readOverrides } from '@/db/costOverrides';
-import { putReviews, readReviews } from '@/db/costReviews';
-import { markDrivesReplaced, putDrives, readDriveTimes } from '@/db/drives';
-import { dropSkipped, putSkipped, readSkipped } from '@/db/skippedRecords';
-import { reviewsAfter } from '@/engine/sync/reviews';
-import { reconcile } from '@/engine/sync/reconcile';
+  putAbsences,
+  readKnownRecords,
+  readMissingBetween,
+} from '@/db/counting';
+import { putDrives } from '@/db/drives';
+import { replaceSkipped } from '@/db/skippedRecords';
+import { rangeTouchedBy } from '@/engine/counting/spans';
+import { reconcile, widenHeld } from '@/engine/sync/reconcile';
+import { reviewsAfterMoves } from '@/engine/sync/reviews';
 import { storeSessions } from '../costs/pricing';
+import { readTypedCosts, recount } from '../counting/recount';
 
-async function reconcileStored(reader, readTimes, vin, window, reply) {
-  // A returned record may have started before the window, or have moved into it.
-  const around = {
-    from: window.from - WINDOW_OVERLAP,
-    to: window.to + WINDOW_OVERLAP,
-  };
-  const stored = await readTimes(reader, vin, around);
-  return reconcile({
-    stored,
-    returned: reply.records,
-    withheldIds: reply.withheldIds,
-    window,
-  });
-}
+const bothForms = pairs => pairs.flatMap(pair => [pair.before, pair.after]);
 
-async function planSkipped(reader, vin, kind, window, reply) {
-  const skipped = await readSkipped(reader, vin, kind);
-  const idsAndStarts = new Set(
-    skipped.length > 0
-      ? reply.records.flatMap(record => [record.id, record.startedAt])
-      : [],
-  );
-  const mended = skipped.filter(
-    ({ key, datedAt }) => idsAndStarts.has(key) || idsAndStarts.has(datedAt),
-  );
-  const malformed = reply.malformed.map(({ key, startedAt }) => ({
-    key,
-    datedAt: startedAt ?? Math.round((window.from + window.to) / 2),
-  }));
-  return [
-    dropSkipped(
-      vin,
-      kind,
-      mended.map(({ key }) => key),
-    ),
-    putSkipped(vin, kind, malformed),
-  ];
-}
-
-async function planSessions(reader, vin, sessions, reshapes) {
-  const overrides = [
-    ...(await readOverrides(reader, vin)),
-    ...(await readReviews(reader, vin)),
-  ];
-  return [
-    storeSessions(vin, sessions),
-    markSessionsCounted(
-      vin,
-      sessions.map(session => session.id),
-    ),
-    putReviews(vin, reviewsAfter(reshapes, overrides)),
-  ];
-}
-
-/** The commands that store one completely read window. */
-export async function planWindow(reader, vin, { window, drives, charges }) {
-  const ofDrives = await reconcileStored(
-    reader,
-    readDriveTimes,
-    vin,
-    window,
-    drives,
-  );
-  const ofSessions = await reconcileStored(
-    reader,
-    readSessionTimes,
-    vin,
-    window,
-    charges,
-  );
+async function compare(reader, vin, kind, window, reply) {
+  const ids = reply.records.map(record => record.id);
+  const stored = await readKnownRecords(reader, vin, kind, window, ids);
+  const changes = reconcile({ stored, reply, window });
+  const moved = bothForms(changes.moves);
   return {
-    earliestChange: Math.min(
-      ofDrives.earliestChange,
-      ofSessions.earliestChange,
-    ),
+    ...changes,
+    kind,
+    reply,
+    arrivals: [...changes.added, ...moved],
+    touched: [...reply.records, ...moved, ...changes.absences],
+  };
+}
+
+const planMoveReviews = (vin, moves) => async reader =>
+  moves.length > 0
+    ? [
+        putReviews(
+          vin,
+          reviewsAfterMoves(moves, await readTypedCosts(reader, vin)),
+        ),
+      ]
+    : [];
+
+// A session's position decides the fuel region of the drives after it.
+const relocated = ({ kept }) =>
+  kept
+    .filter(
+      ({ before, after }) =>
+        before.lat !== after.lat || before.lon !== after.lon,
+    )
+    .map(({ after }) => after);
+
+/** Marks as deleted what is missing between records that Tessie holds, and recounts. */
+const planCounting = (vin, lists, held) => async reader => {
+  const commands = [];
+  let touched = lists.flatMap(list => list.touched);
+  for (const { kind } of lists) {
+    const deleted = (
+      await readMissingBetween(reader, vin, kind, held[kind])
+    ).map(record => ({ ...record, absence: ABSENCE.deleted }));
+    commands.push(putAbsences(vin, kind, deleted));
+    touched = touched.concat(deleted);
+  }
+  if (touched.length === 0) {
+    return [];
+  }
+  const sessions = lists.at(-1);
+  return [
+    ...commands,
+    recount(vin, rangeTouchedBy(touched), {
+      kinds: lists.map(list => list.kind),
+      arrivals: [...sessions.arrivals, ...relocated(sessions)],
+    }),
+  ];
+};
+
+/**
+ * The commands that store a window's whole replies; `drives` may be null.
+ * `earliestChange` is the first start among records that are new or moved.
+ *
+ * `held` is the span of records that Tessie has shown in this sync. It is handed
+ * from each window to the next, so that a deletion is seen across their edges.
+ */
+export async function planWindow(
+  reader,
+  vin,
+  { window, drives, charges, held: heldBefore },
+) {
+  const ofDrives = drives
+    ? [await compare(reader, vin, 'drive', window, drives)]
+    : [];
+  const ofSessions = await compare(reader, vin, 'session', window, charges);
+  const lists = [...ofDrives, ofSessions];
+  const held = { ...heldBefore };
+  for (const { kind, reply } of lists) {
+    held[kind] = widenHeld(held[kind], reply);
+  }
+  const arrivals = lists.flatMap(list => list.arrivals);
+  return {
+    held,
+    earliestChange: min(arrivals, record => record.startedAt) ?? Infinity,
     commands: [
-      putDrives(vin, drives.records),
-      markDrivesReplaced(vin, ofDrives.replacedIds),
-      ...(await planSessions(
-        reader,
-        vin,
-        charges.records,
-        ofSessions.reshapes,
-      )),
-      markSessionsReplaced(vin, ofSessions.replacedIds),
-      ...(await planSkipped(reader, vin, 'drive', window, drives)),
-      ...(await planSkipped(reader, vin, 'charge', window, charges)),
+      putDrives(vin, drives?.records ?? []),
+      storeSessions(vin, charges.records),
+      planMoveReviews(vin, ofSessions.moves),
+      ...lists.flatMap(({ kind, reply, absences }) => [
+        putAbsences(vin, kind, absences),
+        ...replaceSkipped(vin, kind, window, reply),
+      ]),
+      planCounting(vin, lists, held),
     ],
   };
 }

@@ -1,0 +1,111 @@
+import { REASON } from '@/config/counting';
+import { spansAsJson } from './history';
+import { upsertRows } from './statements';
+
+const IN_TRAIL = `vin = ? AND left_out IN (${REASON.none}, ${REASON.owner})`;
+
+// Whole numbers are the quickest form to write and to parse.
+const thousandths = column => `CAST(${column} * 1000 + 0.5 AS INTEGER)`;
+const LEVELS = ['start_pct', 'end_pct'].map(thousandths);
+const MILES = ['start_odometer_mi', 'end_odometer_mi', 'distance_mi'].map(
+  thousandths,
+);
+
+/** The records that gapsIn takes, with their readings in thousandths. */
+export async function readTrail(reader, vin, { from, to }) {
+  const listOf = (table, columns) =>
+    reader.json(
+      `SELECT json_group_array(json_array(started_at, ended_at, left_out, ${columns})) AS json
+      FROM ${table} WHERE ${IN_TRAIL} AND started_at >= ? AND started_at < ?`,
+      [vin, from, to],
+    );
+  const rows = [
+    ...(await listOf('drives', [...LEVELS, ...MILES])),
+    ...(await listOf('charge_sessions', LEVELS)),
+  ];
+  return rows
+    .sort((a, b) => a[0] - b[0] || a[1] - b[1] || (a[5] ?? 0) - (b[5] ?? 0))
+    .map(fields => ({
+      startedAt: fields[0],
+      endedAt: fields[1],
+      isLeftOut: fields[2] !== REASON.none,
+      startLevel: fields[3],
+      endLevel: fields[4],
+      isSession: fields.length === 5,
+      startOdometer: fields[5],
+      endOdometer: fields[6],
+      distance: fields[7],
+    }));
+}
+
+/** The starts of the nearest drives on either side of a range, else of sessions, else its ends. */
+export function readTrailEnds(reader, vin, { from, to }) {
+  const nearest = (pick, side) =>
+    `coalesce(${['drives', 'charge_sessions'].map(
+      table =>
+        `(SELECT ${pick}(started_at) FROM ${table} WHERE ${IN_TRAIL} AND started_at ${side} ?)`,
+    )}, ?)`;
+  return reader.one(
+    `SELECT ${nearest('max', '<')} AS first, ${nearest('min', '>=')} AS last`,
+    [from, to].flatMap(edge => [vin, edge, vin, edge, edge]),
+  );
+}
+
+/** Makes `gaps` the only ones that end in `range`. */
+export const replaceGaps = (vin, { from, to }, gaps) => [
+  [
+    `DELETE FROM gaps WHERE vin = ? AND ended_at >= ? AND ended_at < ?
+      AND kind || ended_at NOT IN (SELECT value FROM json_each(?))`,
+    [[vin, from, to, JSON.stringify(gaps.map(gap => gap.kind + gap.endedAt))]],
+  ],
+  upsertRows(
+    {
+      table: 'gaps',
+      key: ['vin', 'ended_at', 'kind'],
+      columns: {
+        ended_at: 'endedAt',
+        kind: 'kind',
+        started_at: 'startedAt',
+        amount: 'amount',
+      },
+      shared: { vin },
+    },
+    gaps,
+  ),
+];
+
+// What was driven or charged in a hole is not known to be unlogged.
+const shownIn = (vin, { from, to }, holes) => ({
+  condition: `vin = ? AND ended_at > ? AND started_at < ?${
+    holes.length > 0
+      ? ` AND NOT EXISTS (SELECT 1 FROM json_each(?)
+        WHERE value ->> 0 < ended_at AND value ->> 1 > started_at)`
+      : ''
+  }`,
+  params: [vin, from, to, ...(holes.length > 0 ? [spansAsJson(holes)] : [])],
+});
+
+export function readGapTotals(reader, vin, range, holes) {
+  const { condition, params } = shownIn(vin, range, holes);
+  return reader.one(
+    `SELECT round(total(amount) FILTER (WHERE kind = 'drive'), 3) AS unloggedMiles,
+      count(*) FILTER (WHERE kind = 'session') AS unloggedCharges
+    FROM gaps WHERE ${condition}`,
+    params,
+  );
+}
+
+/** Up to `size` of the gaps that reach into `range` and follow `after`, newest first. */
+export function readGapPage(reader, vin, range, holes, { after, size }) {
+  const { condition, params } = shownIn(vin, range, holes);
+  return reader.all(
+    `SELECT kind, started_at AS startedAt, ended_at AS endedAt, amount FROM gaps
+    WHERE ${condition} AND (ended_at, kind) < (?, ?) ORDER BY ended_at DESC, kind DESC LIMIT ?`,
+    [
+      ...params,
+      after?.endedAt ?? Number.MAX_SAFE_INTEGER,
+      after?.kind ?? '',
+      size,
+    ],
+  );
+}

@@ -1,0 +1,72 @@
+import { GAP_REACH, SMALLEST_GAP } from '@/config/counting';
+
+// Readings are whole thousandths, so that sums and limits are exact.
+const ONE = 1000;
+
+// The owner knows of a record that they left out, so no gap runs across one.
+function odometerGaps(drives) {
+  const gaps = [];
+  let expected = null;
+  let readAt = 0;
+  let previous = null;
+  for (const drive of drives) {
+    const { startedAt, startOdometer, endOdometer, isLeftOut } = drive;
+    const carried = startedAt - readAt <= GAP_REACH ? expected : null;
+    const start = startOdometer ?? carried;
+    const unlogged = (start ?? 0) - (expected ?? Infinity);
+    if (!isLeftOut && unlogged >= SMALLEST_GAP.miles * ONE) {
+      gaps.push(gapBetween('drive', previous, drive, unlogged));
+    }
+    if (startOdometer !== null || endOdometer !== null) {
+      readAt = startedAt;
+    }
+    const end = endOdometer ?? (start === null ? null : start + drive.distance);
+    expected = isLeftOut ? null : end;
+    previous = drive;
+  }
+  return gaps;
+}
+
+function batteryGaps(records) {
+  const gaps = [];
+  let level = null;
+  let chargingUntil = 0;
+  let previous = null;
+  for (const record of records) {
+    const { startedAt, endedAt, isLeftOut } = record;
+    const rise = (record.startLevel ?? 0) - (level ?? Infinity);
+    if (
+      !isLeftOut &&
+      rise >= SMALLEST_GAP.batteryPoints * ONE &&
+      chargingUntil <= previous.endedAt &&
+      previous.endedAt <= startedAt
+    ) {
+      gaps.push(gapBetween('session', previous, record, rise));
+    }
+    if (record.isSession) {
+      const until = Math.min(endedAt, startedAt + GAP_REACH);
+      chargingUntil = Math.max(chargingUntil, until);
+    }
+    level = isLeftOut ? null : record.endLevel;
+    previous = record;
+  }
+  return gaps;
+}
+
+function gapBetween(kind, earlier, later, thousandths) {
+  return {
+    kind,
+    startedAt: Math.min(earlier.endedAt, later.startedAt),
+    endedAt: later.startedAt,
+    amount: thousandths / ONE,
+  };
+}
+
+/**
+ * Where a drive or a session must have happened, in a trail of both, oldest
+ * first. A gap's `amount` is miles, or the points by which the battery rose.
+ */
+export const gapsIn = trail => [
+  ...odometerGaps(trail.filter(record => !record.isSession)),
+  ...batteryGaps(trail),
+];

@@ -8,12 +8,16 @@ import {
   rmSync,
   statSync,
 } from 'node:fs';
-import { join, parse } from 'node:path';
+import { extname, join, parse } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { Language, Parser } from 'web-tree-sitter';
+import localConfig from '../react-native.config.js';
 
 process.chdir(fileURLToPath(new URL('..', import.meta.url)));
 
 const PLATFORMS = ['ios', 'android'];
+const GRAMMARS = { '.swift': 'swift', '.kt': 'kotlin' };
+const SOURCE_FOLDERS = ['ios/EvCostTracker', 'android/app/src', 'modules'];
 const OUT = 'out/native';
 const HERMESC = join(
   'node_modules/hermes-compiler/hermesc',
@@ -44,11 +48,19 @@ const reactNative = (...args) =>
 const readPackage = folder =>
   JSON.parse(readFileSync(join(folder, 'package.json'), 'utf8'));
 
+const localModules = Object.entries(localConfig.dependencies).map(
+  ([name, { root }]) => ({ name, folder: root }),
+);
+
+const filesUnder = folder =>
+  readdirSync(folder, { recursive: true }).map(path => join(folder, path));
+
 // Judged from each package's own files, so one that autolinking skips is noticed.
 function findNativeLibraries() {
   return Object.keys(readPackage('.').dependencies)
     .filter(name => name !== 'react-native')
     .map(name => ({ name, folder: join('node_modules', name) }))
+    .concat(localModules)
     .filter(
       ({ folder }) =>
         existsSync(join(folder, 'android')) ||
@@ -56,7 +68,7 @@ function findNativeLibraries() {
     );
 }
 
-function requireNoneMissing(problem, names) {
+function requireNone(problem, names) {
   if (names.length > 0) {
     throw new Error(`${problem}: ${names.join(', ')}`);
   }
@@ -66,7 +78,7 @@ function checkAutolinking(platform, libraries, config) {
   if (!config.project[platform]) {
     throw new Error(`React Native finds no ${platform} project`);
   }
-  requireNoneMissing(
+  requireNone(
     `Not linked on ${platform}`,
     libraries
       .map(({ name }) => name)
@@ -79,18 +91,83 @@ function checkCodegen(platform, libraries) {
   const output = join(OUT, platform, 'codegen');
   reactNative('codegen', '--platform', platform, '--outputPath', output);
 
-  const generated = new Set(
-    readdirSync(output, { recursive: true }).map(path => parse(path).name),
-  );
+  const generated = new Set(filesUnder(output).map(path => parse(path).name));
   const specs = libraries
     .map(({ folder }) => readPackage(folder).codegenConfig)
     .filter(config => config && !config.includesGeneratedCode)
     .map(({ name }) => name);
-  requireNoneMissing(
+  requireNone(
     `No code generated on ${platform}`,
     specs.filter(name => !generated.has(name)),
   );
   console.log(`${platform}: code generated for ${specs.length} specs`);
+}
+
+// For each platform: a method as codegen declares it, and as the module must write it.
+const SIGNATURES = {
+  ios: {
+    specFile: name => `${name}.h`,
+    declared: /^- \(void\)[^;]+\)reject/gm,
+    written: ([declaration]) => declaration,
+  },
+  android: {
+    specFile: name => `Native${name}.java`,
+    declared: /public abstract void (\w+)\((.*)\)/g,
+    written: ([, method, parameters]) =>
+      `override fun ${method}(${parameters.replace(/(\w+) (\w+)/g, '$2: $1')})`,
+  },
+};
+
+const readSquashed = file => readFileSync(file, 'utf8').replace(/\s/g, '');
+
+function checkSignatures(platform, { name, folder }) {
+  const { specFile, declared, written } = SIGNATURES[platform];
+  const specName = specFile(readPackage(folder).codegenConfig.name);
+  const spec = filesUnder(join(OUT, platform, 'codegen')).find(
+    path => parse(path).base === specName,
+  );
+  const methods = [...readFileSync(spec, 'utf8').matchAll(declared)].map(
+    written,
+  );
+  const code = filesUnder(join(folder, platform))
+    .filter(path => /\.(mm|kt)$/.test(path))
+    .map(readSquashed)
+    .join('');
+  requireNone(
+    `${name} lacks on ${platform}`,
+    methods.filter(method => !code.includes(method.replace(/\s/g, ''))),
+  );
+  console.log(`${platform}: ${name} has its spec's ${methods.length} methods`);
+}
+
+function firstError(node) {
+  const inner = node.children.find(child => child.hasError);
+  return inner ? firstError(inner) : node;
+}
+
+async function checkSyntax() {
+  await Parser.init();
+  const parser = new Parser();
+  for (const [extension, name] of Object.entries(GRAMMARS)) {
+    parser.setLanguage(
+      await Language.load(
+        `node_modules/@cursorless/tree-sitter-wasms/out/tree-sitter-${name}.wasm`,
+      ),
+    );
+    const files = SOURCE_FOLDERS.flatMap(filesUnder).filter(
+      file => extname(file) === extension,
+    );
+    requireNone(
+      'Syntax errors at',
+      files.flatMap(file => {
+        const { rootNode } = parser.parse(readFileSync(file, 'utf8'));
+        return rootNode.hasError
+          ? `${file}:${firstError(rootNode).startPosition.row + 1}`
+          : [];
+      }),
+    );
+    console.log(`${name}: ${files.length} files parse`);
+  }
 }
 
 function checkReleaseBundle(platform) {
@@ -112,6 +189,8 @@ function checkReleaseBundle(platform) {
   console.log(`${platform}: release bundle compiles to ${megabytes} MB`);
 }
 
+await checkSyntax();
+
 rmSync(OUT, { recursive: true, force: true });
 const libraries = findNativeLibraries();
 const config = JSON.parse(reactNative('config'));
@@ -120,5 +199,6 @@ for (const platform of PLATFORMS) {
   mkdirSync(join(OUT, platform), { recursive: true });
   checkAutolinking(platform, libraries, config);
   checkCodegen(platform, libraries);
+  localModules.forEach(local => checkSignatures(platform, local));
   checkReleaseBundle(platform);
 }

@@ -15,6 +15,8 @@ const NEEDED_PERMISSIONS = [
   'android.permission.INTERNET',
 ];
 
+const BILLING = 'com.android.vending.BILLING';
+
 const readManifest = file => readXml(file).manifest[0];
 const nameOf = element => element['android:name'];
 const isRemoved = element => element['tools:node'] === 'remove';
@@ -114,6 +116,25 @@ describe('privacy on Android', () => {
     expect(asked.map(nameOf).sort()).toEqual(NEEDED_PERMISSIONS);
   });
 
+  test("the tip module adds Play's billing permission and nothing else", () => {
+    const asked = projectFiles('modules', /AndroidManifest\.xml$/).flatMap(
+      file => permissionsOf(readManifest(file)),
+    );
+    expect(asked.map(nameOf)).toEqual([BILLING]);
+  });
+
+  test('the tip module starts nothing at launch', () => {
+    const [manifestFile] = projectFiles('modules', /AndroidManifest\.xml$/);
+    const code = projectFiles('modules', /\.kt$/).map(readCode).join('');
+    expect(readManifest(manifestFile).application).toBeUndefined();
+    expect(code).toContain('needsEagerInit = false');
+    expect(
+      code.match(
+        /\S+ \{\s*BillingClient\.newBuilder|BillingClient\.newBuilder/g,
+      ),
+    ).toEqual([expect.stringMatching(/^lazy \{/)]);
+  });
+
   test('removes every other permission that a library brings', () => {
     const { dependencies, reactNativePath } = JSON.parse(
       run(process.execPath, 'node_modules/react-native/cli.js', 'config'),
@@ -137,6 +158,7 @@ describe('privacy on Android', () => {
     ];
     const settled = [
       ...NEEDED_PERMISSIONS,
+      BILLING,
       ...permissionsOf(manifest).filter(isRemoved).map(nameOf),
     ];
 
@@ -168,7 +190,10 @@ describe('privacy on Android', () => {
       ),
     ).toContain('context.getDatabasePath(');
     expect(extractionRules['device-transfer']).toEqual([
-      { include: [{ domain: 'database', path: location }] },
+      {
+        include: [{ domain: 'database', path: location }],
+        exclude: [{ domain: 'database', path: `${location}/transit` }],
+      },
     ]);
   });
 

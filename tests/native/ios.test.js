@@ -145,9 +145,9 @@ describe('the iOS project', () => {
 });
 
 describe('privacy on iOS', () => {
-  test('asks for no permission, background mode or entitlement', () => {
+  test('asks for no permission, background mode, file sharing or entitlement', () => {
     const asked = Object.keys(info).filter(key =>
-      /UsageDescription|UIBackgroundModes/.test(key),
+      /UsageDescription|UIBackgroundModes|UIFileSharingEnabled/.test(key),
     );
     expect(asked).toEqual([]);
     expect(projectFiles('ios', /\.entitlements$/)).toEqual([]);

@@ -1,13 +1,12 @@
-const TIERS = [
-  { id: 'tip.small', price: '$0.99' },
-  { id: 'tip.medium', price: '$2.99' },
-  { id: 'tip.large', price: '$4.99' },
-  { id: 'tip.generous', price: '$9.99' },
-];
+import { TIP_IDS } from '@/config/tips';
 
-/** A TipStore that takes no money. `outcome` is success, cancelled or failed. */
+const PRICES = ['$0.99', '$2.99', '$4.99', '$9.99'];
+
+/** A TipStore that takes no money. `outcome` is success, pending, cancelled or failed. */
 export const createLocalTipStore = (outcome = 'success') => ({
   takesNoMoney: true,
-  getTiers: async () => TIERS,
+  getTiers: async () =>
+    TIP_IDS.map((id, index) => ({ id, price: PRICES[index] })),
   purchase: async () => outcome,
+  settle: async () => ({ finished: [], waiting: [] }),
 });

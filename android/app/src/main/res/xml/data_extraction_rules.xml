@@ -11,5 +11,6 @@
     <device-transfer>
         <!-- With an include, nothing else travels: the keychain's entries are in other domains. -->
         <include domain="database" path="NoBackup" />
+        <exclude domain="database" path="NoBackup/transit" />
     </device-transfer>
 </data-extraction-rules>

@@ -11,12 +11,13 @@ const MILES = ['start_odometer_mi', 'end_odometer_mi', 'distance_mi'].map(
   thousandths,
 );
 
-/** The records that gapsIn takes, with their readings in thousandths. */
+/** The records that gapsIn takes, oldest first, with their readings in thousandths. */
 export async function readTrail(reader, vin, { from, to }) {
   const listOf = (table, columns) =>
     reader.json(
-      `SELECT json_group_array(json_array(started_at, ended_at, left_out, ${columns})) AS json
-      FROM ${table} WHERE ${IN_TRAIL} AND started_at >= ? AND started_at < ?`,
+      `SELECT json_group_array(json_array(started_at, ended_at, left_out, ${columns})) AS json FROM (
+        SELECT * FROM ${table} WHERE ${IN_TRAIL} AND started_at >= ? AND started_at < ?
+        ORDER BY started_at, ended_at, length(id), id)`,
       [vin, from, to],
     );
   const rows = [
@@ -24,7 +25,7 @@ export async function readTrail(reader, vin, { from, to }) {
     ...(await listOf('charge_sessions', LEVELS)),
   ];
   return rows
-    .sort((a, b) => a[0] - b[0] || a[1] - b[1] || (a[5] ?? 0) - (b[5] ?? 0))
+    .sort((a, b) => a[0] - b[0] || a[1] - b[1])
     .map(fields => ({
       startedAt: fields[0],
       endedAt: fields[1],

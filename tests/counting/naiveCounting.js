@@ -5,7 +5,7 @@ const FOUR_DAYS = 4 * 86400;
 
 const length = record => record.ended_at - record.started_at;
 
-export const sharedTime = (a, b) =>
+const sharedTime = (a, b) =>
   Math.min(a.ended_at, b.ended_at) - Math.max(a.started_at, b.started_at);
 
 const isImpossible = record =>
@@ -56,4 +56,74 @@ export function naiveReasons(
 export function thatCount(records) {
   const reasons = naiveReasons(records);
   return records.filter(record => !reasons.get(record.id));
+}
+
+/** Where the odometer stood as `drives[index]` ended, as far as is known. */
+function odometerAfter(drives, index) {
+  const drive = drives[index];
+  if (!drive || drive.reason) {
+    return null;
+  }
+  const lastReading = drives
+    .slice(0, index)
+    .findLast(one => (one.starting_odometer ?? one.ending_odometer) !== null);
+  const isRecent = drive.started_at - lastReading?.started_at <= FOUR_DAYS;
+  const start =
+    drive.starting_odometer ??
+    (isRecent ? odometerAfter(drives, index - 1) : null);
+  return drive.ending_odometer ?? (start && start + drive.odometer_distance);
+}
+
+/** The gaps among all of a vehicle's records, each with its `kind` and `reason`. */
+export function naiveGaps(records) {
+  const trail = records
+    .filter(record => [null, 'owner'].includes(record.reason))
+    .sort(
+      (a, b) =>
+        a.started_at - b.started_at ||
+        a.ended_at - b.ended_at ||
+        a.kind.localeCompare(b.kind) ||
+        a.id - b.id,
+    );
+  const gaps = [];
+  function add(kind, earlier, later, amount) {
+    const start = Math.min(earlier.ended_at, later.started_at);
+    const same = gaps.find(
+      gap => gap.kind === kind && gap.end === later.started_at,
+    );
+    if (same) {
+      same.amount += amount;
+    } else {
+      gaps.push({ kind, start, end: later.started_at, amount });
+    }
+  }
+  const drives = trail.filter(record => record.kind === 'drive');
+  drives.forEach((drive, index) => {
+    const before = odometerAfter(drives, index - 1);
+    if (before && !drive.reason && drive.starting_odometer - before >= 1) {
+      add('drive', drives[index - 1], drive, drive.starting_odometer - before);
+    }
+  });
+  trail.slice(1).forEach((later, index) => {
+    const earlier = trail[index];
+    const rise = later.starting_battery - (earlier.ending_battery ?? 100);
+    const wasCharging = trail
+      .slice(0, index)
+      .some(
+        one =>
+          one.kind === 'session' &&
+          Math.min(one.ended_at, one.started_at + FOUR_DAYS) > earlier.ended_at,
+      );
+    const apart = earlier.ended_at <= later.started_at;
+    if (
+      rise >= 10 &&
+      apart &&
+      !wasCharging &&
+      !earlier.reason &&
+      !later.reason
+    ) {
+      add('session', earlier, later, rise);
+    }
+  });
+  return gaps;
 }

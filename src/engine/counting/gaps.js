@@ -3,6 +3,15 @@ import { GAP_REACH, SMALLEST_GAP } from '@/config/counting';
 // Readings are whole thousandths, so that sums and limits are exact.
 const ONE = 1000;
 
+// Records that share a start share the gap before it.
+function addGap(gaps, kind, earlier, { startedAt: endedAt }, thousandths) {
+  if (gaps.at(-1)?.endedAt !== endedAt) {
+    const startedAt = Math.min(earlier.endedAt, endedAt);
+    gaps.push({ kind, startedAt, endedAt, amount: 0 });
+  }
+  gaps.at(-1).amount += thousandths / ONE;
+}
+
 // The owner knows of a record that they left out, so no gap runs across one.
 function odometerGaps(drives) {
   const gaps = [];
@@ -15,7 +24,7 @@ function odometerGaps(drives) {
     const start = startOdometer ?? carried;
     const unlogged = (start ?? 0) - (expected ?? Infinity);
     if (!isLeftOut && unlogged >= SMALLEST_GAP.miles * ONE) {
-      gaps.push(gapBetween('drive', previous, drive, unlogged));
+      addGap(gaps, 'drive', previous, drive, unlogged);
     }
     if (startOdometer !== null || endOdometer !== null) {
       readAt = startedAt;
@@ -41,7 +50,7 @@ function batteryGaps(records) {
       chargingUntil <= previous.endedAt &&
       previous.endedAt <= startedAt
     ) {
-      gaps.push(gapBetween('session', previous, record, rise));
+      addGap(gaps, 'session', previous, record, rise);
     }
     if (record.isSession) {
       const until = Math.min(endedAt, startedAt + GAP_REACH);
@@ -51,15 +60,6 @@ function batteryGaps(records) {
     previous = record;
   }
   return gaps;
-}
-
-function gapBetween(kind, earlier, later, thousandths) {
-  return {
-    kind,
-    startedAt: Math.min(earlier.endedAt, later.startedAt),
-    endedAt: later.startedAt,
-    amount: thousandths / ONE,
-  };
 }
 
 /**

@@ -136,22 +136,24 @@ export async function countLeftOut(reader, vin, { from, to }) {
   return count;
 }
 
-/** Up to `size` left-out records of both kinds that follow `after`, newest first. */
+/**
+ * Up to `size` left-out records of both kinds that follow `after`, newest first.
+ * A drive and a session can share a `recordId`, but no two rows share an `id`.
+ */
 export function readLeftOutPage(reader, vin, range, { after, size }) {
   const lists = KINDS.map(
-    kind => `SELECT vin, '${kind}' AS kind, id, started_at AS startedAt, ended_at AS endedAt,
-      ${TABLES[kind].amount} AS amount, left_out AS reason
+    kind => `SELECT '${kind} ' || id AS id, vin, '${kind}' AS kind, id AS recordId, left_out AS reason,
+      started_at AS startedAt, ended_at AS endedAt, ${TABLES[kind].amount} AS amount
     FROM ${TABLES[kind].table} WHERE ${LEFT_OUT} AND ${STARTS_BETWEEN}`,
   );
-  const last = after ?? { startedAt: range.to, kind: '', id: '' };
+  const { startedAt, id } = after ?? { startedAt: range.to, id: '' };
   return reader.all(
-    `SELECT * FROM (${lists.join(' UNION ALL ')}) WHERE (startedAt, kind, id) < (?, ?, ?)
-    ORDER BY startedAt DESC, kind DESC, id DESC LIMIT ?`,
+    `SELECT * FROM (${lists.join(' UNION ALL ')}) WHERE (startedAt, id) < (?, ?)
+    ORDER BY startedAt DESC, id DESC LIMIT ?`,
     [
-      ...KINDS.flatMap(() => [vin, range.from, last.startedAt + 1]),
-      last.startedAt,
-      last.kind,
-      last.id,
+      ...KINDS.flatMap(() => [vin, range.from, startedAt + 1]),
+      startedAt,
+      id,
       size,
     ],
   );

@@ -100,8 +100,8 @@ export function readGapTotals(reader, vin, range, holes) {
 export function readGapPage(reader, vin, range, holes, { after, size }) {
   const { condition, params } = shownIn(vin, range, holes);
   return reader.all(
-    `SELECT kind, started_at AS startedAt, ended_at AS endedAt, amount FROM gaps
-    WHERE ${condition} AND (ended_at, kind) < (?, ?) ORDER BY ended_at DESC, kind DESC LIMIT ?`,
+    `SELECT kind || ended_at AS id, kind, started_at AS startedAt, ended_at AS endedAt, amount
+    FROM gaps WHERE ${condition} AND (ended_at, kind) < (?, ?) ORDER BY ended_at DESC, kind DESC LIMIT ?`,
     [
       ...params,
       after?.endedAt ?? Number.MAX_SAFE_INTEGER,

@@ -7,6 +7,7 @@ import {
 import { readGapPage } from '@/db/gaps';
 import { rangeTouchedBy } from '@/engine/counting/spans';
 import { reachOf } from '@/engine/periods';
+import { ExpectedError } from '@/utils/failures';
 import { recount } from './counting/recount';
 import { readHoles, readShortfalls } from './counting/shortfalls';
 import { readPeriod } from './periodReads';
@@ -15,7 +16,7 @@ import { readPeriod } from './periodReads';
 const planIfNeeded = (kind, key, counts, command) => async reader => {
   const record = await readRecord(reader, kind, key);
   if (!record) {
-    throw new Error(`This ${kind} is no longer stored.`);
+    throw new ExpectedError(`This ${kind} is no longer stored.`);
   }
   return Boolean(record.reason) === counts
     ? [command, recount(key.vin, rangeTouchedBy([record]), { kinds: [kind] })]
@@ -30,7 +31,10 @@ export function createCountingService({ db, clock }) {
       return read(reader, vin, period, page);
     });
   return {
-    shortfalls: inPeriod(readShortfalls),
+    shortfalls: inPeriod(async (reader, vin, period) => ({
+      period,
+      ...(await readShortfalls(reader, vin, period)),
+    })),
 
     leftOutPage: inPeriod((reader, vin, period, page) =>
       readLeftOutPage(reader, vin, reachOf(period), page),

@@ -1,0 +1,23 @@
+import usePages from '../common/usePages';
+import useServices from '../common/useServices';
+import useStoredData from '../common/useStoredData';
+
+export const useShortfalls = (vin, period) =>
+  useStoredData([vin, period], ({ counting }) =>
+    counting.shortfalls(vin, period),
+  );
+
+export const useLeftOutPages = (vin, period) =>
+  usePages(vin, period, ({ counting }, page) =>
+    counting.leftOutPage(vin, period, page),
+  );
+
+export const useGapPages = (vin, period) =>
+  usePages(vin, period, ({ counting }, page) =>
+    counting.gapPage(vin, period, page),
+  );
+
+export function useCountingEdits() {
+  const { leaveOut, countIt } = useServices().counting;
+  return { leaveOut, countIt };
+}

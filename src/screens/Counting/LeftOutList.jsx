@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import ActionButton from '@/components/common/ActionButton';
+import ConfirmDialog from '@/components/common/ConfirmDialog';
+import FailureText from '@/components/common/FailureText';
+import Heading from '@/components/common/Heading';
+import GroupedList from '@/components/layout/GroupedList';
+import { GUTTER } from '@/config/theme';
+import { dayOf } from '@/engine/calendar';
+import useAction from '@/hooks/common/useAction';
+import {
+  useCountingEdits,
+  useLeftOutPages,
+} from '@/hooks/counting/useCounting';
+import { useUnits } from '@/hooks/storage/useOverview';
+import { duration, time, weekdayDate } from '@/utils/format';
+import CountingRow from './CountingRow';
+import { REASON_WORDS, recordName } from './wording';
+
+export default function LeftOutList({ vin, period }) {
+  const units = useUnits();
+  const { countIt } = useCountingEdits();
+  const { perform, failure } = useAction();
+  // A counted row leaves and the next takes its place under the finger, so each is asked about.
+  const [asked, setAsked] = useState(null);
+
+  function confirm() {
+    setAsked(null);
+    perform(() => countIt(asked.kind, { vin: asked.vin, id: asked.recordId }));
+  }
+
+  const renderRow = record => (
+    <CountingRow
+      kind={record.kind}
+      title={recordName(record, units)}
+      lines={[
+        `${time(record.startedAt)} · ${duration(record)}`,
+        REASON_WORDS[record.reason].name,
+      ]}
+    >
+      <ActionButton
+        mode="text"
+        accessibilityHint={recordName(record, units)}
+        onPress={() => setAsked(record)}
+      >
+        Count it
+      </ActionButton>
+    </CountingRow>
+  );
+
+  return (
+    <>
+      <View style={styles.failure}>
+        <FailureText>{failure}</FailureText>
+      </View>
+      <GroupedList
+        pages={useLeftOutPages(vin, period)}
+        groupOf={dayOf}
+        renderHeading={day => (
+          <Heading variant="titleSmall">{weekdayDate(day)}</Heading>
+        )}
+        renderRow={renderRow}
+        emptyIcon="check-circle-outline"
+        emptyTitle="Nothing is left out in this period"
+      />
+      {asked && (
+        <ConfirmDialog
+          title={`Count this ${recordName(asked, units)}?`}
+          confirmLabel="Yes, count it"
+          onConfirm={confirm}
+          onCancel={() => setAsked(null)}
+        >
+          {REASON_WORDS[asked.reason].caution}
+        </ConfirmDialog>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  failure: { paddingHorizontal: GUTTER },
+});

@@ -1,11 +1,4 @@
-import {
-  COUNTED,
-  COUNTED_IN_RANGE,
-  COUNTED_IN_SPAN,
-  PAGE,
-  pageParams,
-  spansAsJson,
-} from './history';
+import { COUNTED, COUNTED_IN_RANGE, PAGE, pageParams } from './history';
 import { upsertRows } from './statements';
 
 const TIMES = 'id, started_at AS startedAt, ended_at AS endedAt';
@@ -61,13 +54,6 @@ export const readDrivesWithPaths = (reader, vin, { from, to }) =>
           = (drives.vin, drives.id, drives.started_at, drives.ended_at)) AS polyline
     FROM drives WHERE ${COUNTED_IN_RANGE} ORDER BY started_at`,
     [vin, from, to],
-  );
-
-export const readMilesInSpans = (reader, vin, spans) =>
-  reader.json(
-    `SELECT json_group_array((SELECT total(distance_mi) FROM drives WHERE ${COUNTED_IN_SPAN})) AS json
-    FROM json_each(?) span`,
-    [vin, spansAsJson(spans)],
   );
 
 export const readDriveTotals = (reader, vin, { from, to }) =>

@@ -12,8 +12,8 @@ const putSkipped = (vin, kind, window, malformed) => {
     Math.max((endedAt ?? 0) - (startedAt ?? Infinity), 0),
   ]);
   return [
-    `INSERT INTO skipped_records (vin, kind, key, dated_at, duration, seen_in_pass)
-    SELECT ?, ?, value ->> 0, coalesce(value ->> 1, ?), value ->> 2, 1 FROM json_each(?) WHERE true
+    `INSERT INTO skipped_records (vin, kind, key, dated_at, duration)
+    SELECT ?, ?, value ->> 0, coalesce(value ->> 1, ?), value ->> 2 FROM json_each(?) WHERE true
     ON CONFLICT (vin, kind, key) DO UPDATE SET dated_at = excluded.dated_at, duration = excluded.duration
     WHERE iif(excluded.dated_at = ?, dated_at NOT BETWEEN ? AND ?,
       (dated_at, duration) <> (excluded.dated_at, excluded.duration))`,
@@ -55,10 +55,6 @@ export const replaceSkipped = (vin, kind, window, { records, malformed }) => [
   ],
   putSkipped(vin, kind, window, malformed),
 ];
-
-export const markSkippedUnseen = () => ['', []];
-
-export const dropSkippedUnseen = markSkippedUnseen;
 
 export const countSkipped = async (reader, vin, { from, to }) =>
   (

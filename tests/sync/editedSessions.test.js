@@ -7,6 +7,8 @@ const world = setUpWorld();
 const session = (id, startHour, hours) =>
   charge(daysAgo(3) + startHour * HOUR, hours * 10, { id, hours });
 const [A, B] = [session('A', 0, 2), session('B', 2, 2)];
+const [WHOLE, COPY] = [session('C', 0, 4), session('C', 0.01, 2)];
+const EARLIER = session('Z', -5, 1);
 
 async function flagsAfter(stored, typed, ...laterLists) {
   const owner = await world.synced({ charges: stored });
@@ -63,6 +65,52 @@ test.each([
     [[session('A', 0, 4)], [session('E', 0, 5)]],
     { E: [900] },
   ],
+  [
+    'a longer session covers the edited one',
+    [A],
+    'A',
+    [[A, WHOLE]],
+    { C: [900] },
+  ],
+  [
+    'a cover of the edited one goes away again',
+    [A],
+    'A',
+    [[A, WHOLE], [A]],
+    {},
+  ],
+  [
+    'the edited one is deleted and its copy stays',
+    [A, COPY],
+    'A',
+    [[COPY]],
+    { C: [900] },
+  ],
+  [
+    'the edited one turns out impossible',
+    [A, COPY],
+    'A',
+    [[{ ...A, energy_added: 9000 }, COPY]],
+    { C: [900] },
+  ],
+  [
+    'another takes the place of a deleted one later',
+    [EARLIER, A, B],
+    'A',
+    [
+      [EARLIER, B],
+      [EARLIER, session('C', 0, 1), B],
+    ],
+    { C: [900] },
+  ],
+  ['a copy of the edited one comes and goes', [A], 'A', [[A, COPY], [A]], {}],
+  [
+    'the edited one is deleted and none takes its place',
+    [EARLIER, A, B],
+    'A',
+    [[EARLIER, B]],
+    {},
+  ],
   ['only a bill changes', [A, B], 'A', [[{ ...A, cost: 5 }, B]], {}],
   [
     'only an end time is corrected',
@@ -95,3 +143,16 @@ test.each([
     expect((await owner.report()).evCents).toBe(evCents);
   },
 );
+
+test('a cost that is confirmed on a cover stays confirmed', async () => {
+  const { owner } = await flagsAfter([A], 'A', [A, WHOLE]);
+  await owner.costEdits.confirmCost(keyOf(WHOLE));
+  await owner.reread();
+  expect((await owner.overview()).sessionsToReview).toEqual([]);
+});
+
+test('the parts of a session that the owner leaves out show what was typed on it', async () => {
+  const { owner } = await flagsAfter([A, B, WHOLE], 'C');
+  await owner.counting.leaveOut('session', keyOf(WHOLE));
+  expect((await owner.overview()).sessionsToReview).toEqual([A, B].map(keyOf));
+});

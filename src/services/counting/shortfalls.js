@@ -5,7 +5,7 @@ import { reachOf } from '@/engine/periods';
 import { readCoverage } from '../periodReads';
 
 export const readHoles = async (reader, vin) =>
-  (await readCoverage(reader, vin)).holes ?? [];
+  (await readCoverage(reader, vin)).holes;
 
 /** What a period's figures lack. */
 export async function readShortfalls(reader, vin, period) {

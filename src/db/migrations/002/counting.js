@@ -16,6 +16,7 @@ export default [
   'ALTER TABLE cost_reviews RENAME COLUMN typed_started_at TO overridden_started_at',
   'ALTER TABLE cost_reviews RENAME COLUMN typed_cents TO override_cents',
 
+  'ALTER TABLE skipped_records DROP COLUMN seen_in_pass',
   'ALTER TABLE skipped_records ADD COLUMN duration INTEGER NOT NULL DEFAULT 0',
   "UPDATE skipped_records SET kind = 'session' WHERE kind = 'charge'",
   'CREATE INDEX skipped_records_by_date ON skipped_records (vin, dated_at)',

@@ -1,4 +1,3 @@
-import { groups } from 'd3-array';
 import { IS_DRIVER } from './chargeSessions';
 import { COUNTS } from './history';
 
@@ -7,6 +6,8 @@ import { COUNTS } from './history';
 
 const ORIGINS = ['override', 'rate', 'source', 'estimated'];
 const SCALE = 1e8;
+// Few enough that no step holds the thread for long.
+const RUN_LENGTH = 1500;
 
 const scaled = column => `CAST(round(${column} * ${SCALE}) AS INTEGER)`;
 const ORIGIN_CODES = ORIGINS.map((name, code) => `WHEN '${name}' THEN ${code}`);
@@ -47,81 +48,78 @@ export const SCOPES = {
 };
 
 /* eslint-disable no-bitwise */
-function asSessions(lists) {
+function visitEach(lists, visit) {
   const { starts, lengths, added, used, sourceCosts } = lists;
   const { rowIds, cents, pinIds, facts, lats, lons } = lists;
-  return rowIds.map((rowId, index) => {
+  const session = {};
+  for (let index = 0; index < rowIds.length; index++) {
     const fact = facts[index];
-    return {
-      rowId,
-      startedAt: starts[index],
-      endedAt: starts[index] + lengths[index],
-      lat: lats && lats[index] / SCALE,
-      lon: lons && lons[index] / SCALE,
-      energyAddedKwh: added[index] / SCALE,
-      energyUsedKwh: used[index] === null ? null : used[index] / SCALE,
-      sourceCost:
-        sourceCosts[index] === null ? null : sourceCosts[index] / SCALE,
-      isSupercharger: (fact & 1) > 0,
-      isFastCharger: (fact & 2) > 0,
-      isDriver: (fact & 4) > 0,
-      counts: (fact & 8) > 0,
-      costOrigin: ORIGINS[fact >> 4],
-      costCents: cents[index],
-      overrideCents: fact >> 4 === 0 ? cents[index] : null,
-      pinId: pinIds[index],
-    };
-  });
+    session.rowId = rowIds[index];
+    session.startedAt = starts[index];
+    session.endedAt = starts[index] + lengths[index];
+    session.lat = lats && lats[index] / SCALE;
+    session.lon = lons && lons[index] / SCALE;
+    session.energyAddedKwh = added[index] / SCALE;
+    session.energyUsedKwh = used[index] && used[index] / SCALE;
+    session.sourceCost = sourceCosts[index] && sourceCosts[index] / SCALE;
+    session.isSupercharger = (fact & 1) > 0;
+    session.isFastCharger = (fact & 2) > 0;
+    session.isDriver = (fact & 4) > 0;
+    session.counts = (fact & 8) > 0;
+    session.costOrigin = ORIGINS[fact >> 4];
+    session.costCents = cents[index];
+    session.overrideCents = fact >> 4 === 0 ? cents[index] : null;
+    session.pinId = pinIds[index];
+    visit(session);
+  }
 }
 /* eslint-enable no-bitwise */
 
-/** The next `size` sessions in a scope, counted or not, with only what pricing needs. */
-export async function readCostInputs(reader, scope, afterRowId, size) {
-  const lists = Object.entries({
+/**
+ * Hands `visit` the next run of a scope's sessions, counted or not, with only
+ * what pricing needs, in one object that it must not keep. Resolves to the row
+ * after which the next run starts, or null.
+ */
+export async function visitCostInputs(reader, scope, afterRowId, visit) {
+  const fields = Object.entries({
     ...LISTS,
     ...(scope.hasPositions && POSITIONS),
   });
   const row = await reader.one(
-    `SELECT ${lists.map(([name]) => `json_group_array(${name}) AS ${name}`)}
-    FROM (SELECT ${lists.map(([name, sql]) => `${sql} AS ${name}`)}
+    `SELECT ${fields.map(([name]) => `json_group_array(${name}) AS ${name}`)}
+    FROM (SELECT ${fields.map(([name, sql]) => `${sql} AS ${name}`)}
       FROM charge_sessions NOT INDEXED WHERE rowid > ? AND ${scope.condition}
-      ORDER BY rowid LIMIT ?)`,
-    [afterRowId, ...scope.params, size],
+      ORDER BY rowid LIMIT ${RUN_LENGTH})`,
+    [afterRowId, ...scope.params],
   );
-  return asSessions(
-    Object.fromEntries(lists.map(([name]) => [name, JSON.parse(row[name])])),
+  const lists = Object.fromEntries(
+    fields.map(([name]) => [name, JSON.parse(row[name])]),
   );
+  visitEach(lists, visit);
+  return lists.rowIds[RUN_LENGTH - 1] ?? null;
 }
 
-const SET_COSTS = `cost_origin = ?, cost_cents = cost.value
-  FROM json_each(?) cost WHERE charge_sessions.rowid = CAST(cost.key AS INTEGER)`;
+// Setting `pin_id` rewrites an index even when it stays the same.
+const updateCosts = (pinId, origin, costs) => [
+  `UPDATE charge_sessions SET cost_origin = ?, cost_cents = cost.value
+    ${pinId === 'kept' ? '' : ', pin_id = ?'}
+  FROM json_each(?) cost WHERE charge_sessions.rowid = CAST(cost.key AS INTEGER)`,
+  [[origin, ...(pinId === 'kept' ? [] : [JSON.parse(pinId)]), `{${costs}}`]],
+];
 
-const rowsOf = changes => {
-  const byOrigin = {};
-  for (let index = 0; index < changes.length; index++) {
-    const { session, cost } = changes[index];
-    (byOrigin[cost.origin] ??= []).push(`"${session.rowId}":${cost.cents}`);
-  }
-  return Object.entries(byOrigin).map(([origin, costs]) => [
-    origin,
-    `{${costs}}`,
-  ]);
-};
-
-/** `changes` hold a `session` from `readCostInputs`, with its new `cost` and `pinId`. */
-export function putCosts(changes) {
-  const isMoved = change => change.pinId !== change.session.pinId;
-  const moves = groups(changes.filter(isMoved), change => change.pinId);
-  return [
-    [
-      `UPDATE charge_sessions SET ${SET_COSTS}`,
-      rowsOf(changes.filter(change => !isMoved(change))),
-    ],
-    [
-      `UPDATE charge_sessions SET pin_id = ?, ${SET_COSTS}`,
-      moves.flatMap(([pinId, moved]) =>
-        rowsOf(moved).map(row => [pinId, ...row]),
+/** Gathers new costs for sessions from `visitCostInputs` into a few statements. */
+export function createCostChanges() {
+  const byPin = {};
+  return {
+    add(session, { origin, cents }, pinId) {
+      const byOrigin = (byPin[pinId === session.pinId ? 'kept' : pinId] ??= {});
+      (byOrigin[origin] ??= []).push(`"${session.rowId}":${cents}`);
+    },
+    commands: () =>
+      Object.entries(byPin).flatMap(([pinId, byOrigin]) =>
+        Object.entries(byOrigin).map(([origin, costs]) =>
+          updateCosts(pinId, origin, costs),
+        ),
       ),
-    ],
-  ];
+  };
 }

@@ -43,8 +43,11 @@ async function readNamedPage(
   return withPlaceNames(reader, sessions, directory);
 }
 
-async function readMonths(reader, { vin, range, now }, filter) {
-  const spans = monthSpans(range, now);
+async function readMonths(
+  reader,
+  { vin, range, now, spans = monthSpans(range, now) },
+  filter,
+) {
   const totals = await readTotalsInSpans(reader, vin, spans, filter);
   const { isComplete, throughDay } = await readCoverage(reader, vin, now);
   return spans.map((span, index) => ({
@@ -64,7 +67,7 @@ async function readMonthsAtPlace(reader, shown, placeId) {
     const theirs =
       vin === shown.vin
         ? []
-        : await readMonths(reader, { ...shown, vin }, { place });
+        : await readMonths(reader, { ...shown, vin, spans: months }, { place });
     if (theirs.some(month => month.sessions > 0)) {
       others.push({ months: theirs, inAccount });
     }

@@ -35,7 +35,6 @@ export function createDirectory({ spots, pinIds, counts }, pins) {
   centreOf.forEach((centre, spot) => placeOf(centre, null).spots.push(spot));
 
   return {
-    pins,
     placeOf,
     /** Any spot of a place finds it, so an id stays good when the centre moves. */
     find(id) {

@@ -1,8 +1,9 @@
-import { dropPin, putPin, readMiddleOfSpot } from '@/db/places';
+import { dropPin, putPin, readMiddleOfSpot, readPins } from '@/db/places';
 import { SCOPES } from '@/db/sessionCosts';
 import {
   isLocatedSpot,
   positionOfSpot,
+  spotOf,
   spotsAround,
 } from '@/engine/cost/places';
 import { dayAt, rateStart } from '@/engine/cost/tariffs';
@@ -28,27 +29,29 @@ export async function readPlace(reader, id, now) {
   };
 }
 
-async function readAsPin(reader, directory, id) {
-  const place = directory.find(id);
-  if (!place || !isLocatedSpot(place.id)) {
+async function readAsPin(reader, pins, id) {
+  const place =
+    pins.find(pin => spotOf(pin) === id) ??
+    (await readDirectory(reader)).find(id);
+  if (!place || !isLocatedSpot(id)) {
     throw new Error('No session that counts is at this place any more.');
   }
   return place.pinId === null
     ? {
         ...place,
         ...(await readMiddleOfSpot(reader, place.id)),
-        pinId: Math.max(0, ...directory.pins.map(pin => pin.pinId)) + 1,
+        pinId: Math.max(0, ...pins.map(pin => pin.pinId)) + 1,
       }
     : place;
 }
 
 /** A place is pinned for as long as it has a name or a rate of the owner's. */
 async function readEdit(reader, id, { change, firstDay = null }) {
-  const directory = await readDirectory(reader);
-  const before = await readAsPin(reader, directory, id);
+  const stored = await readPins(reader);
+  const before = await readAsPin(reader, stored, id);
   const pin = { ...before, ...change(before) };
-  const others = directory.pins.filter(other => other.pinId !== pin.pinId);
-  const wasPinned = others.length < directory.pins.length;
+  const others = stored.filter(other => other.pinId !== pin.pinId);
+  const wasPinned = others.length < stored.length;
   const isPinned = pin.ownName !== null || pin.rates.length > 0;
   return {
     pins: isPinned

@@ -9,7 +9,7 @@ import {
 } from '@/db/chargeSessions';
 import { readOverrideCents } from '@/db/costOverrides';
 import { readPins } from '@/db/places';
-import { putCosts, readCostInputs, SCOPES } from '@/db/sessionCosts';
+import { createCostChanges, SCOPES, visitCostInputs } from '@/db/sessionCosts';
 import { readSettings } from '@/db/settings';
 import { nearestPin, spotOf } from '@/engine/cost/places';
 import {
@@ -20,7 +20,6 @@ import {
 
 // Few enough that no step holds the thread for long.
 const WHOLE_SESSIONS_AT_ONCE = 400;
-const COST_INPUTS_AT_ONCE = 1500;
 
 /** With `pins`, the pricing that those would give in place of the stored ones. */
 export const readPricing = async (reader, pins) =>
@@ -71,43 +70,34 @@ const storeAgainAfter = rowId => async reader => {
 
 export const repriceAll = storeAgainAfter(0);
 
-/** One run of a scope's sessions: those that `pricing` changes, and where the next run starts. */
-async function readChanges(reader, scope, pricing, afterRowId) {
-  const sessions = await readCostInputs(
-    reader,
-    scope,
-    afterRowId,
-    COST_INPUTS_AT_ONCE,
-  );
+/** A visitor that passes on each session whose cost or pin `pricing` would change. */
+function whenChanged(scope, pricing, onChange) {
   const pinsById = new Map(pricing.pins.map(pin => [pin.pinId, pin]));
-  const changes = [];
-  for (let index = 0; index < sessions.length; index++) {
-    const session = sessions[index];
+  return session => {
     const pin = scope.hasPositions
       ? nearestPin(session, pricing.pins)
       : (pinsById.get(session.pinId) ?? null);
     const pinId = pin && pin.pinId;
     const cost = sessionCost(session, pin, pricing);
-    if (
-      cost.cents !== session.costCents ||
-      cost.origin !== session.costOrigin ||
-      pinId !== session.pinId
-    ) {
-      changes.push({ session, cost, pinId });
+    const isRepriced =
+      cost.cents !== session.costCents || cost.origin !== session.costOrigin;
+    if (isRepriced || pinId !== session.pinId) {
+      onChange(session, cost, pinId, isRepriced);
     }
-  }
-  const hasMore = sessions.length === COST_INPUTS_AT_ONCE;
-  return { changes, next: hasMore ? sessions.at(-1).rowId : null };
+  };
 }
 
 export const reprice = scope => async reader => {
   const pricing = await readPricing(reader);
   const repriceAfter = rowId => async () => {
-    const { changes, next } = await readChanges(reader, scope, pricing, rowId);
-    return [
-      ...putCosts(changes),
-      ...(next === null ? [] : [repriceAfter(next)]),
-    ];
+    const { add, commands } = createCostChanges();
+    const next = await visitCostInputs(
+      reader,
+      scope,
+      rowId,
+      whenChanged(scope, pricing, add),
+    );
+    return [...commands(), ...(next === null ? [] : [repriceAfter(next)])];
   };
   return [repriceAfter(0)];
 };
@@ -123,25 +113,23 @@ export async function readEffect(reader, scope, pricing) {
     sourceSessions: 0,
     sourceCents: 0,
   };
-  for (let rowId = 0; rowId !== null;) {
-    const { changes, next } = await readChanges(reader, scope, pricing, rowId);
-    for (let index = 0; index < changes.length; index++) {
-      const { session, cost } = changes[index];
-      const { costCents, costOrigin } = session;
-      if (
-        session.counts &&
-        (cost.cents !== costCents || cost.origin !== costOrigin)
-      ) {
+  const tally = whenChanged(
+    scope,
+    pricing,
+    (session, cost, _pinId, isRepriced) => {
+      if (isRepriced && session.counts) {
         effect.sessions++;
-        effect.beforeCents += costCents;
+        effect.beforeCents += session.costCents;
         effect.afterCents += cost.cents;
-        if (costOrigin === 'source') {
+        if (session.costOrigin === 'source') {
           effect.sourceSessions++;
-          effect.sourceCents += costCents;
+          effect.sourceCents += session.costCents;
         }
       }
-    }
-    rowId = next;
+    },
+  );
+  for (let rowId = 0; rowId !== null;) {
+    rowId = await visitCostInputs(reader, scope, rowId, tally);
   }
   return effect;
 }

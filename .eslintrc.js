@@ -25,7 +25,7 @@ const GUARDED = {
 const MAY_IMPORT = {
   config: [],
   engine: ['config'],
-  utils: ['config'],
+  utils: ['config', 'engine'],
   api: ['config'],
   db: ['config'],
   services: ['config', 'utils', 'engine', 'api', 'db'],

@@ -25,7 +25,8 @@ export const asJson = (sync, reports) =>
         whPerMile: rounded(report.whPerMile, 1),
         evCost: usd(report.evCents),
         estimatedCost: usd(report.estimatedCents),
-        ...report.series,
+        region: report.region,
+        grade: report.grade,
         noSavingsReason: report.blocker,
         freeSessions: report.freeSessions,
         substitutedMiles: rounded(report.substitutedMiles, 3),
@@ -87,7 +88,8 @@ function describe({ vehicle, report, places }) {
       `${show.wholeDistance(report.unloggedMiles, 'mi')} not logged`,
     report.substitutedMiles > 0 &&
       `${show.distance(report.substitutedMiles, 'mi')} priced from another week`,
-    `Pump prices: ${show.seriesName(report.series)}`,
+    report.staleMiles > 0 && `${show.distance(report.staleMiles, 'mi')} at a price over three weeks old`,
+    `Pump prices: ${show.seriesName(report)}`,
     report.blocker !== null && BLOCKER_REASONS[report.blocker],
     '',
     ...table([

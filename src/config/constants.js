@@ -37,8 +37,6 @@ export const WINDOW_DAYS = {
 
 export const DEFAULT_SETTINGS = {
   fuelRegion: null,
-  suggestedRegion: null,
-  mostlyOutsideUs: false,
   fuelGrade: 'regular',
   fuelKeyRefused: false,
   defaultKwhPrice: 0.15,

@@ -130,25 +130,6 @@ export function readTotalsInSpans(reader, vin, spans, filter) {
   );
 }
 
-/** For each span: [sessions, cents, the cents among them that are estimated]. */
-export const readCostsInSpans = (reader, vin, spans) =>
-  reader.json(
-    `SELECT json_group_array(json((
-      SELECT json_array(count(*), ifnull(sum(cost_cents), 0),
-        ifnull(sum(cost_cents) FILTER (WHERE cost_origin = 'estimated'), 0))
-      FROM charge_sessions WHERE ${COUNTED_IN_SPAN}))) AS json
-    FROM json_each(?) span`,
-    [vin, spansAsJson(spans)],
-  );
-
-export const readCostsByOrigin = (reader, vin, { from, to }) =>
-  reader.all(
-    `SELECT cost_origin AS origin, count(*) AS sessions, sum(cost_cents) AS cents,
-      count(*) FILTER (WHERE cost_cents = 0) AS freeSessions
-    FROM charge_sessions WHERE ${COUNTED_IN_RANGE} GROUP BY cost_origin`,
-    [vin, from, to],
-  );
-
 export async function readLastChargeEnd(reader, vin) {
   const latest = await reader.one(
     `SELECT ended_at FROM charge_sessions WHERE ${COUNTED} ORDER BY started_at DESC LIMIT 1`,
@@ -157,11 +138,3 @@ export async function readLastChargeEnd(reader, vin) {
   return latest?.ended_at ?? null;
 }
 
-/** Where the selected vehicles charge, to about a kilometre, busiest first. */
-export const readChargingSpots = reader =>
-  reader.all(
-    `SELECT avg(lat) AS lat, avg(lon) AS lon, count(*) AS sessions FROM charge_sessions
-    WHERE vin IN (SELECT vin FROM vehicles WHERE selected) AND left_out = 0 AND lat IS NOT NULL
-    GROUP BY CAST(lat * 100 AS INTEGER), CAST(lon * 100 AS INTEGER)
-    ORDER BY sessions DESC, lat, lon`,
-  );

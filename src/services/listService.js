@@ -1,4 +1,3 @@
-import { sum } from 'd3-array';
 import {
   readSession,
   readSessionPage,
@@ -7,10 +6,11 @@ import {
 import { readReviews } from '@/db/costReviews';
 import { readDrivePage } from '@/db/drives';
 import { readVehicles } from '@/db/vehicles';
+import { totalOf } from '@/engine/cost/totals';
 import { monthSpans } from '@/engine/timeline';
 import { readDirectory, withPlaceNames } from './costs/placeNames';
 import { costOf, readPricing } from './costs/pricing';
-import { readCoverage, readMonthlyCosts, readPeriod } from './periodReads';
+import { readCoverage, readPeriod } from './periodReads';
 
 const NOWHERE = { spots: [], pinId: null };
 
@@ -84,9 +84,7 @@ async function readMonthsAtPlace(reader, shown, placeId) {
         others.length === 0
           ? null
           : {
-              sessions: sum(all, each => each.sessions),
-              kwh: sum(all, each => each.kwh),
-              cents: sum(all, each => each.cents),
+...totalOf(all),
               complete: !isBehind && all.every(each => each.complete),
             },
     };
@@ -114,9 +112,6 @@ export function createListService({ db, clock }) {
     ),
     sessionPage: inPeriod(readNamedPage),
     months: inPeriod(readMonths),
-    monthlyCosts: inPeriod((reader, { vin, range, now }) =>
-      readMonthlyCosts(reader, vin, range, now),
-    ),
     monthsAtPlace: inPeriod(readMonthsAtPlace),
     session: key => db.read(reader => readSessionDetails(reader, key)),
   };

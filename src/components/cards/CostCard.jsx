@@ -9,6 +9,7 @@ import {
 } from 'react-native-paper';
 import { CORNER, GUTTER, TOUCH_TARGET } from '@/config/theme';
 import { useUnits } from '@/hooks/storage/useOverview';
+import { coverageNote } from '@/utils/coverageNote';
 import {
   costPerDistance,
   dateRange,
@@ -22,7 +23,7 @@ export default function CostCard({ report }) {
   const navigation = useNavigation();
   const units = useUnits();
   const muted = [styles.centred, { color: colors.onHeroMuted }];
-  const estimate = `${dollars(report.estimatedCents)} of this is estimated. Set your price`;
+  const estimate = `${dollars(report.estimatedCents)} of this is estimated`;
   return (
     <Card
       mode="contained"
@@ -49,14 +50,14 @@ export default function CostCard({ report }) {
             ` at ${costPerDistance(report.evCentsPerMile, units)}`}
         </Text>
         <Text variant="bodySmall" style={muted}>
-          {dateRange(report.period.range)}
+          {[dateRange(report.period.range), coverageNote(report)].filter(Boolean).join(', ')}
         </Text>
       </View>
       {report.estimatedCents > 0 && (
         <TouchableRipple
           accessibilityRole="button"
           accessibilityLabel={estimate}
-          onPress={() => navigation.navigate('ElectricityPrice')}
+          onPress={() => navigation.navigate('Charges', { view: 'estimated' })}
         >
           <View style={[styles.estimate, { borderTopColor: colors.secondary }]}>
             <Text variant="bodySmall" style={muted}>

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import useSyncTriggers from '@/hooks/sync/useSyncTriggers';
 import { useVehicleChoice } from '@/hooks/view/useView';
+import PlacePage from '@/screens/Places/PlacePage';
 import ComparisonSet from '@/screens/Savings/ComparisonSet';
 import Working from '@/screens/Savings/Working';
 import About from '@/screens/Settings/About';
@@ -23,6 +24,7 @@ export default function OwnerStack() {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={OwnerTabs} />
+      <Stack.Screen name="Place" component={PlacePage} />
       <Stack.Screen name="Working" component={Working} />
       <Stack.Screen name="ComparisonSet" component={ComparisonSet} />
       <Stack.Screen name="Settings" component={Settings} />

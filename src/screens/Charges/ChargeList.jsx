@@ -1,67 +1,35 @@
-import FactLine from '@/components/common/FactLine';
-import WhenRead from '@/components/common/WhenRead';
-import GroupedList from '@/components/layout/GroupedList';
+import { StyleSheet, View } from 'react-native';
 import TabPage from '@/components/layout/TabPage';
-import { monthOf } from '@/engine/calendar';
-import { useMonthlyCosts, useSessionPages } from '@/hooks/charges/useCharges';
+import { GUTTER } from '@/config/theme';
 import { usePeriodChoice, useVehicleChoice } from '@/hooks/view/useView';
-import { counted, dollars, monthTitle } from '@/utils/format';
-import ChargeRow from './ChargeRow';
+import PlaceList from '@/screens/Places/PlaceList';
+import EstimatedSessions from './EstimatedSessions';
+import SessionList from './SessionList';
 import SessionSheet from './SessionSheet';
+import ViewTab from './ViewTab';
 
-function MonthSubtotal({ month }) {
-  const estimate =
-    month.estimatedCents > 0
-      ? ` · ${dollars(month.estimatedCents)} estimated`
-      : '';
-  return (
-    <FactLine
-      label={monthTitle(month)}
-      value={dollars(month.evCents)}
-      note={counted(month.sessions, 'session') + estimate}
-    />
-  );
-}
+const VIEWS = { sessions: SessionList, estimated: EstimatedSessions, places: PlaceList };
 
-function Charges({ vin, period, onOpen }) {
-  const monthlyCosts = useMonthlyCosts(vin, period);
-  const pages = useSessionPages(vin, period);
-  return (
-    <WhenRead read={monthlyCosts}>
-      {months => (
-        <GroupedList
-          pages={pages}
-          groupOf={monthOf}
-          renderHeading={key =>
-            months
-              .filter(({ month }) => month === key)
-              .map(month => <MonthSubtotal key={key} month={month} />)
-          }
-          renderRow={session => (
-            <ChargeRow
-              session={session}
-              onPress={() => onOpen({ vin, id: session.id })}
-            />
-          )}
-          emptyIcon="ev-station"
-          emptyTitle="No charging in this period"
-        />
-      )}
-    </WhenRead>
-  );
-}
-
+/** Other screens choose its `view`, and the `session` that is open, by its params. */
 export default function ChargeList({ navigation, route }) {
   const { vin } = useVehicleChoice().vehicle;
   const { period } = usePeriodChoice();
-  const opened = route.params?.session;
-  const open = session => navigation.setParams({ session });
+  const { view = 'sessions', session } = route.params ?? {};
+  const show = chosen => navigation.setParams({ view: chosen });
+  const open = opened => navigation.setParams({ session: opened && { vin: opened.vin, id: opened.id } });
+  const Shown = VIEWS[view];
   return (
     <TabPage title="Charges">
-      <Charges vin={vin} period={period} onOpen={open} />
-      {opened && (
-        <SessionSheet sessionKey={opened} onClose={() => open(undefined)} />
-      )}
+      <View accessibilityRole="tablist" style={styles.tabs}>
+        <ViewTab label="Sessions" isShown={view !== 'places'} onPress={() => show('sessions')} />
+        <ViewTab label="Places" isShown={view === 'places'} onPress={() => show('places')} />
+      </View>
+      <Shown vin={vin} period={period} onOpen={open} onShowAll={() => show('sessions')} />
+      {session && <SessionSheet sessionKey={session} onClose={() => open(undefined)} />}
     </TabPage>
   );
 }
+
+const styles = StyleSheet.create({
+  tabs: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: GUTTER },
+});

@@ -5,7 +5,7 @@ import useSchemaForm from '@/hooks/common/useSchemaForm';
 import { dollars } from '@/utils/format';
 import { overrideSchema } from '@/utils/schemas';
 
-export default function OverrideForm({ session, onDone }) {
+export default function OverrideForm({ session, onDone, labels }) {
   const { setOverride } = useCostEdits();
   const form = useSchemaForm({
     schema: overrideSchema,
@@ -23,11 +23,11 @@ export default function OverrideForm({ session, onDone }) {
         form={form}
         name="usd"
         label="Cost in dollars"
-        hint={`It is ${dollars(session.cost.cents)} now. A sync never changes what you type. Use 0 for free charging.`}
+        hint={`It is ${dollars(session.costCents)} now. A sync never changes what you type. Use 0 for free charging.`}
         keyboardType="decimal-pad"
         autoFocus
       />
-      <FormButtons form={form} onCancel={onDone} />
+      <FormButtons form={form} onCancel={() => form.perform(onDone)} {...labels} />
     </>
   );
 }

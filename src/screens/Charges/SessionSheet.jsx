@@ -3,39 +3,43 @@ import EmptyState from '@/components/common/EmptyState';
 import WhenRead from '@/components/common/WhenRead';
 import Sheet from '@/components/layout/Sheet';
 import { useSession } from '@/hooks/charges/useCharges';
+import RateEditor from '@/screens/Places/RateEditor';
 import OverrideForm from './OverrideForm';
-import RateForm from './RateForm';
 import SessionDetails from './SessionDetails';
 
-const VIEWS = {
-  details: { title: 'Charging session', Body: SessionDetails },
-  override: { title: 'Override the cost', Body: OverrideForm },
-  rate: { title: 'Home rate for this place', Body: RateForm },
-};
+const titleOf = (view, session) =>
+  ({
+    details: 'Charging session',
+    override: 'Override the cost',
+    rate: `Rate at ${session?.placeName}`,
+  })[view];
 
 export default function SessionSheet({ sessionKey, onClose }) {
   const read = useSession(sessionKey);
-  const [view, setView] = useState('details');
-  const { title, Body } = VIEWS[view];
+  const [chosenView, setView] = useState('details');
+  const view = read.data ? chosenView : 'details';
+  const showDetails = () => setView('details');
+
+  function draw(session) {
+    if (!session) {
+      return (
+        <EmptyState
+          icon="call-merge"
+          title="This session no longer counts"
+          advice="“How this was worked out”, on the Savings tab, says why."
+        />
+      );
+    }
+    return {
+      details: <SessionDetails session={session} onEdit={setView} onClose={onClose} />,
+      override: <OverrideForm session={session} onDone={showDetails} />,
+      rate: <RateEditor placeId={session.placeId} onDone={showDetails} />,
+    }[view];
+  }
+
   return (
-    <Sheet title={title} hasForm={view !== 'details'} onClose={onClose}>
-      <WhenRead read={read}>
-        {session =>
-          session ? (
-            <Body
-              session={session}
-              onEdit={setView}
-              onDone={() => setView('details')}
-            />
-          ) : (
-            <EmptyState
-              icon="call-merge"
-              title="Tessie merged or split this session"
-              advice="The one that took its place is in the list."
-            />
-          )
-        }
-      </WhenRead>
+    <Sheet title={titleOf(view, read.data)} hasForm={view !== 'details'} onClose={onClose}>
+      <WhenRead read={read}>{draw}</WhenRead>
     </Sheet>
   );
 }

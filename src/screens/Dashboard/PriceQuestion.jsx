@@ -2,30 +2,31 @@ import { useNavigation } from '@react-navigation/native';
 import Notice from '@/components/common/Notice';
 import useAction from '@/hooks/common/useAction';
 import useSettingsEdits from '@/hooks/settings/useSettingsEdits';
-import { useSettings } from '@/hooks/storage/useOverview';
-import { kwhPrice } from '@/utils/format';
+import { counted, dollars } from '@/utils/format';
 
-/** Asked after the first sync, until the owner answers once. */
-export default function PriceQuestion() {
+const QUESTIONS = {
+  place: ({ name }) => `What do you pay at ${name}?`,
+  fast: () => 'What do you pay for fast charging?',
+  default: () => 'What do you pay for electricity?',
+};
+
+export default function PriceQuestion({ question, onAnswerAt }) {
+  const { subject, place, estimatedCents } = question;
   const navigation = useNavigation();
-  const { askedForPrice, lastSyncAt, defaultKwhPrice } = useSettings();
   const { update } = useSettingsEdits();
   const { perform, failure } = useAction();
-  if (askedForPrice || lastSyncAt === null) {
-    return null;
-  }
+  const sessions = subject === 'place' ? `${counted(place.sessions, 'session')} there, with ` : '';
   return (
     <Notice
       icon="flash-outline"
-      detail={
-        failure ?? `Sessions with no cost use ${kwhPrice(defaultKwhPrice)}.`
-      }
+      detail={failure ?? `${sessions}${dollars(estimatedCents)} estimated.`}
       actions={{
-        'Keep it': () => perform(() => update({ askedForPrice: true })),
-        'Set price': () => navigation.navigate('ElectricityPrice'),
+        'Don’t ask': () => perform(() => update({ priceQuestionsDismissed: true })),
+        'Set price': () =>
+          subject === 'place' ? onAnswerAt(place) : navigation.navigate('ElectricityPrice', { price: subject }),
       }}
     >
-      What do you pay for electricity?
+      {QUESTIONS[subject](place)}
     </Notice>
   );
 }

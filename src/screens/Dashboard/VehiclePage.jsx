@@ -1,16 +1,16 @@
-import BlockerNotice from '@/components/cards/BlockerNotice';
 import CostCard from '@/components/cards/CostCard';
 import WhenRead from '@/components/common/WhenRead';
 import RefreshingColumn from '@/components/layout/RefreshingColumn';
 import { useSavings } from '@/hooks/savings/useReports';
 import useVehicleFigures from '@/hooks/vehicles/useVehicleFigures';
 import { usePeriodChoice } from '@/hooks/view/useView';
-import PriceQuestion from './PriceQuestion';
+import Prompt from './Prompt';
 import SavingsLine from './SavingsLine';
 import VehicleFigures from './VehicleFigures';
 
 export default function VehiclePage({ vin }) {
-  const savings = useSavings(vin, usePeriodChoice().period);
+  const { period } = usePeriodChoice();
+  const savings = useSavings(vin, period);
   const figures = useVehicleFigures(vin);
   return (
     <RefreshingColumn>
@@ -19,8 +19,7 @@ export default function VehiclePage({ vin }) {
           <>
             <CostCard report={report} />
             <SavingsLine cars={report.cars} />
-            <BlockerNotice blocker={report.blocker} />
-            {report.estimatedCents > 0 && <PriceQuestion />}
+<Prompt vin={vin} period={period} report={report} />
           </>
         )}
       </WhenRead>

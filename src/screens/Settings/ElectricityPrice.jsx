@@ -1,4 +1,5 @@
 import Panel from '@/components/cards/Panel';
+import ActionButton from '@/components/common/ActionButton';
 import Caption from '@/components/common/Caption';
 import FormButtons from '@/components/common/FormButtons';
 import FormField from '@/components/common/FormField';
@@ -8,31 +9,46 @@ import useSchemaForm from '@/hooks/common/useSchemaForm';
 import { useSettings } from '@/hooks/storage/useOverview';
 import { priceSchema } from '@/utils/schemas';
 
-export default function ElectricityPrice({ navigation }) {
-  const { defaultKwhPrice } = useSettings();
-  const { setDefaultPrice } = useCostEdits();
+const PRICES = {
+  default: {
+    title: 'Electricity price',
+    setting: 'defaultKwhPrice',
+    edit: 'setDefaultPrice',
+    hint: 'A session with no cost is estimated as energy added × this price.',
+    advice: 'To match your utility bill, set a rate under Places. That counts charging losses too.',
+  },
+  fast: {
+    title: 'Fast-charging price',
+    setting: 'fastKwhPrice',
+    edit: 'setFastPrice',
+    hint: 'A fast session with no cost is estimated as energy added × this price.',
+    advice: 'Sessions that Tessie has a bill for keep it.',
+  },
+};
+
+export default function ElectricityPrice({ navigation, route }) {
+  const { price } = route.params;
+  const { title, setting, edit, hint, advice } = PRICES[price];
+  const stored = useSettings()[setting];
+  const setPrice = useCostEdits()[edit];
   const close = () => navigation.goBack();
   const form = useSchemaForm({
     schema: priceSchema,
-    defaultValues: { usdPerKwh: String(defaultKwhPrice) },
-    save: ({ usdPerKwh }) => setDefaultPrice(usdPerKwh).then(close),
+    defaultValues: { usdPerKwh: String(stored ?? '') },
+    save: ({ usdPerKwh }) => setPrice(usdPerKwh).then(close),
   });
   return (
-    <StackPage title="Electricity price">
+    <StackPage title={title}>
       <Panel>
-        <FormField
-          form={form}
-          name="usdPerKwh"
-          label="Dollars per kWh"
-          hint="A session with no cost is estimated as energy added × this price."
-          keyboardType="decimal-pad"
-        />
+        <FormField form={form} name="usdPerKwh" label="Dollars per kWh" hint={hint} keyboardType="decimal-pad" />
         <FormButtons form={form} onCancel={close} />
       </Panel>
-      <Caption variant="bodyMedium">
-        To match your utility bill, open a home session under Charges and set a
-        home rate. That counts charging losses too.
-      </Caption>
+      <Caption variant="bodyMedium">{advice}</Caption>
+      {price === 'fast' && stored !== null && (
+        <ActionButton mode="text" onPress={() => form.perform(() => setPrice(null).then(close))}>
+          Use the default price instead
+        </ActionButton>
+      )}
     </StackPage>
   );
 }

@@ -34,7 +34,7 @@ export default function Settings({ navigation }) {
   const { update, chooseFuel, rereadHistory } = useSettingsEdits();
   const { perform, failure } = useAction();
   const [overlay, setOverlay] = useState(null);
-  const open = screen => () => navigation.navigate(screen);
+  const open = (screen, params) => () => navigation.navigate(screen, params);
   const regionName = FUEL_REGIONS[fuelSeries(settings).region].name;
 
   return (
@@ -42,10 +42,22 @@ export default function Settings({ navigation }) {
       <FailureText>{failure}</FailureText>
       <Panel flush title="Prices">
         <ListRow
+          icon="map-marker-outline"
+          title="Places and rates"
+          detail="What you pay at home, at work and elsewhere"
+          onPress={() => navigation.popTo('Tabs', { screen: 'Charges', params: { view: 'places' } })}
+        />
+        <ListRow
           icon="flash-outline"
           title="Default electricity price"
           detail={kwhPrice(settings.defaultKwhPrice)}
-          onPress={open('ElectricityPrice')}
+          onPress={open('ElectricityPrice', { price: 'default' })}
+        />
+        <ListRow
+          icon="lightning-bolt"
+          title="Fast-charging price"
+          detail={settings.fastKwhPrice === null ? 'Same as the default' : kwhPrice(settings.fastKwhPrice)}
+          onPress={open('ElectricityPrice', { price: 'fast' })}
         />
         <ListRow
           icon="map-marker-radius-outline"

@@ -4,13 +4,14 @@ import { dropReviews } from '@/db/costReviews';
 import { SCOPES } from '@/db/sessionCosts';
 import { putSettings } from '@/db/settings';
 import { toCents } from '@/engine/money';
+import { ExpectedError } from '@/utils/failures';
 import { createPlaceEdits } from './placeEdits';
 import { reprice, storeSessions } from './pricing';
 
 const planOverride = (key, command) => async reader => {
   const session = await readSession(reader, key);
   if (!session) {
-    throw new Error(
+    throw new ExpectedError(
       'This session has just stopped counting. Open the one that took its place.',
     );
   }

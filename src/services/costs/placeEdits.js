@@ -7,6 +7,7 @@ import {
   spotsAround,
 } from '@/engine/cost/places';
 import { dayAt, rateStart } from '@/engine/cost/tariffs';
+import { ExpectedError } from '@/utils/failures';
 import { readDirectory, readNames } from './placeNames';
 import { readEffect, readPricing, reprice } from './pricing';
 
@@ -34,7 +35,7 @@ async function readAsPin(reader, pins, id) {
     pins.find(pin => spotOf(pin) === id) ??
     (await readDirectory(reader)).find(id);
   if (!place || !isLocatedSpot(id)) {
-    throw new Error('No session that counts is at this place any more.');
+    throw new ExpectedError('No session that counts is at this place any more.');
   }
   return place.pinId === null
     ? {

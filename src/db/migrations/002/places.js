@@ -12,7 +12,7 @@ export default [
   "UPDATE charge_sessions SET cost_origin = 'override' WHERE cost_origin = 'owner'",
   'DROP INDEX charge_sessions_by_start',
   `CREATE INDEX charge_sessions_by_start ON charge_sessions
-    (vin, left_out, started_at, cost_cents, cost_origin, wall_kwh, spot, pin_id, is_fast_charger, is_supercharger)`,
+    (vin, left_out, started_at, cost_cents, cost_origin, wall_kwh, energy_added_kwh, spot, pin_id, is_fast_charger, is_supercharger)`,
   'CREATE INDEX charge_sessions_by_spot ON charge_sessions (spot, pin_id, left_out)',
   `CREATE INDEX charge_sessions_by_label
     ON charge_sessions (spot, saved_location IS NOT NULL, town IS NOT NULL, started_at)`,

@@ -1,0 +1,30 @@
+import WhenRead from '@/components/common/WhenRead';
+import GroupedList from '@/components/layout/GroupedList';
+import { monthOf } from '@/engine/calendar';
+import { useChargingMonths, useSessionPages } from '@/hooks/charges/useCharges';
+import ChargeRow from './ChargeRow';
+import MonthTotal from './MonthTotal';
+
+export default function SessionList({ vin, period, filter, onOpen, ...listProps }) {
+  const monthsRead = useChargingMonths(vin, period, filter);
+  const pages = useSessionPages(vin, period, filter);
+  return (
+    <WhenRead read={monthsRead}>
+      {months => (
+        <GroupedList
+          pages={pages}
+          groupOf={monthOf}
+          renderHeading={key =>
+            months
+              .filter(({ month }) => month === key)
+              .map(month => <MonthTotal key={key} month={month} />)
+          }
+          renderRow={session => <ChargeRow session={session} onPress={() => onOpen(session)} />}
+          emptyIcon="ev-station"
+          emptyTitle="No charging in this period"
+          {...listProps}
+        />
+      )}
+    </WhenRead>
+  );
+}

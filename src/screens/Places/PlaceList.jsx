@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import EmptyState from '@/components/common/EmptyState';
+import FactLine from '@/components/common/FactLine';
+import ListRow from '@/components/common/ListRow';
+import WhenRead from '@/components/common/WhenRead';
+import { GUTTER } from '@/config/theme';
+import { totalOf } from '@/engine/cost/totals';
+import { usePlaceList } from '@/hooks/charges/usePlaces';
+import { usePullToRefresh } from '@/hooks/sync/useSync';
+import { coverageNote } from '@/utils/coverageNote';
+import { counted, dollars, energy } from '@/utils/format';
+import { averageKwhPrice } from '@/utils/rateFormat';
+
+/** Several Superchargers are one row, in its place by their total, with them beneath when open. */
+function rowsOf(places, isOpen) {
+  const folded = places.filter(place => place.isSupercharger);
+  if (folded.length < 2) {
+    return places;
+  }
+  const fold = { ...totalOf(folded), id: 'fold', name: counted(folded.length, 'Supercharger') };
+  const inside = isOpen ? folded.map(place => ({ ...place, isInside: true })) : [];
+  return [...places.filter(place => !place.isSupercharger), fold]
+    .sort((a, b) => b.cents - a.cents)
+    .flatMap(row => (row === fold ? [fold, ...inside] : [row]));
+}
+
+const figuresOf = ({ sessions, kwh }) => `${counted(sessions, 'session')} · ${energy(kwh)}`;
+
+function Places({ places, coverage }) {
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  const refresh = usePullToRefresh();
+  const [isOpen, setOpen] = useState(false);
+  const total = totalOf(places);
+  const lacks = coverageNote(coverage);
+
+  function renderRow({ item: place }) {
+    const isFold = place.id === 'fold';
+    const kind = place.isSupercharger ? 'lightning-bolt' : 'map-marker-outline';
+    const estimate = place.estimatedCents > 0 ? `\n${dollars(place.estimatedCents)} estimated` : '';
+    return (
+      <View style={place.isInside && styles.inside}>
+        <ListRow
+          icon={isFold ? `chevron-${isOpen ? 'up' : 'down'}` : kind}
+          title={place.name}
+          detail={figuresOf(place) + estimate}
+          value={dollars(place.cents)}
+          valueNote={averageKwhPrice(place)}
+          onPress={() => (isFold ? setOpen(!isOpen) : navigation.navigate('Place', { placeId: place.id }))}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <FlatList
+      data={rowsOf(places, isOpen)}
+      keyExtractor={place => String(place.id)}
+      renderItem={renderRow}
+      ListHeaderComponent={
+        <View style={[styles.total, { backgroundColor: colors.surfaceVariant }]}>
+          <FactLine
+            label="All places"
+            value={dollars(total.cents)}
+            note={[`${figuresOf(total)} from the wall`, lacks].filter(Boolean).join(' · ')}
+          />
+        </View>
+      }
+      ListEmptyComponent={
+        <EmptyState
+          icon="map-marker-outline"
+          title={lacks ? 'No places so far' : 'No charging in this period'}
+          advice="Each place where you charge shows here, with its cost."
+        />
+      }
+      {...refresh}
+    />
+  );
+}
+
+export default function PlaceList({ vin, period }) {
+  return (
+    <WhenRead read={usePlaceList(vin, period)}>
+      {({ places, ...coverage }) => <Places places={places} coverage={coverage} />}
+    </WhenRead>
+  );
+}
+
+const styles = StyleSheet.create({
+  total: { paddingHorizontal: GUTTER, paddingVertical: 8 },
+  inside: { paddingLeft: GUTTER },
+});

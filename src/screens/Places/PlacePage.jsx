@@ -1,0 +1,87 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import EmptyState from '@/components/common/EmptyState';
+import Heading from '@/components/common/Heading';
+import IconAction from '@/components/common/IconAction';
+import WhenRead from '@/components/common/WhenRead';
+import GroupedList from '@/components/layout/GroupedList';
+import PeriodSwitch from '@/components/layout/PeriodSwitch';
+import StackPage from '@/components/layout/StackPage';
+import VehicleSwitch from '@/components/layout/VehicleSwitch';
+import { GUTTER } from '@/config/theme';
+import { monthOf } from '@/engine/calendar';
+import { useSessionPages } from '@/hooks/charges/useCharges';
+import { usePlace } from '@/hooks/charges/usePlaces';
+import { usePeriodChoice, useVehicleChoice } from '@/hooks/view/useView';
+import ChargeRow from '@/screens/Charges/ChargeRow';
+import SessionSheet from '@/screens/Charges/SessionSheet';
+import { monthName } from '@/utils/format';
+import NameSheet from './NameSheet';
+import PlaceSummary from './PlaceSummary';
+import RateSheet from './RateSheet';
+
+function PlaceSessions({ place }) {
+  const { vin } = useVehicleChoice().vehicle;
+  const { period } = usePeriodChoice();
+  const { bottom } = useSafeAreaInsets();
+  const pages = useSessionPages(vin, period, { placeId: place.id });
+  const [{ session, rate }, setOpened] = useState({});
+  const close = () => setOpened({});
+  return (
+    <>
+      <View style={styles.controls}>
+        <VehicleSwitch />
+        <PeriodSwitch />
+      </View>
+      <GroupedList
+        pages={pages}
+        header={
+          <PlaceSummary vin={vin} period={period} place={place} onEditRate={draft => setOpened({ rate: { draft } })} />
+        }
+        groupOf={monthOf}
+        renderHeading={month => <Heading variant="titleSmall">{monthName(month)}</Heading>}
+        renderRow={row => <ChargeRow session={row} showsPlace={false} onPress={() => setOpened({ session: row })} />}
+        emptyIcon="ev-station"
+        emptyTitle="No charging here in this period"
+        bottomInset={bottom}
+      />
+      {session && <SessionSheet sessionKey={session} onClose={close} />}
+      {rate && <RateSheet place={place} draft={rate.draft} onClose={close} />}
+    </>
+  );
+}
+
+export default function PlacePage({ route }) {
+  const read = usePlace(route.params.placeId);
+  const [isNaming, setNaming] = useState(false);
+  const place = read.data;
+  return (
+    <StackPage
+      scrolls={false}
+      title={place?.name ?? ''}
+      after={
+        place?.hasPosition && <IconAction icon="pencil-outline" label="Name this place" onPress={() => setNaming(true)} />
+      }
+    >
+      <WhenRead read={read}>
+        {() =>
+          place ? (
+            <PlaceSessions place={place} />
+          ) : (
+            <EmptyState
+              icon="map-marker-off-outline"
+              title="This place is gone"
+              advice="No session that counts is here any more."
+            />
+          )
+        }
+      </WhenRead>
+      {isNaming && place && <NameSheet place={place} onClose={() => setNaming(false)} />}
+    </StackPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { paddingHorizontal: GUTTER, paddingBottom: 8, gap: 8 },
+});

@@ -1,0 +1,45 @@
+import { StyleSheet, View } from 'react-native';
+import { Text, TouchableRipple, useTheme } from 'react-native-paper';
+import { CORNER, TOUCH_TARGET } from '@/config/theme';
+
+/** A row of small choices. `choices` are `[value, label]`; `role` is radio or checkbox. */
+export default function Toggles({ role, choices, isOn, onPress }) {
+  const { colors } = useTheme();
+  const on = { backgroundColor: colors.primaryContainer, borderColor: colors.primary };
+  return (
+    <View style={styles.row}>
+      {choices.map(([value, label]) => (
+        <TouchableRipple
+          key={value}
+          borderless
+          accessibilityRole={role}
+          accessibilityLabel={label}
+          aria-checked={isOn(value)}
+          onPress={() => onPress(value)}
+          style={[styles.toggle, isOn(value) ? on : { borderColor: colors.outlineVariant }]}
+        >
+          <Text
+            variant={isOn(value) ? 'labelLarge' : 'bodyMedium'}
+            style={{ color: isOn(value) ? colors.onPrimaryContainer : colors.onSurfaceVariant }}
+          >
+            {label}
+          </Text>
+        </TouchableRipple>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
+  toggle: {
+    flexGrow: 1,
+    minWidth: '15%',
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: 8,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderRadius: CORNER,
+  },
+});

@@ -17,6 +17,7 @@ const GUARDED = {
   'react-native-maps': 'src/screens/Routes/RouteMap.jsx',
   'react-native-modal': 'src/components/layout/Sheet.jsx',
   'react-native-inappbrowser-reborn': 'src/utils/openPage.js',
+  'react-native-calendars': 'src/components/calendar/MonthGrid.jsx',
   '@react-native-documents/picker': 'src/services/files/documents.js',
   'react-native-file-access': 'src/services/files/fileSystem.js',
 };

@@ -5,7 +5,7 @@ import { systemClock } from '@/services/clock';
 import { openStoredData } from '@/services/upgrade';
 import { createWorkspace } from '@/services/workspace';
 import { readOptions, USAGE } from './options';
-import { asJson, asText } from './print';
+import { asJson, asText, printable } from './print';
 
 function assemble(db, { keys, offline, origins, now }) {
   return createWorkspace({
@@ -17,9 +17,13 @@ function assemble(db, { keys, offline, origins, now }) {
     sources: createHttpSources(origins),
     clock: now === undefined ? systemClock : { ...systemClock, now: () => now },
     selectsFirstVehicles: true,
-    onSyncStatus: ({ waitingUntil }) =>
-      waitingUntil &&
-      console.error('Tessie is limiting requests. Waiting 30 s.'),
+    onSyncStatus({ waitingUntil, fuelWaitingUntil }) {
+      if (waitingUntil || fuelWaitingUntil) {
+        console.error(
+          `${waitingUntil ? 'Tessie' : 'The EIA'} is limiting requests. Waiting 30 s.`,
+        );
+      }
+    },
   });
 }
 
@@ -27,15 +31,17 @@ async function synchronise({ sync }, { full, keys }) {
   if (full) {
     await sync.requestReread();
   }
-  const { outcome, problem, fuelProblem } = await sync.run();
+  const { outcome, problem, problems, fuelProblem } = await sync.run();
   if (outcome === 'unauthorized') {
     console.error(
       keys.vehicleToken
         ? `${TOKEN_REFUSED}. ${problem.message}`
         : 'TESSIE_TOKEN is not set.',
     );
-  } else if (problem) {
-    console.error(`Sync failed: ${problem.message}`);
+  } else {
+    problems.forEach(({ message }) =>
+      console.error(`Sync failed: ${printable(message)}`),
+    );
   }
   if (fuelProblem || !keys.fuelKey) {
     console.error(

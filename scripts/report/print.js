@@ -68,7 +68,7 @@ function table(rows) {
 }
 
 // A name is Tessie's or the owner's text, and must not steer the terminal.
-const printable = text => text.replace(/\p{Cc}/gu, ' ');
+export const printable = text => text.replace(/\p{Cc}/gu, ' ');
 
 function describe({ vehicle, report, places }) {
   const lines = [
@@ -88,7 +88,8 @@ function describe({ vehicle, report, places }) {
       `${show.wholeDistance(report.unloggedMiles, 'mi')} not logged`,
     report.substitutedMiles > 0 &&
       `${show.distance(report.substitutedMiles, 'mi')} priced from another week`,
-    report.staleMiles > 0 && `${show.distance(report.staleMiles, 'mi')} at a price over three weeks old`,
+    report.staleMiles > 0 &&
+      `${show.distance(report.staleMiles, 'mi')} at a price over three weeks old`,
     `Pump prices: ${show.seriesName(report)}`,
     report.blocker !== null && BLOCKER_REASONS[report.blocker],
     '',

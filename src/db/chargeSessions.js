@@ -2,7 +2,6 @@ import {
   COUNTED,
   COUNTED_IN_RANGE,
   COUNTED_IN_SPAN,
-  markReplaced,
   PAGE,
   pageParams,
   spansAsJson,
@@ -75,15 +74,6 @@ export const putSessions = (vin, pricedSessions) =>
     pricedSessions,
   );
 
-export const markSessionsCounted = (vin, ids) => [
-  `UPDATE charge_sessions SET left_out = 0
-  WHERE vin = ? AND left_out <> 0 AND id IN (SELECT value FROM json_each(?))`,
-  [[vin, JSON.stringify(ids)]],
-];
-
-export const markSessionsReplaced = (vin, ids) =>
-  markReplaced('charge_sessions', vin, ids);
-
 export const readIsDriver = async (reader, vin) =>
   Boolean(
     await reader.one('SELECT 1 FROM vehicles WHERE vin = ? AND is_driver', [
@@ -109,13 +99,6 @@ export function readSessionPage(reader, vin, range, page, filter) {
 export const readSessionsAfter = (reader, rowId, size) =>
   readWhole(reader, 'rowid > ? ORDER BY rowid LIMIT ?', [rowId, size]);
 
-export const readSessionTimes = (reader, vin, { from, to }) =>
-  reader.all(
-    `SELECT id, started_at AS startedAt, ended_at AS endedAt, energy_added_kwh AS energyAddedKwh
-    FROM charge_sessions WHERE ${COUNTED_IN_RANGE}`,
-    [vin, from, to],
-  );
-
 /** For each span: `{ sessions, kwh, cents, estimatedCents }` of what passes the filter. */
 export function readTotalsInSpans(reader, vin, spans, filter) {
   const [condition, params] = matching(filter);
@@ -137,4 +120,4 @@ export async function readLastChargeEnd(reader, vin) {
   );
   return latest?.ended_at ?? null;
 }
-
+export { readCostsInSpans } from './reportTotals';

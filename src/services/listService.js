@@ -84,7 +84,7 @@ async function readMonthsAtPlace(reader, shown, placeId) {
         others.length === 0
           ? null
           : {
-...totalOf(all),
+              ...totalOf(all),
               complete: !isBehind && all.every(each => each.complete),
             },
     };

@@ -1,12 +1,13 @@
 import { openDatabase } from '@/db/database';
 import { putSettings, readSettings } from '@/db/settings';
 import { repriceAll } from './costs/pricing';
+import { recountAll } from './counting/recount';
 import { relocateAll } from './sessionChanges';
 
 // Raise this with any change to a rule whose results are stored.
 const RULES_VERSION = 1;
 
-const REBUILDS = [repriceAll, relocateAll];
+const REBUILDS = [repriceAll, recountAll, relocateAll];
 
 const isCurrent = async reader =>
   (await readSettings(reader)).rulesVersion === RULES_VERSION;

@@ -1,6 +1,7 @@
 import { createComparisonService } from './comparisonService';
 import { createCostEditService } from './costs/costEditService';
 import { createPlaceService } from './costs/placeService';
+import { createCountingService } from './countingService';
 import { createKeyService } from './keyService';
 import { createListService } from './listService';
 import { readOverview } from './overviewService';
@@ -28,6 +29,7 @@ export function createWorkspace(parts) {
     reports: createReportService(parts),
     costEdits: createCostEditService(parts),
     places: createPlaceService(parts),
+    counting: createCountingService(parts),
     lists: createListService(parts),
     routes: createRouteService(parts),
     tips: createTipService(parts),

@@ -37,7 +37,6 @@ export async function openOwner(
   {
     file = { name: 'test', location: ':memory:' },
     wrapDb = db => db,
-    timeout,
     ...parts
   } = {},
 ) {
@@ -45,7 +44,7 @@ export async function openOwner(
   const all = {
     db: wrapDb(db),
     secrets: memorySecrets({ vehicleToken: TOKEN, fuelKey: FUEL_KEY }),
-    sources: providers && createHttpSources(providers.origins, timeout),
+    sources: providers && createHttpSources(providers.origins),
     clock: testClock(),
     selectsFirstVehicles: true,
     ...parts,

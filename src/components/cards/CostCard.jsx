@@ -50,7 +50,9 @@ export default function CostCard({ report }) {
             ` at ${costPerDistance(report.evCentsPerMile, units)}`}
         </Text>
         <Text variant="bodySmall" style={muted}>
-          {[dateRange(report.period.range), coverageNote(report)].filter(Boolean).join(', ')}
+          {[dateRange(report.period.range), coverageNote(report)]
+            .filter(Boolean)
+            .join(', ')}
         </Text>
       </View>
       {report.estimatedCents > 0 && (

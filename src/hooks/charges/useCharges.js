@@ -4,10 +4,17 @@ import useStoredData from '@/hooks/common/useStoredData';
 
 /** `filter` is `{ placeId }`, `{ estimated: true }` or nothing. */
 export const useSessionPages = (vin, period, filter) =>
-  usePages(vin, period, ({ lists }, page) => lists.sessionPage(vin, period, page, filter), [filter]);
+  usePages(
+    vin,
+    period,
+    ({ lists }, page) => lists.sessionPage(vin, period, page, filter),
+    [filter],
+  );
 
 export const useChargingMonths = (vin, period, filter) =>
-  useStoredData([vin, period, filter], ({ lists }) => lists.months(vin, period, filter));
+  useStoredData([vin, period, filter], ({ lists }) =>
+    lists.months(vin, period, filter),
+  );
 
 export const useSession = ({ vin, id }) =>
   useStoredData([vin, id], ({ lists }) => lists.session({ vin, id }));
@@ -16,7 +23,14 @@ export const useSession = ({ vin, id }) =>
 export function useNextEstimated(period) {
   const { lists } = useServices();
   return async after =>
-    (await lists.sessionPage(after.vin, period, { after, size: 1 }, { estimated: true }))[0];
+    (
+      await lists.sessionPage(
+        after.vin,
+        period,
+        { after, size: 1 },
+        { estimated: true },
+      )
+    )[0];
 }
 
 export const useCostEdits = () => useServices().costEdits;

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import useSyncTriggers from '@/hooks/sync/useSyncTriggers';
 import { useVehicleChoice } from '@/hooks/view/useView';
+import LeftOut from '@/screens/Counting/LeftOut';
 import PlacePage from '@/screens/Places/PlacePage';
 import ComparisonSet from '@/screens/Savings/ComparisonSet';
 import Working from '@/screens/Savings/Working';
@@ -26,6 +27,7 @@ export default function OwnerStack() {
       <Stack.Screen name="Tabs" component={OwnerTabs} />
       <Stack.Screen name="Place" component={PlacePage} />
       <Stack.Screen name="Working" component={Working} />
+      <Stack.Screen name="LeftOut" component={LeftOut} />
       <Stack.Screen name="ComparisonSet" component={ComparisonSet} />
       <Stack.Screen name="Settings" component={Settings} />
       <Stack.Screen name="Keys" component={Keys} />

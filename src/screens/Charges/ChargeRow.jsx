@@ -1,6 +1,12 @@
 import ListRow from '@/components/common/ListRow';
 import { COST_ORIGINS } from '@/config/wording';
-import { batteryChange, dayTime, dollars, duration, energy } from '@/utils/format';
+import {
+  batteryChange,
+  dayTime,
+  dollars,
+  duration,
+  energy,
+} from '@/utils/format';
 
 export default function ChargeRow({
   session,
@@ -15,7 +21,9 @@ export default function ChargeRow({
       icon={session.needsReview ? 'flag-outline' : kind}
       alert={session.needsReview}
       title={dayTime(session.startedAt)}
-      detail={[showsPlace && session.placeName, figures].filter(Boolean).join('\n')}
+      detail={[showsPlace && session.placeName, figures]
+        .filter(Boolean)
+        .join('\n')}
       value={dollars(session.costCents)}
       valueNote={session.needsReview ? 'check cost' : note}
       onPress={onPress}

@@ -36,7 +36,8 @@ export default function EstimatedSessions({ vin, period, onShowAll }) {
       {session && (
         <Sheet hasForm title="Type a receipt" onClose={() => setSession()}>
           <Caption variant="bodyMedium">
-            {session.placeName} · {dayTime(session.startedAt)} · {energy(session.energyAddedKwh)}
+            {session.placeName} · {dayTime(session.startedAt)} ·{' '}
+            {energy(session.energyAddedKwh)}
           </Caption>
           <OverrideForm
             key={session.id}

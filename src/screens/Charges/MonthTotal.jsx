@@ -14,6 +14,15 @@ export default function MonthTotal({ month, title = monthTitle(month) }) {
     month.estimatedCents > 0 && `${dollars(month.estimatedCents)} estimated`,
     coverageNote(month),
   ];
-  const lines = [figures.filter(Boolean).join(' · '), month.allVehicles && allVehiclesLine(month.allVehicles)];
-  return <FactLine label={title} value={dollars(month.cents)} note={lines.filter(Boolean).join('\n')} />;
+  const lines = [
+    figures.filter(Boolean).join(' · '),
+    month.allVehicles && allVehiclesLine(month.allVehicles),
+  ];
+  return (
+    <FactLine
+      label={title}
+      value={dollars(month.cents)}
+      note={lines.filter(Boolean).join('\n')}
+    />
+  );
 }

@@ -27,7 +27,11 @@ export default function OverrideForm({ session, onDone, labels }) {
         keyboardType="decimal-pad"
         autoFocus
       />
-      <FormButtons form={form} onCancel={() => form.perform(onDone)} {...labels} />
+      <FormButtons
+        form={form}
+        onCancel={() => form.perform(onDone)}
+        {...labels}
+      />
     </>
   );
 }

@@ -8,18 +8,22 @@ import * as show from '@/utils/format';
 function rateWorking({ kwh, shares }, session) {
   const whole = sum(shares, share => share.weight);
   const split = shares.map(({ usdPerKwh, weight }) => {
-    const part = shares.length > 1 ? Number(((kwh * weight) / whole).toFixed(4)) : kwh;
+    const part =
+      shares.length > 1 ? Number(((kwh * weight) / whole).toFixed(4)) : kwh;
     return `${show.exactEnergy(part)} × ${show.kwhPrice(usdPerKwh)}`;
   });
   const losses =
-    kwh > session.energyAddedKwh && kwh === session.energyUsedKwh ? ', charging losses included' : '';
+    kwh > session.energyAddedKwh && kwh === session.energyUsedKwh
+      ? ', charging losses included'
+      : '';
   return split.join('\n+ ') + losses;
 }
 
 const WORKINGS = {
   override: () => 'As you typed it',
   rate: rateWorking,
-  source: ({ cents }) => (cents === 0 ? 'Tessie billed $0' : 'As Tessie sent it'),
+  source: ({ cents }) =>
+    cents === 0 ? 'Tessie billed $0' : 'As Tessie sent it',
   estimated: ({ kwh, shares, isFastPrice }) =>
     `${show.exactEnergy(kwh)} added × ${show.kwhPrice(shares[0].usdPerKwh)}, your ${isFastPrice ? 'fast-charging' : 'default'} price`,
 };
@@ -29,11 +33,17 @@ export default function SessionCost({ session }) {
   const { cost } = session;
   return (
     <View accessible style={styles.cost}>
-      <Text variant="headlineLarge" maxFontSizeMultiplier={1.3} style={{ color: colors.primary }}>
+      <Text
+        variant="headlineLarge"
+        maxFontSizeMultiplier={1.3}
+        style={{ color: colors.primary }}
+      >
         {show.dollars(cost.cents)}
       </Text>
       <Text variant="titleSmall">{COST_ORIGINS[cost.origin]}</Text>
-      <Caption style={styles.centred}>{WORKINGS[cost.origin](cost, session)}</Caption>
+      <Caption style={styles.centred}>
+        {WORKINGS[cost.origin](cost, session)}
+      </Caption>
     </View>
   );
 }

@@ -7,6 +7,7 @@ import Notice from '@/components/common/Notice';
 import { hasPosition } from '@/engine/cost/places';
 import { useCostEdits } from '@/hooks/charges/useCharges';
 import useAction from '@/hooks/common/useAction';
+import LeaveOutButton from '@/screens/Counting/LeaveOutButton';
 import * as show from '@/utils/format';
 import SessionCost from './SessionCost';
 
@@ -18,10 +19,17 @@ const overridesBefore = reviews =>
     )
     .join('\n');
 
-const mayBeHome = ({ isSupercharger, isFastCharger, savedLocation, placeName }) =>
-  !isSupercharger && !isFastCharger && (!savedLocation || /home/i.test(placeName));
+const mayBeHome = ({
+  isSupercharger,
+  isFastCharger,
+  savedLocation,
+  placeName,
+}) =>
+  !isSupercharger &&
+  !isFastCharger &&
+  (!savedLocation || /home/i.test(placeName));
 
-export default function SessionDetails({ session, onEdit }) {
+export default function SessionDetails({ session, onEdit, onClose }) {
   const edits = useCostEdits();
   const { perform, failure } = useAction();
   return (
@@ -32,10 +40,12 @@ export default function SessionDetails({ session, onEdit }) {
           icon="flag-outline"
           detail={overridesBefore(session.reviews)}
           actions={{
-            [`Confirm ${show.dollars(session.cost.cents)}`]: () => perform(() => edits.confirmCost(session)),
+            [`Confirm ${show.dollars(session.cost.cents)}`]: () =>
+              perform(() => edits.confirmCost(session)),
           }}
         >
-          This took the place of charging that you had edited. Is its cost right?
+          This took the place of charging that you had edited. Is its cost
+          right?
         </Notice>
       )}
       <Divider />
@@ -43,14 +53,25 @@ export default function SessionDetails({ session, onEdit }) {
       <FactLine label="Started" value={show.dateTime(session.startedAt)} />
       <FactLine label="Duration" value={show.duration(session)} />
       <FactLine label="Battery" value={show.batteryChange(session)} />
-      <FactLine label="Energy added" value={show.energy(session.energyAddedKwh)} />
+      <FactLine
+        label="Energy added"
+        value={show.energy(session.energyAddedKwh)}
+      />
       {session.energyUsedKwh > 0 && (
-        <FactLine label="From the wall" value={show.energy(session.energyUsedKwh)} />
+        <FactLine
+          label="From the wall"
+          value={show.energy(session.energyUsedKwh)}
+        />
       )}
       <FailureText>{failure}</FailureText>
-      <ActionButton onPress={() => onEdit('override')}>Override cost</ActionButton>
+      <ActionButton onPress={() => onEdit('override')}>
+        Override cost
+      </ActionButton>
       {session.overrideCents !== null && (
-        <ActionButton mode="outlined" onPress={() => perform(() => edits.removeOverride(session))}>
+        <ActionButton
+          mode="outlined"
+          onPress={() => perform(() => edits.removeOverride(session))}
+        >
           Remove override
         </ActionButton>
       )}
@@ -59,8 +80,15 @@ export default function SessionDetails({ session, onEdit }) {
           {mayBeHome(session) ? 'Set home rate' : 'Set a rate here'}
         </ActionButton>
       ) : (
-        <Caption>Tessie sent no position for this session, so it cannot take a rate.</Caption>
+        <Caption>
+          Tessie sent no position for this session, so it cannot take a rate.
+        </Caption>
       )}
+      <LeaveOutButton
+        kind="session"
+        record={{ vin: session.vin, id: session.id }}
+        onDone={onClose}
+      />
     </>
   );
 }

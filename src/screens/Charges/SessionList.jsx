@@ -5,7 +5,13 @@ import { useChargingMonths, useSessionPages } from '@/hooks/charges/useCharges';
 import ChargeRow from './ChargeRow';
 import MonthTotal from './MonthTotal';
 
-export default function SessionList({ vin, period, filter, onOpen, ...listProps }) {
+export default function SessionList({
+  vin,
+  period,
+  filter,
+  onOpen,
+  ...listProps
+}) {
   const monthsRead = useChargingMonths(vin, period, filter);
   const pages = useSessionPages(vin, period, filter);
   return (
@@ -19,7 +25,9 @@ export default function SessionList({ vin, period, filter, onOpen, ...listProps 
               .filter(({ month }) => month === key)
               .map(month => <MonthTotal key={key} month={month} />)
           }
-          renderRow={session => <ChargeRow session={session} onPress={() => onOpen(session)} />}
+          renderRow={session => (
+            <ChargeRow session={session} onPress={() => onOpen(session)} />
+          )}
           emptyIcon="ev-station"
           emptyTitle="No charging in this period"
           {...listProps}

@@ -31,14 +31,20 @@ export default function SessionSheet({ sessionKey, onClose }) {
       );
     }
     return {
-      details: <SessionDetails session={session} onEdit={setView} onClose={onClose} />,
+      details: (
+        <SessionDetails session={session} onEdit={setView} onClose={onClose} />
+      ),
       override: <OverrideForm session={session} onDone={showDetails} />,
       rate: <RateEditor placeId={session.placeId} onDone={showDetails} />,
     }[view];
   }
 
   return (
-    <Sheet title={titleOf(view, read.data)} hasForm={view !== 'details'} onClose={onClose}>
+    <Sheet
+      title={titleOf(view, read.data)}
+      hasForm={view !== 'details'}
+      onClose={onClose}
+    >
       <WhenRead read={read}>{draw}</WhenRead>
     </Sheet>
   );

@@ -10,7 +10,10 @@ export default function ViewTab({ label, isShown, onPress }) {
       accessibilityLabel={label}
       aria-selected={isShown}
       onPress={onPress}
-      style={[styles.tab, { borderBottomColor: isShown ? colors.primary : colors.background }]}
+      style={[
+        styles.tab,
+        { borderBottomColor: isShown ? colors.primary : colors.background },
+      ]}
     >
       <Text
         variant="titleSmall"

@@ -15,15 +15,21 @@ export default function PriceQuestion({ question, onAnswerAt }) {
   const navigation = useNavigation();
   const { update } = useSettingsEdits();
   const { perform, failure } = useAction();
-  const sessions = subject === 'place' ? `${counted(place.sessions, 'session')} there, with ` : '';
+  const sessions =
+    subject === 'place'
+      ? `${counted(place.sessions, 'session')} there, with `
+      : '';
   return (
     <Notice
       icon="flash-outline"
       detail={failure ?? `${sessions}${dollars(estimatedCents)} estimated.`}
       actions={{
-        'Don’t ask': () => perform(() => update({ priceQuestionsDismissed: true })),
+        'Don’t ask': () =>
+          perform(() => update({ priceQuestionsDismissed: true })),
         'Set price': () =>
-          subject === 'place' ? onAnswerAt(place) : navigation.navigate('ElectricityPrice', { price: subject }),
+          subject === 'place'
+            ? onAnswerAt(place)
+            : navigation.navigate('ElectricityPrice', { price: subject }),
       }}
     >
       {QUESTIONS[subject](place)}

@@ -14,15 +14,27 @@ const FROM_THE_START = { firstDay: null };
 export default function Prompt({ vin, period, report }) {
   const { priceQuestionsDismissed } = useSettings();
   const mayAsk =
-    !priceQuestionsDismissed && report.complete && isWorthAsking(report.estimatedCents, report.evCents);
+    !priceQuestionsDismissed &&
+    report.complete &&
+    isWorthAsking(report.estimatedCents, report.evCents);
   const { data: question, error } = usePriceQuestion(vin, period, mayAsk);
   const [answeredAt, setAnsweredAt] = useState(null);
   return (
     <>
       <FailureText>{error}</FailureText>
-      {mayAsk && question && <PriceQuestion question={question} onAnswerAt={setAnsweredAt} />}
-      {(!mayAsk || question === null) && <BlockerNotice blocker={report.blocker} />}
-      {answeredAt && <RateSheet place={answeredAt} draft={FROM_THE_START} onClose={() => setAnsweredAt(null)} />}
+      {mayAsk && question && (
+        <PriceQuestion question={question} onAnswerAt={setAnsweredAt} />
+      )}
+      {(!mayAsk || question === null) && (
+        <BlockerNotice blocker={report.blocker} />
+      )}
+      {answeredAt && (
+        <RateSheet
+          place={answeredAt}
+          draft={FROM_THE_START}
+          onClose={() => setAnsweredAt(null)}
+        />
+      )}
     </>
   );
 }

@@ -19,7 +19,7 @@ export default function VehiclePage({ vin }) {
           <>
             <CostCard report={report} />
             <SavingsLine cars={report.cars} />
-<Prompt vin={vin} period={period} report={report} />
+            <Prompt vin={vin} period={period} report={report} />
           </>
         )}
       </WhenRead>

@@ -14,7 +14,13 @@ export default function NameSheet({ place, onClose }) {
   });
   return (
     <Sheet hasForm title="Name this place" onClose={onClose}>
-      <FormField form={form} name="name" label="Name" hint="Leave it empty to use Tessie’s label, or the town." autoFocus />
+      <FormField
+        form={form}
+        name="name"
+        label="Name"
+        hint="Leave it empty to use Tessie’s label, or the town."
+        autoFocus
+      />
       <FormButtons form={form} onCancel={onClose} />
     </Sheet>
   );

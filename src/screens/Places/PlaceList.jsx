@@ -20,14 +20,21 @@ function rowsOf(places, isOpen) {
   if (folded.length < 2) {
     return places;
   }
-  const fold = { ...totalOf(folded), id: 'fold', name: counted(folded.length, 'Supercharger') };
-  const inside = isOpen ? folded.map(place => ({ ...place, isInside: true })) : [];
+  const fold = {
+    ...totalOf(folded),
+    id: 'fold',
+    name: counted(folded.length, 'Supercharger'),
+  };
+  const inside = isOpen
+    ? folded.map(place => ({ ...place, isInside: true }))
+    : [];
   return [...places.filter(place => !place.isSupercharger), fold]
     .sort((a, b) => b.cents - a.cents)
     .flatMap(row => (row === fold ? [fold, ...inside] : [row]));
 }
 
-const figuresOf = ({ sessions, kwh }) => `${counted(sessions, 'session')} · ${energy(kwh)}`;
+const figuresOf = ({ sessions, kwh }) =>
+  `${counted(sessions, 'session')} · ${energy(kwh)}`;
 
 function Places({ places, coverage }) {
   const { colors } = useTheme();
@@ -40,7 +47,10 @@ function Places({ places, coverage }) {
   function renderRow({ item: place }) {
     const isFold = place.id === 'fold';
     const kind = place.isSupercharger ? 'lightning-bolt' : 'map-marker-outline';
-    const estimate = place.estimatedCents > 0 ? `\n${dollars(place.estimatedCents)} estimated` : '';
+    const estimate =
+      place.estimatedCents > 0
+        ? `\n${dollars(place.estimatedCents)} estimated`
+        : '';
     return (
       <View style={place.isInside && styles.inside}>
         <ListRow
@@ -49,7 +59,11 @@ function Places({ places, coverage }) {
           detail={figuresOf(place) + estimate}
           value={dollars(place.cents)}
           valueNote={averageKwhPrice(place)}
-          onPress={() => (isFold ? setOpen(!isOpen) : navigation.navigate('Place', { placeId: place.id }))}
+          onPress={() =>
+            isFold
+              ? setOpen(!isOpen)
+              : navigation.navigate('Place', { placeId: place.id })
+          }
         />
       </View>
     );
@@ -61,11 +75,15 @@ function Places({ places, coverage }) {
       keyExtractor={place => String(place.id)}
       renderItem={renderRow}
       ListHeaderComponent={
-        <View style={[styles.total, { backgroundColor: colors.surfaceVariant }]}>
+        <View
+          style={[styles.total, { backgroundColor: colors.surfaceVariant }]}
+        >
           <FactLine
             label="All places"
             value={dollars(total.cents)}
-            note={[`${figuresOf(total)} from the wall`, lacks].filter(Boolean).join(' · ')}
+            note={[`${figuresOf(total)} from the wall`, lacks]
+              .filter(Boolean)
+              .join(' · ')}
           />
         </View>
       }
@@ -84,7 +102,9 @@ function Places({ places, coverage }) {
 export default function PlaceList({ vin, period }) {
   return (
     <WhenRead read={usePlaceList(vin, period)}>
-      {({ places, ...coverage }) => <Places places={places} coverage={coverage} />}
+      {({ places, ...coverage }) => (
+        <Places places={places} coverage={coverage} />
+      )}
     </WhenRead>
   );
 }

@@ -37,11 +37,24 @@ function PlaceSessions({ place }) {
       <GroupedList
         pages={pages}
         header={
-          <PlaceSummary vin={vin} period={period} place={place} onEditRate={draft => setOpened({ rate: { draft } })} />
+          <PlaceSummary
+            vin={vin}
+            period={period}
+            place={place}
+            onEditRate={draft => setOpened({ rate: { draft } })}
+          />
         }
         groupOf={monthOf}
-        renderHeading={month => <Heading variant="titleSmall">{monthName(month)}</Heading>}
-        renderRow={row => <ChargeRow session={row} showsPlace={false} onPress={() => setOpened({ session: row })} />}
+        renderHeading={month => (
+          <Heading variant="titleSmall">{monthName(month)}</Heading>
+        )}
+        renderRow={row => (
+          <ChargeRow
+            session={row}
+            showsPlace={false}
+            onPress={() => setOpened({ session: row })}
+          />
+        )}
         emptyIcon="ev-station"
         emptyTitle="No charging here in this period"
         bottomInset={bottom}
@@ -61,7 +74,13 @@ export default function PlacePage({ route }) {
       scrolls={false}
       title={place?.name ?? ''}
       after={
-        place?.hasPosition && <IconAction icon="pencil-outline" label="Name this place" onPress={() => setNaming(true)} />
+        place?.hasPosition && (
+          <IconAction
+            icon="pencil-outline"
+            label="Name this place"
+            onPress={() => setNaming(true)}
+          />
+        )
       }
     >
       <WhenRead read={read}>
@@ -77,7 +96,9 @@ export default function PlacePage({ route }) {
           )
         }
       </WhenRead>
-      {isNaming && place && <NameSheet place={place} onClose={() => setNaming(false)} />}
+      {isNaming && place && (
+        <NameSheet place={place} onClose={() => setNaming(false)} />
+      )}
     </StackPage>
   );
 }

@@ -15,12 +15,16 @@ const MONTHS_AT_FIRST = 4;
 
 function Months({ months }) {
   const [showsAll, setShowsAll] = useState(false);
-  const used = months.filter(month => (month.allVehicles ?? month).sessions > 0).reverse();
+  const used = months
+    .filter(month => (month.allVehicles ?? month).sessions > 0)
+    .reverse();
   const shown = showsAll ? used : used.slice(0, MONTHS_AT_FIRST);
   return (
     used.length > 0 && (
       <Panel title="Months">
-        {used.length > 1 && <MonthTotal title="Whole period" month={wholeOf(months)} />}
+        {used.length > 1 && (
+          <MonthTotal title="Whole period" month={wholeOf(months)} />
+        )}
         {shown.map(month => (
           <MonthTotal key={month.month} month={month} />
         ))}
@@ -43,7 +47,8 @@ function wholeOf(months) {
   });
   return {
     ...totals(months),
-    allVehicles: months[0].allVehicles && totals(months.map(month => month.allVehicles)),
+    allVehicles:
+      months[0].allVehicles && totals(months.map(month => month.allVehicles)),
   };
 }
 
@@ -51,13 +56,17 @@ export default function PlaceSummary({ vin, period, place, onEditRate }) {
   const monthsRead = useMonthsAtPlace(vin, period, place.id);
   return (
     <View style={styles.summary}>
-      <WhenRead read={monthsRead}>{months => <Months months={months} />}</WhenRead>
+      <WhenRead read={monthsRead}>
+        {months => <Months months={months} />}
+      </WhenRead>
       {place.hasPosition && (
         <Panel title="Rates">
           {place.rates.length > 0 ? (
             <RateList place={place} onEdit={onEditRate} />
           ) : (
-            <Caption variant="bodyMedium">None yet, so sessions take Tessie’s cost or an estimate.</Caption>
+            <Caption variant="bodyMedium">
+              None yet, so sessions take Tessie’s cost or an estimate.
+            </Caption>
           )}
           <ActionButton mode="contained-tonal" onPress={() => onEditRate()}>
             {place.rates.length > 0 ? 'Add a rate' : 'Set a rate'}

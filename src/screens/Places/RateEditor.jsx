@@ -21,7 +21,13 @@ import FirstDayField from './FirstDayField';
 import RateList from './RateList';
 import WindowFields from './WindowFields';
 
-const NEW_WINDOW = { usdPerKwh: '', fromMinute: '', toMinute: '', days: 'all', months: ALL_MONTHS };
+const NEW_WINDOW = {
+  usdPerKwh: '',
+  fromMinute: '',
+  toMinute: '',
+  days: 'all',
+  months: ALL_MONTHS,
+};
 
 const asTyped = ({ usdPerKwh = '', firstDay, windows = [] }) => ({
   usdPerKwh: String(usdPerKwh),
@@ -36,15 +42,23 @@ const asTyped = ({ usdPerKwh = '', firstDay, windows = [] }) => ({
 
 // A new price leaves the past alone, and most often keeps the plan's hours.
 const nextRateAt = ({ rates, today }) =>
-  rates.length === 0 ? { firstDay: null } : { firstDay: today, windows: rates.at(-1).windows };
+  rates.length === 0
+    ? { firstDay: null }
+    : { firstDay: today, windows: rates.at(-1).windows };
 
 function Effect({ read: { data, error }, replaced }) {
   if (!data) {
     return <FailureText>{error}</FailureText>;
   }
-  const cautions = [replaced && `It takes the place of ${rateTitle(replaced)}.`, describeReplacedBills(data)];
+  const cautions = [
+    replaced && `It takes the place of ${rateTitle(replaced)}.`,
+    describeReplacedBills(data),
+  ];
   return (
-    <Notice icon="calculator-variant-outline" detail={cautions.filter(Boolean).join(' ')}>
+    <Notice
+      icon="calculator-variant-outline"
+      detail={cautions.filter(Boolean).join(' ')}
+    >
       {describeEffect(data)}
     </Notice>
   );
@@ -71,7 +85,10 @@ function RateForm({ place, draft = nextRateAt(place), onDone }) {
     <>
       {place.rates.length > 0 && (
         <>
-          <RateList place={place} onEdit={edited => form.reset(asTyped(edited))} />
+          <RateList
+            place={place}
+            onEdit={edited => form.reset(asTyped(edited))}
+          />
           <Divider />
         </>
       )}
@@ -80,7 +97,11 @@ function RateForm({ place, draft = nextRateAt(place), onDone }) {
           <FormField
             form={guarded}
             name="usdPerKwh"
-            label={windows.fields.length > 0 ? 'Dollars per kWh at other times' : 'Dollars per kWh'}
+            label={
+              windows.fields.length > 0
+                ? 'Dollars per kWh at other times'
+                : 'Dollars per kWh'
+            }
             accessibilityLabel="Dollars per kWh"
             keyboardType="decimal-pad"
           />
@@ -89,25 +110,45 @@ function RateForm({ place, draft = nextRateAt(place), onDone }) {
           mode="contained-tonal"
           compact
           style={styles.free}
-          onPress={() => form.reset(asTyped({ usdPerKwh: 0, firstDay: typed.firstDay }))}
+          onPress={() =>
+            form.reset(asTyped({ usdPerKwh: 0, firstDay: typed.firstDay }))
+          }
         >
           Free
         </ActionButton>
       </View>
-      <Caption>For all your vehicles here, on energy from the wall where Tessie knows it.</Caption>
+      <Caption>
+        For all your vehicles here, on energy from the wall where Tessie knows
+        it.
+      </Caption>
       {wantsFirstDay && <FirstDayField form={form} today={place.today} />}
       {windows.fields.map(({ id }, index) => (
-        <WindowFields key={id} form={guarded} index={index} onRemove={() => windows.remove(index)} />
+        <WindowFields
+          key={id}
+          form={guarded}
+          index={index}
+          onRemove={() => windows.remove(index)}
+        />
       ))}
-      {windows.fields.length > 1 && <Caption>Where windows overlap, the later one wins.</Caption>}
+      {windows.fields.length > 1 && (
+        <Caption>Where windows overlap, the later one wins.</Caption>
+      )}
       <View style={styles.more}>
         {windows.fields.length < MAX_RATE_WINDOWS && (
-          <ActionButton mode="text" compact onPress={() => windows.append(NEW_WINDOW)}>
+          <ActionButton
+            mode="text"
+            compact
+            onPress={() => windows.append(NEW_WINDOW)}
+          >
             Add a time window
           </ActionButton>
         )}
         {!wantsFirstDay && (
-          <ActionButton mode="text" compact onPress={() => setWantsFirstDay(true)}>
+          <ActionButton
+            mode="text"
+            compact
+            onPress={() => setWantsFirstDay(true)}
+          >
             Set a first day
           </ActionButton>
         )}
@@ -130,7 +171,9 @@ export default function RateEditor({ placeId, ...props }) {
         place ? (
           <RateForm place={place} {...props} />
         ) : (
-          <Caption variant="bodyMedium">No session that counts is at this place any more.</Caption>
+          <Caption variant="bodyMedium">
+            No session that counts is at this place any more.
+          </Caption>
         )
       }
     </WhenRead>
@@ -141,5 +184,9 @@ const styles = StyleSheet.create({
   price: { flexDirection: 'row', alignItems: 'flex-start', gap: GAP },
   field: { flex: 1 },
   free: { marginTop: 8 },
-  more: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  more: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+  },
 });

@@ -15,7 +15,12 @@ function RemovalDialog({ place, rate, onConfirm, onCancel }) {
   const { data, error } = useRemovalEffect(place.id, rate.firstDay);
   return (
     (data || error) && (
-      <ConfirmDialog title="Remove this rate?" confirmLabel="Remove" onConfirm={onConfirm} onCancel={onCancel}>
+      <ConfirmDialog
+        title="Remove this rate?"
+        confirmLabel="Remove"
+        onConfirm={onConfirm}
+        onCancel={onCancel}
+      >
         {`${rateTitle(rate)}. ${error ?? describeEffect(data)}`}
       </ConfirmDialog>
     )
@@ -41,12 +46,27 @@ export default function RateList({ place, onEdit }) {
             <Text variant="titleSmall">{rateTitle(rate)}</Text>
             {rate.windows.length > 0 && <Caption>{rateDetail(rate)}</Caption>}
           </View>
-          <IconAction icon="pencil-outline" label={`Edit the rate ${rateStartOf(rate)}`} onPress={() => onEdit(rate)} />
-          <IconAction icon="delete-outline" label={`Remove the rate ${rateStartOf(rate)}`} onPress={() => setDoomed(rate)} />
+          <IconAction
+            icon="pencil-outline"
+            label={`Edit the rate ${rateStartOf(rate)}`}
+            onPress={() => onEdit(rate)}
+          />
+          <IconAction
+            icon="delete-outline"
+            label={`Remove the rate ${rateStartOf(rate)}`}
+            onPress={() => setDoomed(rate)}
+          />
         </View>
       ))}
       <FailureText>{failure}</FailureText>
-      {doomed && <RemovalDialog place={place} rate={doomed} onConfirm={remove} onCancel={() => setDoomed(null)} />}
+      {doomed && (
+        <RemovalDialog
+          place={place}
+          rate={doomed}
+          onConfirm={remove}
+          onCancel={() => setDoomed(null)}
+        />
+      )}
     </View>
   );
 }

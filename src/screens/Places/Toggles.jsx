@@ -5,7 +5,10 @@ import { CORNER, TOUCH_TARGET } from '@/config/theme';
 /** A row of small choices. `choices` are `[value, label]`; `role` is radio or checkbox. */
 export default function Toggles({ role, choices, isOn, onPress }) {
   const { colors } = useTheme();
-  const on = { backgroundColor: colors.primaryContainer, borderColor: colors.primary };
+  const on = {
+    backgroundColor: colors.primaryContainer,
+    borderColor: colors.primary,
+  };
   return (
     <View style={styles.row}>
       {choices.map(([value, label]) => (
@@ -16,11 +19,18 @@ export default function Toggles({ role, choices, isOn, onPress }) {
           accessibilityLabel={label}
           aria-checked={isOn(value)}
           onPress={() => onPress(value)}
-          style={[styles.toggle, isOn(value) ? on : { borderColor: colors.outlineVariant }]}
+          style={[
+            styles.toggle,
+            isOn(value) ? on : { borderColor: colors.outlineVariant },
+          ]}
         >
           <Text
             variant={isOn(value) ? 'labelLarge' : 'bodyMedium'}
-            style={{ color: isOn(value) ? colors.onPrimaryContainer : colors.onSurfaceVariant }}
+            style={{
+              color: isOn(value)
+                ? colors.onPrimaryContainer
+                : colors.onSurfaceVariant,
+            }}
           >
             {label}
           </Text>

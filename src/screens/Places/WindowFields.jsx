@@ -32,7 +32,11 @@ function Months({ form, name }) {
         role="checkbox"
         choices={MONTHS}
         isOn={isOn}
-        onPress={pressed => field.onChange(ALL_MONTHS.filter(month => isOn(month) !== (month === pressed)))}
+        onPress={pressed =>
+          field.onChange(
+            ALL_MONTHS.filter(month => isOn(month) !== (month === pressed)),
+          )
+        }
       />
       <FailureText>{fieldState.error?.message}</FailureText>
     </>
@@ -61,7 +65,10 @@ function UnderstoodHours({ form, name }) {
 export default function WindowFields({ form, index, onRemove }) {
   const name = `windows.${index}`;
   const title = `Window ${index + 1}`;
-  const days = useController({ control: form.control, name: `${name}.days` }).field;
+  const days = useController({
+    control: form.control,
+    name: `${name}.days`,
+  }).field;
   const field = (key, label, props) => (
     <FormField
       form={form}
@@ -77,7 +84,11 @@ export default function WindowFields({ form, index, onRemove }) {
       <Divider />
       <View style={styles.title}>
         <Heading variant="titleSmall">{title}</Heading>
-        <IconAction icon="close" label={`Remove window ${index + 1}`} onPress={onRemove} />
+        <IconAction
+          icon="close"
+          label={`Remove window ${index + 1}`}
+          onPress={onRemove}
+        />
       </View>
       {field('usdPerKwh', 'Dollars per kWh', { keyboardType: 'decimal-pad' })}
       <View style={styles.hours}>
@@ -97,7 +108,12 @@ export default function WindowFields({ form, index, onRemove }) {
 }
 
 const styles = StyleSheet.create({
-  title: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', marginVertical: -8 },
+  title: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginVertical: -8,
+  },
   hours: { flexDirection: 'row', gap: GAP },
   half: { flex: 1 },
 });

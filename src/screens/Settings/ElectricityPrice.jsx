@@ -15,7 +15,8 @@ const PRICES = {
     setting: 'defaultKwhPrice',
     edit: 'setDefaultPrice',
     hint: 'A session with no cost is estimated as energy added × this price.',
-    advice: 'To match your utility bill, set a rate under Places. That counts charging losses too.',
+    advice:
+      'To match your utility bill, set a rate under Places. That counts charging losses too.',
   },
   fast: {
     title: 'Fast-charging price',
@@ -40,12 +41,21 @@ export default function ElectricityPrice({ navigation, route }) {
   return (
     <StackPage title={title}>
       <Panel>
-        <FormField form={form} name="usdPerKwh" label="Dollars per kWh" hint={hint} keyboardType="decimal-pad" />
+        <FormField
+          form={form}
+          name="usdPerKwh"
+          label="Dollars per kWh"
+          hint={hint}
+          keyboardType="decimal-pad"
+        />
         <FormButtons form={form} onCancel={close} />
       </Panel>
       <Caption variant="bodyMedium">{advice}</Caption>
       {price === 'fast' && stored !== null && (
-        <ActionButton mode="text" onPress={() => form.perform(() => setPrice(null).then(close))}>
+        <ActionButton
+          mode="text"
+          onPress={() => form.perform(() => setPrice(null).then(close))}
+        >
           Use the default price instead
         </ActionButton>
       )}

@@ -45,7 +45,12 @@ export default function Settings({ navigation }) {
           icon="map-marker-outline"
           title="Places and rates"
           detail="What you pay at home, at work and elsewhere"
-          onPress={() => navigation.popTo('Tabs', { screen: 'Charges', params: { view: 'places' } })}
+          onPress={() =>
+            navigation.popTo('Tabs', {
+              screen: 'Charges',
+              params: { view: 'places' },
+            })
+          }
         />
         <ListRow
           icon="flash-outline"
@@ -56,7 +61,11 @@ export default function Settings({ navigation }) {
         <ListRow
           icon="lightning-bolt"
           title="Fast-charging price"
-          detail={settings.fastKwhPrice === null ? 'Same as the default' : kwhPrice(settings.fastKwhPrice)}
+          detail={
+            settings.fastKwhPrice === null
+              ? 'Same as the default'
+              : kwhPrice(settings.fastKwhPrice)
+          }
           onPress={open('ElectricityPrice', { price: 'fast' })}
         />
         <ListRow

@@ -12,7 +12,7 @@ const planOverride = (key, command) => async reader => {
   const session = await readSession(reader, key);
   if (!session) {
     throw new ExpectedError(
-      'This session has just stopped counting. Open the one that took its place.',
+      'This session no longer counts. “How this was worked out” says why.',
     );
   }
   return [command, dropReviews(key), storeSessions(key.vin, [session])];

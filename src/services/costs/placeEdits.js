@@ -35,7 +35,9 @@ async function readAsPin(reader, pins, id) {
     pins.find(pin => spotOf(pin) === id) ??
     (await readDirectory(reader)).find(id);
   if (!place || !isLocatedSpot(id)) {
-    throw new ExpectedError('No session that counts is at this place any more.');
+    throw new ExpectedError(
+      'No session that counts is at this place any more.',
+    );
   }
   return place.pinId === null
     ? {

@@ -4,6 +4,7 @@ import { servePreview } from '../../scripts/preview.mjs';
 import { openPhone } from '../support/browser';
 import { startProviders } from '../support/providerServer';
 import journeys from './journeys';
+import places from './places';
 import privacy from './privacy';
 
 // The zone that the pages are opened in.
@@ -21,7 +22,7 @@ after(async () => {
   providers.close();
 });
 
-for (const { name, pageOptions, run } of [...journeys, privacy]) {
+for (const { name, pageOptions, run } of [...journeys, ...places, privacy]) {
   test(name, async () => {
     const phone = await openPhone(browser, preview.url, pageOptions);
     await run({ phone, providers, url: preview.url }).finally(() =>

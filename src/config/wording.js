@@ -15,9 +15,10 @@ export const COST_ORIGINS = {
 export const BLOCKER_REASONS = {
   'no-key': 'Gas costs need your free EIA key.',
   'key-refused': 'The EIA refused your fuel key. Check it to see gas costs.',
-  'no-prices': 'Pump prices for this region and grade are not downloaded yet.',
+  'no-prices':
+    'Pump prices for these dates, region and grade are not downloaded yet.',
   'outside-us':
-    'Most charging is outside the US, so costs may not be in US dollars. Pick a fuel region to compare anyway.',
+    'This car charges mostly outside the US, so costs may not be in US dollars. Pick a fuel region to compare anyway.',
   'history-loading':
-    'History is loading. Savings appear once this period is complete.',
+    'This period is not fully read. Savings appear once it is.',
 };

@@ -11,7 +11,10 @@ export const sinceLastCharge = totals => ({
   tooShort: totals.miles < MEANINGFUL_MILES - 1e-6,
 });
 
+// Over less, waking the car outweighs moving it.
+const SHORTEST_RATED_MILES = 0.1;
+
 export const driveWhPerMile = ({ energyUsedKwh, distanceMi }) =>
-  energyUsedKwh === null
+  energyUsedKwh === null || distanceMi < SHORTEST_RATED_MILES
     ? null
     : whPerMile({ energyKwh: energyUsedKwh, milesWithEnergy: distanceMi });

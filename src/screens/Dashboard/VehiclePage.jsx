@@ -18,7 +18,7 @@ export default function VehiclePage({ vin }) {
         {report => (
           <>
             <CostCard report={report} />
-            <SavingsLine cars={report.cars} />
+            <SavingsLine report={report} cars={report.cars} />
             <Prompt vin={vin} period={period} report={report} />
           </>
         )}

@@ -12,20 +12,14 @@ export function createBillingTipStore(billing) {
       () => false,
     );
 
-  async function getProducts() {
-    try {
-      return await billing.getProducts(TIP_IDS);
-    } catch (cause) {
-      if (cause.code === 'unavailable') {
-        return [];
-      }
-      throw new Error('The store could not be reached.', { cause });
-    }
-  }
-
   return {
+    /** Empty with no store or a missing product. It rejects if the store cannot be asked. */
     async getTiers() {
-      const products = await getProducts();
+      const products = await billing
+        .getProducts(TIP_IDS)
+        .catch(error =>
+          error.code === 'unavailable' ? [] : Promise.reject(error),
+        );
       const tiers = TIP_IDS.map(id => products.find(each => each.id === id));
       return tiers.every(Boolean) ? tiers : [];
     },

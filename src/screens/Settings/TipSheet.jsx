@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { Text } from 'react-native-paper';
 import ActionButton from '@/components/common/ActionButton';
 import Caption from '@/components/common/Caption';
@@ -7,56 +7,89 @@ import Notice from '@/components/common/Notice';
 import WhenRead from '@/components/common/WhenRead';
 import Sheet from '@/components/layout/Sheet';
 import useAction from '@/hooks/common/useAction';
-import { useTipOffer, useGiveTip } from '@/hooks/tips/useTips';
+import { useGiveTip, useTipOffer } from '@/hooks/tips/useTips';
 
-export default function TipSheet({ onClose }) {
-  const offer = useTipOffer();
+function Outcome({ outcome, isSaved }) {
+  switch (outcome) {
+    case 'success':
+      return (
+        <Notice
+          icon="heart"
+          detail={
+            isSaved ? null : 'The receipt could not be saved on this phone.'
+          }
+        >
+          Thank you for your support!
+        </Notice>
+      );
+    case 'pending':
+      return (
+        <Notice icon="clock-outline">
+          Your tip is waiting for the store to confirm it. There is no need to
+          send it again.
+        </Notice>
+      );
+    case 'failed':
+      return (
+        <FailureText>The tip did not go through. Please try again.</FailureText>
+      );
+    default:
+      return null;
+  }
+}
+
+function Tiers({ tiers, earlier, takesNoMoney }) {
   const giveTip = useGiveTip();
   const { perform, busy, failure } = useAction();
-  const [outcome, setOutcome] = useState(null);
+  const [result, setResult] = useState(null);
+  // A second finger can land on another tier before `busy` is drawn.
+  const isBuying = useRef(false);
+  const isGiven = ['success', 'pending'].includes(result?.outcome);
 
   async function give(id) {
-    setOutcome(null);
-    setOutcome(await giveTip(id));
+    if (!isBuying.current) {
+      isBuying.current = true;
+      setResult({});
+      await perform(async () => setResult(await giveTip(id)));
+      isBuying.current = false;
+    }
   }
 
+  // A sheet grows upwards, so words above the buttons do not move them under a finger.
+  return (
+    <>
+      <Outcome {...(result ?? earlier)} />
+      <FailureText>{failure}</FailureText>
+      {tiers.length === 0 && (
+        <Notice icon="store-off-outline">
+          Tips are not available in this build.
+        </Notice>
+      )}
+      {tiers.map(({ id, price }) => (
+        <ActionButton
+          key={id}
+          mode="contained-tonal"
+          disabled={busy || isGiven}
+          onPress={() => give(id)}
+        >
+          {`Tip ${price}`}
+        </ActionButton>
+      ))}
+      {takesNoMoney && (
+        <Caption>This is a test store. It takes no money.</Caption>
+      )}
+    </>
+  );
+}
+
+export default function TipSheet({ onClose }) {
+  const read = useTipOffer();
   return (
     <Sheet title="Support the app" onClose={onClose}>
       <Text variant="bodyMedium">
         The app is free. A tip is a one-time gift, and unlocks nothing.
       </Text>
-      <WhenRead read={offer}>
-        {({ tiers, takesNoMoney }) => (
-          <>
-            {tiers.length === 0 && (
-              <Notice icon="store-off-outline">
-                Tips are not available in this build.
-              </Notice>
-            )}
-            {tiers.map(({ id, price }) => (
-              <ActionButton
-                key={id}
-                mode="contained-tonal"
-                disabled={busy}
-                onPress={() => perform(() => give(id))}
-              >
-                {`Tip ${price}`}
-              </ActionButton>
-            ))}
-            {takesNoMoney && (
-              <Caption>This is a test store. It takes no money.</Caption>
-            )}
-          </>
-        )}
-      </WhenRead>
-      {outcome === 'success' && (
-        <Notice icon="heart">Thank you for your support!</Notice>
-      )}
-      <FailureText>
-        {outcome === 'failed'
-          ? 'The tip did not go through. Please try again.'
-          : failure}
-      </FailureText>
+      <WhenRead read={read}>{offer => <Tiers {...offer} />}</WhenRead>
     </Sheet>
   );
 }

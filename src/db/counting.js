@@ -1,3 +1,4 @@
+import { groups } from 'd3-array';
 import { ABSENCE, LONG_RECORD, REASON } from '@/config/counting';
 
 // `absence` is what Tessie's replies have shown of a record, and `counting_choices`
@@ -77,11 +78,12 @@ export const readMissingBetween = (reader, vin, kind, { first, last }) =>
   );
 
 const putColumn = (column, field) => (vin, kind, records) => [
-  `UPDATE ${TABLES[kind].table} AS record SET ${column} = change.value ->> 1
-  FROM json_each(?) change WHERE vin = ? AND record.id = change.value ->> 0`,
-  records.length > 0
-    ? [[JSON.stringify(records.map(one => [one.id, one[field]])), vin]]
-    : [],
+  `UPDATE ${TABLES[kind].table} SET ${column} = ? WHERE vin = ? AND id IN (SELECT value FROM json_each(?))`,
+  groups(records, record => record[field]).map(([value, alike]) => [
+    value,
+    vin,
+    JSON.stringify(alike.map(record => record.id)),
+  ]),
 ];
 
 export const putAbsences = putColumn('absence', 'absence');
@@ -123,18 +125,6 @@ export const readVinsWithRecords = reader =>
     `SELECT json_group_array(vin) AS json FROM (
       SELECT DISTINCT vin FROM drives UNION SELECT DISTINCT vin FROM charge_sessions)`,
   );
-
-export async function countLeftOut(reader, vin, { from, to }) {
-  const counts = KINDS.map(
-    kind =>
-      `(SELECT count(*) FROM ${TABLES[kind].table} WHERE ${LEFT_OUT} AND ${STARTS_BETWEEN})`,
-  );
-  const { count } = await reader.one(
-    `SELECT ${counts.join(' + ')} AS count`,
-    KINDS.flatMap(() => [vin, from, to]),
-  );
-  return count;
-}
 
 /**
  * Up to `size` left-out records of both kinds that follow `after`, newest first.

@@ -1,5 +1,4 @@
 import { REASON } from '@/config/counting';
-import { spansAsJson } from './history';
 import { upsertRows } from './statements';
 
 const IN_TRAIL = `vin = ? AND left_out IN (${REASON.none}, ${REASON.owner})`;
@@ -74,39 +73,3 @@ export const replaceGaps = (vin, { from, to }, gaps) => [
     gaps,
   ),
 ];
-
-// What was driven or charged in a hole is not known to be unlogged.
-const shownIn = (vin, { from, to }, holes) => ({
-  condition: `vin = ? AND ended_at > ? AND started_at < ?${
-    holes.length > 0
-      ? ` AND NOT EXISTS (SELECT 1 FROM json_each(?)
-        WHERE value ->> 0 < ended_at AND value ->> 1 > started_at)`
-      : ''
-  }`,
-  params: [vin, from, to, ...(holes.length > 0 ? [spansAsJson(holes)] : [])],
-});
-
-export function readGapTotals(reader, vin, range, holes) {
-  const { condition, params } = shownIn(vin, range, holes);
-  return reader.one(
-    `SELECT round(total(amount) FILTER (WHERE kind = 'drive'), 3) AS unloggedMiles,
-      count(*) FILTER (WHERE kind = 'session') AS unloggedCharges
-    FROM gaps WHERE ${condition}`,
-    params,
-  );
-}
-
-/** Up to `size` of the gaps that reach into `range` and follow `after`, newest first. */
-export function readGapPage(reader, vin, range, holes, { after, size }) {
-  const { condition, params } = shownIn(vin, range, holes);
-  return reader.all(
-    `SELECT kind || ended_at AS id, kind, started_at AS startedAt, ended_at AS endedAt, amount
-    FROM gaps WHERE ${condition} AND (ended_at, kind) < (?, ?) ORDER BY ended_at DESC, kind DESC LIMIT ?`,
-    [
-      ...params,
-      after?.endedAt ?? Number.MAX_SAFE_INTEGER,
-      after?.kind ?? '',
-      size,
-    ],
-  );
-}

@@ -19,11 +19,6 @@ export const pageParams = (vin, range, { after, size }) => [
   size,
 ];
 
-export const markReplaced = (table, vin, ids) => [
-  `UPDATE ${table} SET left_out = 1 WHERE vin = ? AND id = ?`,
-  ids.map(id => [vin, id]),
-];
-
 /** When a vehicle's first and last record start, or nulls. */
 export function readStoredRange(reader, vin) {
   const edge = pick => `(SELECT ${pick}(edge) FROM (

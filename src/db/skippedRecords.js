@@ -55,11 +55,3 @@ export const replaceSkipped = (vin, kind, window, { records, malformed }) => [
   ],
   putSkipped(vin, kind, window, malformed),
 ];
-
-export const countSkipped = async (reader, vin, { from, to }) =>
-  (
-    await reader.one(
-      'SELECT count(*) AS count FROM skipped_records WHERE vin = ? AND dated_at >= ? AND dated_at < ?',
-      [vin, from, to],
-    )
-  ).count;

@@ -4,7 +4,7 @@ import {
   readLeftOutPage,
   readRecord,
 } from '@/db/counting';
-import { readGapPage } from '@/db/gaps';
+import { readGapPage } from '@/db/shortfalls';
 import { rangeTouchedBy } from '@/engine/counting/spans';
 import { reachOf } from '@/engine/periods';
 import { ExpectedError } from '@/utils/failures';

@@ -18,29 +18,30 @@ export function monthSpans(range, now) {
 
 /**
  * Months cut at each Monday and each change of region, so that a span has one
- * month and one pump price. `route` is a Route, see gas/regions.js.
+ * month and one pump price. `route` is a Route, see gas/regions.js. The spans
+ * lie between `edges`, and the other lists hold one value for each span.
  */
-export function priceSpans(range, months, { regions, ends }) {
+export function priceSpans(range, months, route) {
   const firstWeek = weekOf(range.from);
   const mondays = weekEnds(firstWeek, range.to);
-  const spans = [];
-  let weeks = 0;
-  let leg = 0;
-  months.forEach(({ from, to: monthEnd }, monthIndex) => {
+  const { ends } = route;
+  const [edges, monthIndexes, weeks, regions] = [[range.from], [], [], []];
+  let [from, count, week, leg] = [range.from, 0, 0, 0];
+  for (let month = 0; month < months.length; month++) {
+    const monthEnd = months[month].to;
     while (from < monthEnd) {
       while (ends[leg] <= from) {
         leg++;
       }
-      const weekEnd = mondays[weeks];
-      const next = ends[leg] < weekEnd ? ends[leg] : weekEnd;
-      const to = next < monthEnd ? next : monthEnd;
-      const week = firstWeek + weeks;
-      spans.push({ from, to, monthIndex, week, region: regions[leg] });
-      if (to === weekEnd) {
-        weeks++;
+      monthIndexes[count] = month;
+      weeks[count] = firstWeek + week;
+      regions[count] = route.regions[leg];
+      from = ends[leg] < monthEnd ? ends[leg] : monthEnd;
+      if (mondays[week] <= from) {
+        from = mondays[week++];
       }
-      from = to;
+      edges[++count] = from;
     }
-  });
-  return spans;
+  }
+  return { edges, monthIndexes, weeks, regions };
 }

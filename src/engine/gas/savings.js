@@ -21,32 +21,31 @@ export function savingsBlocker({ complete, outsideUs }) {
 }
 
 // Each point rounds the running total, so the line ends on the table's figure.
-function cumulativeSavings(months, monthlyMileDollars, mpg) {
-  let mileDollarsSoFar = 0;
-  let evCentsSoFar = 0;
-  return months.map((month, index) => {
-    mileDollarsSoFar += monthlyMileDollars[index];
-    evCentsSoFar += month.evCents;
-    return centsForGas(mileDollarsSoFar, mpg) - evCentsSoFar;
-  });
+function runningTotals(months, { monthlyMileDollars }) {
+  let [mileDollars, evCents] = [0, 0];
+  return months.map((month, index) => ({
+    mileDollars: (mileDollars += monthlyMileDollars[index]),
+    evCents: (evCents += month.evCents),
+  }));
 }
 
 /** Each car on its own: they are alternatives. `gas` is null when unpriced. */
 export function compareCars(cars, { months, miles, gas, comparable }) {
   const totalMileDollars = gas && sum(gas.monthlyMileDollars);
+  const totals = gas && comparable ? runningTotals(months, gas) : null;
   return cars.map(car => {
     const gasCents = gas && centsForGas(totalMileDollars, car.mpg);
     const cumulativeCents =
-      gas && comparable
-        ? cumulativeSavings(months, gas.monthlyMileDollars, car.mpg)
-        : null;
+      totals &&
+      totals.map(
+        soFar => centsForGas(soFar.mileDollars, car.mpg) - soFar.evCents,
+      );
     return {
       ...car,
       gallons: miles / car.mpg,
       gasCents,
       centsPerMile: centsPerMile(gasCents, miles),
-      savingsCents:
-        cumulativeCents && (cumulativeCents[months.length - 1] ?? 0),
+      savingsCents: cumulativeCents && (cumulativeCents.at(-1) ?? 0),
       cumulativeCents,
     };
   });

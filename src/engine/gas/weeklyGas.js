@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import { mondayOf } from '../calendar';
 import { mileDollars } from '../money';
 import { priceIndex } from './priceSeries';
@@ -10,32 +11,32 @@ const STALE_WEEKS = 3;
 
 /**
  * Prices the millionths of a mile in each of `spans` by the series in use.
- * `byRegion` holds the miles that each region priced, or will.
+ * `regions` are those that priced any, or will, by their miles.
  */
 export function priceMiles(spans, millionths, seriesByRegion, monthCount) {
+  const { weeks, regions, monthIndexes } = spans;
   const monthlyMileDollars = new Array(monthCount).fill(0);
   const byRegion = {};
-  let [total, unpriced, substituted, stale] = [0, 0, 0, 0];
-  for (let span = 0; span < spans.length; span++) {
+  let [unpriced, substituted, stale] = [0, 0, 0];
+  for (let span = 0; span < millionths.length; span++) {
     const driven = millionths[span];
     if (driven === 0) {
       continue;
     }
-    const { week, region, monthIndex } = spans[span];
+    const region = regions[span];
     const series = seriesByRegion[region];
-    const index = priceIndex(series, week);
+    const index = priceIndex(series, weeks[span]);
     const pricedBy = index < 0 ? region : series.region;
     byRegion[pricedBy] = (byRegion[pricedBy] ?? 0) + driven;
-    total += driven;
     if (index < 0) {
       unpriced += driven;
       continue;
     }
-    monthlyMileDollars[monthIndex] += mileDollars(
+    monthlyMileDollars[monthIndexes[span]] += mileDollars(
       driven / ONE_MILE,
       series.prices[index],
     );
-    const weeksOld = week - series.firstWeek - index;
+    const weeksOld = weeks[span] - series.firstWeek - index;
     if (weeksOld !== 0 || pricedBy !== region) {
       substituted += driven;
       stale += weeksOld >= STALE_WEEKS ? driven : 0;
@@ -43,7 +44,7 @@ export function priceMiles(spans, millionths, seriesByRegion, monthCount) {
   }
   return {
     monthlyMileDollars,
-    miles: total / ONE_MILE,
+    miles: sum(Object.values(byRegion)) / ONE_MILE,
     unpricedMiles: unpriced / ONE_MILE,
     substitutedMiles: substituted / ONE_MILE,
     staleMiles: stale / ONE_MILE,
@@ -61,29 +62,28 @@ export function pumpPrice(seriesByRegion, week, region) {
 }
 
 /** One row for each week and region with miles, oldest first. */
-export function weeklyRows(spans, millionths, seriesByRegion) {
+export function weeklyRows({ weeks, regions }, millionths, seriesByRegion) {
   const rows = [];
-  let rowsOfWeek = {};
-  let currentWeek = null;
-  let monday = null;
-  spans.forEach((span, index) => {
-    if (millionths[index] === 0) {
-      return;
+  let [week, monday, firstOfWeek] = [null, null, 0];
+  for (let span = 0; span < millionths.length; span++) {
+    if (millionths[span] === 0) {
+      continue;
     }
-    if (span.week !== currentWeek) {
-      currentWeek = span.week;
-      monday = mondayOf(currentWeek);
-      rowsOfWeek = {};
+    if (weeks[span] !== week) {
+      week = weeks[span];
+      monday = mondayOf(week);
+      firstOfWeek = rows.length;
     }
-    const { region, price } = pumpPrice(seriesByRegion, span.week, span.region);
-    if (rowsOfWeek[region] === undefined) {
-      rowsOfWeek[region] = { week: monday, region, miles: 0, price };
-      rows.push(rowsOfWeek[region]);
+    const { region, price } = pumpPrice(seriesByRegion, week, regions[span]);
+    let row = firstOfWeek;
+    while (row < rows.length && rows[row].region !== region) {
+      row++;
     }
-    rowsOfWeek[region].miles += millionths[index];
-  });
-  rows.forEach(row => {
+    rows[row] ??= { week: monday, region, miles: 0, price };
+    rows[row].miles += millionths[span];
+  }
+  for (const row of rows) {
     row.miles /= ONE_MILE;
-  });
+  }
   return rows;
 }

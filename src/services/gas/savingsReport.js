@@ -24,7 +24,8 @@ import { readGasPricing } from './gasPricing';
 
 async function readMonths(reader, { vin, now }, { period, complete }) {
   const months = monthSpans(period.range, now);
-  const costs = await readCostsInSpans(reader, vin, months);
+  const edges = [period.range.from, ...months.map(month => month.to)];
+  const costs = await readCostsInSpans(reader, vin, edges);
   const coverage = complete ? null : await readCoverage(reader, vin, now);
   months.forEach((month, index) => {
     month.sessions = costs[index][0];
@@ -43,7 +44,7 @@ async function readReport(reader, request) {
   const pricing = await readGasPricing(reader, request);
   const months = await readMonths(reader, request, periodRead);
   const spans = priceSpans(range, months, pricing.route);
-  const millionths = await readMilesInSpans(reader, vin, spans);
+  const millionths = await readMilesInSpans(reader, vin, spans.edges);
   const priced = priceMiles(spans, millionths, pricing.series, months.length);
   const cars = await readCars(reader);
 
@@ -98,6 +99,6 @@ export async function readWorking(reader, request) {
     whPerMile: whPerMile(totals),
     origins,
     freeSessions:
-      origins.find(({ origin }) => origin === 'source')?.freeSessions ?? 0,
+      origins.find(({ origin }) => origin === 'free')?.sessions ?? 0,
   };
 }

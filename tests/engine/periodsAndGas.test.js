@@ -9,7 +9,7 @@ const suvGas = async owner => carNamed(await owner.report(), 'SUV').gasCents;
 
 test('G1: 15,000 mi at $2.60 costs what the US DOE says', async () => {
   const owner = await world.synced(
-    { drives: [drive(daysAgo(1), 15000)] },
+    { drives: [drive(daysAgo(5), 15000, { hours: 80 })] },
     { prices: flatPrices(2.6) },
   );
   for (const [index, mpg] of [40, 50, 55, 70].entries()) {
@@ -202,7 +202,7 @@ test('charging outside the US withholds savings until the owner picks a region',
 
 test('pages follow on without a gap, even where drives share a start', async () => {
   const drives = Array.from({ length: 7 }, (_, index) =>
-    drive(daysAgo(1 + (index % 2)), index),
+    drive(daysAgo(1 + (index % 2)), index, { hours: 0 }),
   );
   const owner = await world.synced({ drives });
   const seen = [];

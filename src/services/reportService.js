@@ -9,25 +9,30 @@ import { readTravels } from './gas/gasPricing';
 import { readSavings, readWorking } from './gas/savingsReport';
 import { readCoverage } from './periodReads';
 
+async function readSinceLastCharge(reader, vin, coverage) {
+  const from = await readLastChargeEnd(reader, vin);
+  if (from === null) {
+    return null;
+  }
+  const range = { ...ALL_TIME, from };
+  return {
+    ...sinceLastCharge(await readDriveTotals(reader, vin, range)),
+    complete: coverage.isComplete(range),
+  };
+}
+
 async function readVehicleFigures(reader, vin, now) {
   const state = await readVehicleState(reader, vin);
-  const lastChargeEnd = await readLastChargeEnd(reader, vin);
+  const coverage = await readCoverage(reader, vin, now);
   return {
-    complete: (await readCoverage(reader, vin, now)).isComplete(ALL_TIME),
+    complete: coverage.isComplete(ALL_TIME),
+    throughDay: coverage.throughDay(ALL_TIME),
     odometerMi: state.odometerMi,
     batteryLevelPct: state.batteryLevelPct,
     ratedRangeMi: state.ratedRangeMi,
     health: batteryHealth(state),
     lifetimeWhPerMile: whPerMile(await readDriveTotals(reader, vin, ALL_TIME)),
-    sinceLastCharge:
-      lastChargeEnd === null
-        ? null
-        : sinceLastCharge(
-            await readDriveTotals(reader, vin, {
-              ...ALL_TIME,
-              from: lastChargeEnd,
-            }),
-          ),
+    sinceLastCharge: await readSinceLastCharge(reader, vin, coverage),
   };
 }
 

@@ -1,6 +1,28 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { AWAY, charge, daysAgo, drive, flatPrices } from '../support/records';
-import { gone, see, setUpPhone, tab, tap, type } from '../support/testPhone';
+import Clipboard from '@react-native-clipboard/clipboard';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import Big from 'big.js';
+import { chartGeometry } from '@/components/charts/chartGeometry';
+import { DAY, HOUR } from '@/config/constants';
+import { lightTheme } from '@/config/theme';
+import { shortRangeNote } from '@/utils/savingsWords';
+import { AUSTIN, DENVER, LOS_ANGELES, regionalPrices } from '../support/cities';
+import {
+  AWAY,
+  charge,
+  daysAgo,
+  drive,
+  flatPrices,
+  NOW,
+} from '../support/records';
+import {
+  gone,
+  see,
+  setUpPhone,
+  syncEnds,
+  tab,
+  tap,
+  type,
+} from '../support/testPhone';
 
 const phone = setUpPhone();
 
@@ -12,34 +34,89 @@ const history = () => ({
   drives: [drive(daysAgo(1), 300)],
 });
 
-test('cars can be edited, deleted and added, and with none the EV cost still shows', async () => {
+async function openWorking() {
+  await tab('Savings');
+  await tap(/^How this was worked out/);
+}
+
+test('one figure is quoted, against the middle car until the owner picks another', async () => {
+  await phone.connect(history());
+  await see('Savings against Midsize sedan, 32 MPG');
+  await see('$20.81');
+  await tab('Savings');
+  await see('$32.81 gas − $12.00 charging ($12.00 estimated)');
+  await tap('Against Midsize sedan, 32 MPG');
+  await tap('Pickup truck, 20 MPG');
+  await see('$52.50 gas − $12.00 charging ($12.00 estimated)');
+  await phone.launch();
+  await see('Savings against Pickup truck, 20 MPG');
+  expect(await see('$40.50')).toBeOnTheScreen();
+});
+
+test('a loss is red wherever it is quoted', async () => {
+  await phone.connect({ ...history(), drives: [drive(daysAgo(1), 32)] });
+  await see('−$8.50');
+  await tab('Savings');
+  await see('Cumulative savings');
+  const losses = screen.getAllByText('−$8.50', { includeHiddenElements: true });
+  expect(losses).toHaveLength(4);
+  for (const loss of losses) {
+    expect(loss).toHaveStyle({ color: lightTheme.colors.error });
+  }
+});
+
+test('the card says what its figure lacks, and Forever how much of the odometer it covers', async () => {
+  const logged = (days, starting_odometer) =>
+    drive(daysAgo(days), 100, {
+      starting_odometer,
+      ending_odometer: starting_odometer + 100,
+    });
+  phone.providers.prices = flatPrices(3.5, daysAgo(40));
+  await phone.connect({ drives: [logged(5, 1000), logged(4, 1300)] });
+  await tab('Savings');
+  await see('200 mi not logged. Some pump prices are over three weeks old.');
+  expect(screen.queryByText(/odometer/)).toBeNull();
+  await tap('Forever');
+  await see('Covers 200 of 20,411 mi on the odometer.');
+});
+
+test('a car is deleted only after a question, and "Add car" opens the form at once', async () => {
   await phone.connect(history());
   await tab('Savings');
-  await tap(/^SUV, 30 MPG/);
+  await tap(/^SUV, 30 MPG, gas/);
   await type('MPG', '151');
   await tap('Save');
   await see(/151 is too high/);
   await tap('Delete car');
-  for (const label of [
+  await see('Delete SUV?');
+  await tap('Cancel');
+  await gone('Delete SUV?');
+  await see('Edit car');
+  for (const next of [
     'Economy car',
     'Midsize sedan',
     'Midsize hybrid',
     'Pickup truck',
+    null,
   ]) {
-    await gone('Edit car');
-    await tap(new RegExp(`^${label}, \\w+, `));
     await tap('Delete car');
+    await tap('Delete');
+    await gone('Edit car');
+    if (next) {
+      await tap(new RegExp(`^${next}, \\w+, `));
+    }
   }
   await gone('Pickup truck');
   expect(screen.getAllByText('Add car')).toHaveLength(5);
   await tap('Back');
-  await see('$12.00');
+  await see('$12.00 charging ($12.00 estimated)');
 
   await tap('Add car');
-  await see('Comparison Set');
-  await tap('Add car');
-  await type('Label', ' Old  van ');
+  await type('Label', '\u200B');
   await type('MPG', '17,5');
+  await tap('Save');
+  await see(/label/);
+  await type('Label', ' Old  van ');
   await tap('Truck');
   await tap('Save');
   await screen.findByLabelText('Old van, Truck, 17.5 MPG');
@@ -49,17 +126,15 @@ test('cars can be edited, deleted and added, and with none the EV cost still sho
   );
 });
 
-test('the working shows the lines that apply, and no others', async () => {
+test('the working shows the lines that apply, and no others, and ends on the savings', async () => {
   await phone.connect(history());
-  await tab('Savings');
-  await tap(/^How this was worked out/);
-  await see('300.0 mi ÷ 30 MPG = 10.0 gal');
-  await see('$3.500/gal');
-  await see(/fuel only, in US dollars/);
+  await openWorking();
+  await see('2 sessions, 80.0 kWh added × $0.15/kWh');
+  await see('1,050 ÷ 30 MPG');
+  await see('$35.00 − $12.00');
+  expect(screen.getAllByText(/./).at(-1)).toHaveTextContent('$52.50 − $12.00');
   expect(
-    screen.queryByText(
-      /Free by|not logged|Could not be read|another week|From Tessie/,
-    ),
+    screen.queryByText(/billed|Not counted|stand-in|In miles/i),
   ).toBeNull();
 
   const logged = (days, starting_odometer) =>
@@ -80,31 +155,153 @@ test('the working shows the lines that apply, and no others', async () => {
   phone.setConnected(false);
   phone.setConnected(true);
   for (const line of [
-    'Free by Tessie’s word',
+    'Tessie billed $0',
+    /^1 session, 40\.0 kWh\. If you paid/,
     '200 mi not logged',
     '1 record',
-    'Priced from another week',
+    'At a stand-in price',
   ]) {
     await see(line);
   }
+  await tap('See what is not counted');
+  await gone('How this was worked out');
 });
 
-test('a new region shows dashes with the reason until its prices are there', async () => {
+test('in kilometres the working shows the conversion', async () => {
   await phone.connect(history());
-  phone.providers.prices = flatPrices(3);
+  await tap('Settings');
+  await tap('Kilometers');
+  await tap('Back');
+  await openWorking();
+  expect(await see('300 mi × 1.609344 = 482.8 km')).toBeOnTheScreen();
+});
+
+test('the weekly table on screen gives every car’s gas cost to the cent, and so does its copy', async () => {
+  const places = [LOS_ANGELES, AUSTIN, DENVER];
+  const starts = Array.from(
+    { length: 10 },
+    (_, trip) => NOW - (trip + 1) * 3 * DAY,
+  );
+  phone.providers.prices = region =>
+    flatPrices(0)().map(([week], index) => [
+      week,
+      (3001 + ((index * 137 + region.charCodeAt(2) * 61) % 1999)) / 1000,
+    ]);
+  await phone.connect({
+    charges: starts.map((start, trip) => charge(start, 40, places[trip % 3])),
+    drives: starts.map((start, trip) =>
+      drive(start + 3 * HOUR, (412345 + trip * 37719) / 1000, { hours: 9 }),
+    ),
+  });
+  await tab('Savings');
+  const cars = (await screen.findAllByLabelText(/MPG, gas cost/)).map(row =>
+    row.props.accessibilityLabel.match(/([\d.]+) MPG, gas cost \$([\d,.]+),/),
+  );
+  await tap(/^How this was worked out/);
+  await tap('See it week by week');
+  const shown = (await screen.findAllByLabelText(/^Week of/)).map(row =>
+    within(row)
+      .getAllByText(/^\$?[\d,.]+$/)
+      .map(cell => cell.props.children.replace(/[$,]/g, '')),
+  );
+  await tap('Copy for a spreadsheet');
+  const [[text]] = Clipboard.setString.mock.calls;
+  const copied = text
+    .split('\n')
+    .slice(1)
+    .map(line => line.split('\t').slice(2));
+
+  expect([cars.length, shown.length]).toEqual([5, 10]);
+  for (const rows of [shown, copied]) {
+    const total = rows.reduce(
+      (sum, [miles, price]) => sum.plus(Big(miles).times(price)),
+      Big(0),
+    );
+    expect(cars.map(([, mpg]) => total.div(mpg).toFixed(2))).toEqual(
+      cars.map(([, , gas]) => gas.replace(',', '')),
+    );
+  }
+});
+
+test('Automatic says where it is now, and another region works at once offline', async () => {
+  phone.providers.prices = regionalPrices({ SCA: 5, Y44HO: 3 });
+  await phone.connect(history());
   phone.setConnected(false);
   await tab('Savings');
   await tap('Settings');
-  await tap('Fuel region, California (suggested)');
+  await tap('Fuel region, Automatic, now California');
+  await screen.findByLabelText(/^Automatic, .* Now: California$/);
   await tap('Houston');
   await screen.findByLabelText('Fuel region, Houston');
   await tap('Back');
-  await see(/not downloaded yet/);
-  await screen.findByLabelText('SUV, 30 MPG, gas cost —, savings —');
-  phone.setConnected(true);
   expect(
     await screen.findByLabelText(/^SUV, 30 MPG, gas cost \$30\.00/),
   ).toBeOnTheScreen();
+});
+
+test('a new grade shows dashes with the reason, under one Retry, until its prices are there', async () => {
+  await phone.connect(history());
+  phone.setConnected(false);
+  await tab('Savings');
+  await tap('Settings');
+  await tap('Premium');
+  await tap('Back');
+  await see(/not downloaded yet/);
+  await screen.findByLabelText('SUV, 30 MPG, gas cost —, savings —');
+  expect(screen.queryAllByText('Retry').length).toBeLessThan(2);
+  phone.setConnected(true);
+  expect(
+    await screen.findByLabelText(/^SUV, 30 MPG, gas cost \$35\.00/),
+  ).toBeOnTheScreen();
+});
+
+test('an unread stretch is marked in the gas column and the chart, and nothing is said to load', async () => {
+  await phone.connect({ ...history(), charges: [charge(daysAgo(300), 40)] });
+  phone.clock.time += 200 * DAY;
+  const isOld = query => Number(query.from) * 1000 < NOW + 60 * DAY;
+  phone.providers.intercept = ({ provider, query }) =>
+    provider === 'tessie' && isOld(query) && 500;
+  await phone.launch();
+  await tap('1Y');
+  await tab('Savings');
+  await screen.findByLabelText('SUV, 30 MPG, gas so far $35.00, savings —');
+  await see('Savings appear once this period is complete.');
+  await syncEnds();
+  expect(screen.queryByText(/loading/i)).toBeNull();
+  for (let step = 0; step < 6; step++) {
+    await tap('Earlier month of EV cost');
+  }
+  await see('July 2026, not fully read');
+});
+
+test('a figure from before today says through which day it runs', async () => {
+  await phone.connect(history());
+  phone.setConnected(false);
+  phone.clock.time += 3 * DAY;
+  await phone.launch();
+  await tab('Savings');
+  await see('Runs through Jun 30, 2026.');
+  expect(await see(/^July 2026 .*not fully read$/)).toBeOnTheScreen();
+});
+
+test('a short range of dates says that charging just outside it is not counted', () => {
+  const noteFor = (name, days) =>
+    shortRangeNote({ name, range: { from: NOW, to: NOW + days * DAY } });
+  expect(noteFor('dates', 31)).toMatch(/just outside/);
+  expect([noteFor('dates', 365), noteFor('forever', 3)]).toEqual([null, null]);
+});
+
+test.each([
+  [900000, ['$0', '$2,000', '$4,000', '$6,000', '$8,000']],
+  [1000000, ['$0', '$2k', '$4k', '$6k', '$8k', '$10k']],
+])('an axis up to %d cents is in one style', (highest, labels) => {
+  const { amountTicks } = chartGeometry({
+    months: [{ month: '2026-06' }],
+    series: [{ values: [highest] }],
+    width: 320,
+    selected: 0,
+  });
+  expect(amountTicks.map(tick => tick.label)).toEqual(labels);
 });
 
 test.each([

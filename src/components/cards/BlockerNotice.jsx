@@ -1,38 +1,54 @@
 import { useNavigation } from '@react-navigation/native';
+import Caption from '@/components/common/Caption';
 import Notice from '@/components/common/Notice';
 import { BLOCKER_REASONS } from '@/config/wording';
 import { useRetryActions, useSyncStatus } from '@/hooks/sync/useSync';
 
-/** Why a report has dashes, and what to do. A refused key shows above every tab instead. */
+const ICON = 'gas-station-outline';
+
+// The notice above every tab gives the cause and the next step of these.
+const IN_BRIEF = {
+  'key-refused': 'Savings need a working EIA key.',
+  'history-loading': 'Savings appear once this period is complete.',
+};
+
+/** Why a report has dashes, and what to do, unless the notice above says that. */
 export default function BlockerNotice({ blocker }) {
   const navigation = useNavigation();
-  const { fuelProblem } = useSyncStatus();
+  const { fuelProblem, problem, running, isConnected } = useSyncStatus();
   const retry = useRetryActions();
-  const actions = {
-    'no-key': { 'Add key': () => navigation.navigate('Keys') },
-    'no-prices': retry,
-    'outside-us': { 'Pick region': () => navigation.navigate('FuelRegion') },
-    'history-loading': retry,
-  }[blocker];
+  const syncIsExplained = running || !isConnected || Boolean(problem);
 
-  if (actions) {
+  if (blocker in IN_BRIEF) {
+    return <Caption>{IN_BRIEF[blocker]}</Caption>;
+  }
+  if (blocker === 'no-prices' && syncIsExplained) {
+    return (
+      <Caption>
+        {running && isConnected
+          ? 'Loading pump prices.'
+          : BLOCKER_REASONS[blocker]}
+      </Caption>
+    );
+  }
+  if (blocker !== null) {
+    const actions = {
+      'no-key': { 'Add key': () => navigation.navigate('Keys') },
+      'no-prices': retry,
+      'outside-us': { 'Pick region': () => navigation.navigate('FuelRegion') },
+    };
     return (
       <Notice
-        icon="gas-station-outline"
-        actions={actions}
+        icon={ICON}
+        actions={actions[blocker]}
         detail={blocker === 'no-prices' && fuelProblem?.message}
       >
         {BLOCKER_REASONS[blocker]}
       </Notice>
     );
   }
-  // Being offline has its own banner, and the stored prices serve meanwhile.
-  return blocker === null && fuelProblem && fuelProblem.kind !== 'offline' ? (
-    <Notice
-      icon="gas-station-outline"
-      actions={retry}
-      detail={fuelProblem.message}
-    >
+  return fuelProblem && !syncIsExplained ? (
+    <Notice icon={ICON} actions={retry} detail={fuelProblem.message}>
       Using stored pump prices.
     </Notice>
   ) : null;

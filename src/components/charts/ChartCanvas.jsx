@@ -1,14 +1,9 @@
-import {
-  Canvas,
-  Circle,
-  DashPathEffect,
-  Group,
-  Line,
-  Path,
-} from '@shopify/react-native-skia';
+import { Canvas, DashPathEffect, Path } from '@shopify/react-native-skia';
+import { Fragment } from 'react';
 import { useTheme } from 'react-native-paper';
 import { AXIS_WIDTH, PLOT_HEIGHT } from './chartGeometry';
 
+const RULE = { style: 'stroke', strokeWidth: 1 };
 const STROKE = { style: 'stroke', strokeWidth: 2, strokeJoin: 'round' };
 
 export default function ChartCanvas({
@@ -16,40 +11,32 @@ export default function ChartCanvas({
   width,
 }) {
   const { colors } = useTheme();
+  const across = ticks =>
+    ticks.map(({ y }) => `M${AXIS_WIDTH},${y}H${width}`).join('');
+  const zero = across(amountTicks.filter(({ cents }) => cents === 0));
   return (
     <Canvas style={{ width, height: PLOT_HEIGHT }}>
-      {amountTicks.map(({ cents, y }) => (
-        <Line
-          key={cents}
-          p1={{ x: AXIS_WIDTH, y }}
-          p2={{ x: width, y }}
-          color={cents === 0 ? colors.outline : colors.outlineVariant}
-          strokeWidth={1}
-        />
-      ))}
-      <Line
-        p1={{ x: selectedX, y: 0 }}
-        p2={{ x: selectedX, y: PLOT_HEIGHT }}
-        color={colors.outline}
-        strokeWidth={1}
+      <Path
+        path={across(amountTicks)}
+        color={colors.outlineVariant}
+        {...RULE}
       />
-      {lines.map(({ key, color, solid, dashed, dots }) => (
-        <Group key={key}>
+      <Path
+        path={`${zero}M${selectedX},0V${PLOT_HEIGHT}`}
+        color={colors.outline}
+        {...RULE}
+      />
+      {lines.map(({ key, color, solid, dashed, dots, holes }) => (
+        <Fragment key={key}>
           {solid && <Path path={solid} color={color} {...STROKE} />}
           {dashed && (
             <Path path={dashed} color={color} {...STROKE}>
               <DashPathEffect intervals={[4, 4]} />
             </Path>
           )}
-          {dots.map(({ index, cx, cy, hollow }) => (
-            <Group key={index}>
-              <Circle cx={cx} cy={cy} r={hollow ? 4.5 : 3} color={color} />
-              {hollow && (
-                <Circle cx={cx} cy={cy} r={2.5} color={colors.surface} />
-              )}
-            </Group>
-          ))}
-        </Group>
+          <Path path={dots} color={color} />
+          {holes !== '' && <Path path={holes} color={colors.surface} />}
+        </Fragment>
       ))}
     </Canvas>
   );

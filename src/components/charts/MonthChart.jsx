@@ -1,43 +1,42 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
+import { Text as PlainText, StyleSheet, View } from 'react-native';
+import { Text, useTheme } from 'react-native-paper';
 import Caption from '@/components/common/Caption';
 import Dollars from '@/components/common/Dollars';
 import FailSafe from '@/components/common/FailSafe';
 import Stepper from '@/components/common/Stepper';
-import {
-  axisDollars,
-  dollars,
-  monthName,
-  monthTitle,
-  shortMonth,
-} from '@/utils/format';
+import { dollars, monthName, monthTitle, shortMonth } from '@/utils/format';
 import ChartCanvas from './ChartCanvas';
 import { AXIS_WIDTH, chartGeometry, PLOT_HEIGHT } from './chartGeometry';
 
 const LABEL_WIDTH = 56;
 const LABEL_HEIGHT = 16;
 
+const titleOf = month =>
+  monthTitle(month) + (month.incomplete ? ', not fully read' : '');
+
 function Axes({ geometry: { amountTicks, monthTicks } }) {
+  const { colors, fonts } = useTheme();
+  const ink = [fonts.bodySmall, { color: colors.onSurfaceVariant }];
   return (
     <>
-      {amountTicks.map(({ cents, y }) => (
-        <Caption
-          key={cents}
+      {amountTicks.map(({ label, y }, index) => (
+        <PlainText
+          key={index}
           maxFontSizeMultiplier={1.1}
-          style={[styles.amount, { top: y - LABEL_HEIGHT / 2 }]}
+          style={[ink, styles.amount, { top: y - LABEL_HEIGHT / 2 }]}
         >
-          {axisDollars(cents)}
-        </Caption>
+          {label}
+        </PlainText>
       ))}
-      {monthTicks.map(({ month, x }) => (
-        <Caption
-          key={month}
+      {monthTicks.map(({ month, x }, index) => (
+        <PlainText
+          key={index}
           maxFontSizeMultiplier={1.1}
-          style={[styles.month, { left: x - LABEL_WIDTH / 2 }]}
+          style={[ink, styles.month, { left: x - LABEL_WIDTH / 2 }]}
         >
           {shortMonth(month)}
-        </Caption>
+        </PlainText>
       ))}
     </>
   );
@@ -73,7 +72,7 @@ function Chart({ name, months, series }) {
         accessible
         accessibilityRole="adjustable"
         accessibilityLabel={`${name}, ${monthName(months[0].month)} to ${monthName(months[last].month)}`}
-        aria-valuetext={`${monthTitle(months[selected])}: ${spoken}`}
+        aria-valuetext={`${titleOf(months[selected])}: ${spoken}`}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
         onAccessibilityAction={event =>
           select(
@@ -104,7 +103,7 @@ function Chart({ name, months, series }) {
         onLater={selected < last ? () => select(selected + 1) : undefined}
       >
         <Text variant="titleSmall" style={styles.centred}>
-          {monthTitle(months[selected])}
+          {titleOf(months[selected])}
         </Text>
       </Stepper>
       {series.map(({ key, label, color, values }) => (

@@ -1,4 +1,5 @@
 import { extent, minIndex, range } from 'd3-array';
+import { format } from 'd3-format';
 import { scaleLinear } from 'd3-scale';
 import { line } from 'd3-shape';
 
@@ -10,16 +11,19 @@ const MONTH_LABEL_ROOM = 64;
 const MOST_MONTHS_WITH_DOTS = 14;
 // An axis in cents would otherwise collapse when every month is zero.
 const SMALLEST_SPAN_CENTS = 400;
+const SHORT_AMOUNTS_FROM_CENTS = 1e6;
 
-const toPath = line().defined(Boolean);
+const toPath = line().defined(Boolean).digits(1);
+
+const isOpen = month => month.partial || month.incomplete;
 
 function strokesOf(points, months) {
   const solid = toPath(
-    points.map((point, index) => !months[index].partial && point),
+    points.map((point, index) => !isOpen(months[index]) && point),
   );
   const dashed = toPath(
     points.flatMap((point, index) =>
-      index > 0 && (months[index].partial || months[index - 1].partial)
+      index > 0 && (isOpen(months[index]) || isOpen(months[index - 1]))
         ? [points[index - 1], point, null]
         : [],
     ),
@@ -27,7 +31,40 @@ function strokesOf(points, months) {
   return { solid, dashed };
 }
 
-/** Where everything goes, for at least one month. Lines into a partial month are dashed. */
+// One path holds all of a line's dots: an element for each is slow to draw.
+const circles = (points, radius) =>
+  points
+    .map(
+      ([x, y]) =>
+        `M${x - radius},${y}a${radius},${radius} 0 1 0 ${2 * radius},0a${radius},${radius} 0 1 0 ${-2 * radius},0`,
+    )
+    .join('');
+
+function dotsOf(points, months, selected) {
+  const hollow = points.filter((_, index) => isOpen(months[index]));
+  const filled =
+    months.length <= MOST_MONTHS_WITH_DOTS ? points : [points[selected]];
+  return {
+    dots: circles(filled, 3) + circles(hollow, 4.5),
+    holes: circles(hollow, 2.5),
+  };
+}
+
+/** All of an axis in one style: in full, or in thousands once any amount needs it. */
+function amountTicksOf(y) {
+  const ticks = y.ticks(5);
+  const isShort = ticks.some(
+    cents => Math.abs(cents) >= SHORT_AMOUNTS_FROM_CENTS,
+  );
+  const write = format(isShort ? '$,~s' : '$,~f');
+  return ticks.map(cents => ({
+    cents,
+    label: write(cents / 100),
+    y: y(cents),
+  }));
+}
+
+/** Where everything goes, for at least one month. Lines into a partial or incomplete month are dashed. */
 export function chartGeometry({ months, series, width, selected }) {
   const [lowest, highest] = extent([
     0,
@@ -51,27 +88,19 @@ export function chartGeometry({ months, series, width, selected }) {
     selectedX: x(selected),
     monthAt: touchX =>
       minIndex(months, (_, index) => Math.abs(x(index) - touchX)),
-    amountTicks: y.ticks(5).map(cents => ({ cents, y: y(cents) })),
+    amountTicks: amountTicksOf(y),
     monthTicks: range(months.length - 1, -1, -labelStep).map(index => ({
       month: months[index].month,
       x: x(index),
     })),
     lines: series.map(({ key, color, values }) => {
       const points = values.map((cents, index) => [x(index), y(cents)]);
-      const dots = points
-        .map(([cx, cy], index) => ({
-          cx,
-          cy,
-          index,
-          hollow: months[index].partial,
-        }))
-        .filter(
-          dot =>
-            dot.hollow ||
-            dot.index === selected ||
-            months.length <= MOST_MONTHS_WITH_DOTS,
-        );
-      return { key, color, dots, ...strokesOf(points, months) };
+      return {
+        key,
+        color,
+        ...strokesOf(points, months),
+        ...dotsOf(points, months, selected),
+      };
     }),
   };
 }

@@ -42,7 +42,6 @@ export function compareCars(cars, { months, miles, gas, comparable }) {
       );
     return {
       ...car,
-      gallons: miles / car.mpg,
       gasCents,
       centsPerMile: centsPerMile(gasCents, miles),
       savingsCents: cumulativeCents && (cumulativeCents.at(-1) ?? 0),

@@ -1,4 +1,6 @@
 import useStoredData from '@/hooks/common/useStoredData';
+import { useVehicleChoice } from '@/hooks/view/useView';
+import { regionNames } from '@/utils/savingsWords';
 
 // A report names its own period, so the last one stays up while another is read.
 export const useSavings = (vin, period) =>
@@ -8,3 +10,12 @@ export const useSavings = (vin, period) =>
 
 export const useWorking = (vin, period) =>
   useStoredData([vin, period], ({ reports }) => reports.working(vin, period));
+
+/** In words, where Automatic prices the tracked vehicles now. Empty until it is read. */
+export function useRegionsNow() {
+  const vins = useVehicleChoice().vehicles.map(vehicle => vehicle.vin);
+  const { data = [] } = useStoredData([vins], ({ reports }) =>
+    Promise.all(vins.map(reports.regionNow)),
+  );
+  return regionNames([...new Set(data)]);
+}

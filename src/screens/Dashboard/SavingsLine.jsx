@@ -1,24 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
-import { extent } from 'd3-array';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text, TouchableRipple, useTheme } from 'react-native-paper';
+import { Icon, TouchableRipple, useTheme } from 'react-native-paper';
 import Panel from '@/components/cards/Panel';
 import Caption from '@/components/common/Caption';
 import Dollars from '@/components/common/Dollars';
 import { GAP, GUTTER } from '@/config/theme';
+import { useUnits } from '@/hooks/storage/useOverview';
+import { quotedCar, savingsNotes } from '@/utils/savingsWords';
 
-function nameOf(cars) {
-  if (cars.length === 0) {
-    return 'gas: add a car to compare';
-  }
-  return cars.length === 1 ? cars[0].label : `your ${cars.length} gas cars`;
-}
-
-/** The cars are alternatives, so this gives the least and the most saved, never a sum. */
-export default function SavingsLine({ cars }) {
+export default function SavingsLine({ report }) {
   const { colors } = useTheme();
   const navigation = useNavigation();
-  const [least = null, most = null] = extent(cars, car => car.savingsCents);
+  const units = useUnits();
+  const car = quotedCar(report);
+  const cents = car?.savingsCents ?? null;
+  const notes = cents === null ? [] : savingsNotes(report, units);
   return (
     <Panel flush>
       <TouchableRipple
@@ -28,12 +24,13 @@ export default function SavingsLine({ cars }) {
         <View style={styles.row}>
           <Icon source="piggy-bank-outline" size={24} color={colors.primary} />
           <View style={styles.words}>
-            <Caption>Savings against {nameOf(cars)}</Caption>
-            <Text variant="titleMedium">
-              <Dollars variant="titleMedium" cents={least} />
-              {least !== most && ' to '}
-              {least !== most && <Dollars variant="titleMedium" cents={most} />}
-            </Text>
+            <Caption>
+              {car
+                ? `Savings against ${car.label}, ${car.mpg} MPG`
+                : 'Savings against gas: add a car to compare'}
+            </Caption>
+            <Dollars variant="titleMedium" cents={cents} />
+            {notes.length > 0 && <Caption>{notes.join(' ')}</Caption>}
           </View>
           <Icon source="chevron-right" size={20} color={colors.outline} />
         </View>

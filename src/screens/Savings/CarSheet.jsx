@@ -1,6 +1,8 @@
+import { useState } from 'react';
 import { useTheme } from 'react-native-paper';
 import { useController } from 'react-hook-form';
 import ActionButton from '@/components/common/ActionButton';
+import ConfirmDialog from '@/components/common/ConfirmDialog';
 import FormButtons from '@/components/common/FormButtons';
 import FormField from '@/components/common/FormField';
 import RadioGroup from '@/components/common/RadioGroup';
@@ -13,6 +15,7 @@ import { carSchema } from '@/utils/schemas';
 export default function CarSheet({ slot, car, onClose }) {
   const { colors } = useTheme();
   const { saveCar, deleteCar } = useComparisonEdits();
+  const [isAsking, setIsAsking] = useState(false);
   const form = useSchemaForm({
     schema: carSchema,
     defaultValues: {
@@ -46,10 +49,23 @@ export default function CarSheet({ slot, car, onClose }) {
         <ActionButton
           mode="text"
           textColor={colors.error}
-          onPress={() => form.perform(() => deleteCar(slot).then(onClose))}
+          onPress={() => setIsAsking(true)}
         >
           Delete car
         </ActionButton>
+      )}
+      {car && isAsking && (
+        <ConfirmDialog
+          title={`Delete ${car.label}?`}
+          confirmLabel="Delete"
+          onCancel={() => setIsAsking(false)}
+          onConfirm={() => {
+            setIsAsking(false);
+            form.perform(() => deleteCar(slot).then(onClose));
+          }}
+        >
+          It leaves the comparison. Your driving and charging stay as they are.
+        </ConfirmDialog>
       )}
     </Sheet>
   );

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { useTheme } from 'react-native-paper';
 import BlockerNotice from '@/components/cards/BlockerNotice';
-import CostCard from '@/components/cards/CostCard';
 import Panel from '@/components/cards/Panel';
 import MonthChart from '@/components/charts/MonthChart';
 import ListRow from '@/components/common/ListRow';
@@ -11,41 +10,42 @@ import RefreshingColumn from '@/components/layout/RefreshingColumn';
 import TabPage from '@/components/layout/TabPage';
 import { useSavings } from '@/hooks/savings/useReports';
 import { usePeriodChoice, useVehicleChoice } from '@/hooks/view/useView';
-import { seriesName } from '@/utils/format';
+import { regionNames } from '@/utils/savingsWords';
+import SavingsCard from './SavingsCard';
 import SavingsTable from './SavingsTable';
 
-// Memoised, so the charts are not redrawn while another period is being read.
-const Report = memo(({ report }) => {
+const Details = memo(({ report }) => {
   const { colors } = useTheme();
   const navigation = useNavigation();
-  const { months, cars } = report;
+  // Chosen dates may run on into months that have nothing to chart yet.
+  const months = report.period.openEnded
+    ? report.months
+    : report.months.filter(month => !month.isFuture);
   const cost = {
     key: 'ev',
     label: 'Charging cost',
     color: colors.primary,
     values: months.map(month => month.evCents),
   };
-  const savings = cars
+  const savings = report.cars
     .filter(car => car.cumulativeCents)
     .map(car => ({
       key: car.slot,
       label: car.label,
       color: colors.series[car.slot - 1],
-      values: car.cumulativeCents,
+      values: car.cumulativeCents.slice(0, months.length),
     }));
   return (
     <>
-      <CostCard report={report} />
-      <BlockerNotice blocker={report.blocker} />
       <Panel title="EV cost by month">
         <MonthChart name="EV cost" months={months} series={[cost]} />
       </Panel>
-      <SavingsTable cars={cars} />
+      <SavingsTable report={report} />
       <Panel flush>
         <ListRow
           icon="calculator-variant-outline"
           title="How this was worked out"
-          detail={`Pump prices: ${seriesName(report.series)}`}
+          detail={`Pump prices: ${regionNames(report.regions)}`}
           onPress={() => navigation.navigate('Working')}
         />
       </Panel>
@@ -62,7 +62,21 @@ const Report = memo(({ report }) => {
   );
 });
 
-function VehicleSavings({ vin }) {
+// Memoised, so nothing is redrawn while another period is being read.
+const Report = memo(({ report }) => {
+  // The figure is drawn first, and the charts and table follow it.
+  const detailed = useDeferredValue(report, null);
+  return (
+    <>
+      <SavingsCard report={report} />
+      <BlockerNotice blocker={report.blocker} />
+      {detailed && <Details report={detailed} />}
+    </>
+  );
+});
+
+function VehicleSavings() {
+  const { vin } = useVehicleChoice().vehicle;
   const savings = useSavings(vin, usePeriodChoice().period);
   return (
     <WhenRead read={savings}>{report => <Report report={report} />}</WhenRead>
@@ -70,11 +84,10 @@ function VehicleSavings({ vin }) {
 }
 
 export default function CostsAndSavings() {
-  const { vin } = useVehicleChoice().vehicle;
   return (
     <TabPage title="Costs & Savings">
       <RefreshingColumn>
-        <VehicleSavings vin={vin} />
+        <VehicleSavings />
       </RefreshingColumn>
     </TabPage>
   );

@@ -25,15 +25,19 @@ function Columns({ name, gas, savings }) {
   );
 }
 
-export default function SavingsTable({ cars }) {
+export default function SavingsTable({ report: { cars, complete } }) {
   const { colors } = useTheme();
   const navigation = useNavigation();
   const units = useUnits();
+  const emptySlot = COMPARISON_SLOTS.find(slot =>
+    cars.every(car => car.slot !== slot),
+  );
+  const gasHeading = complete ? 'Gas cost' : 'Gas so far';
   return (
     <Panel flush title="The same driving on gas">
       {cars.length > 0 && (
         <Columns
-          gas={<Caption>Gas cost</Caption>}
+          gas={<Caption>{gasHeading}</Caption>}
           savings={<Caption>Savings</Caption>}
         />
       )}
@@ -42,7 +46,7 @@ export default function SavingsTable({ cars }) {
           <Divider />
           <TouchableRipple
             accessibilityRole="button"
-            accessibilityLabel={`${car.label}, ${car.mpg} MPG, gas cost ${dollars(car.gasCents)}, savings ${dollars(car.savingsCents)}`}
+            accessibilityLabel={`${car.label}, ${car.mpg} MPG, ${gasHeading.toLowerCase()} ${dollars(car.gasCents)}, savings ${dollars(car.savingsCents)}`}
             accessibilityHint="Edits this car"
             onPress={() =>
               navigation.navigate('ComparisonSet', { slot: car.slot })
@@ -70,11 +74,13 @@ export default function SavingsTable({ cars }) {
           </TouchableRipple>
         </View>
       ))}
-      {cars.length < COMPARISON_SLOTS.length && (
+      {emptySlot !== undefined && (
         <ListRow
           icon="plus"
           title="Add car"
-          onPress={() => navigation.navigate('ComparisonSet')}
+          onPress={() =>
+            navigation.navigate('ComparisonSet', { slot: emptySlot })
+          }
         />
       )}
     </Panel>

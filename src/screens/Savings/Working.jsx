@@ -1,5 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import Panel from '@/components/cards/Panel';
+import ActionButton from '@/components/common/ActionButton';
 import Caption from '@/components/common/Caption';
+import Dollars from '@/components/common/Dollars';
 import FactLine from '@/components/common/FactLine';
 import WhenRead from '@/components/common/WhenRead';
 import StackPage from '@/components/layout/StackPage';
@@ -8,35 +11,44 @@ import { useWorking } from '@/hooks/savings/useReports';
 import { useSettings, useUnits } from '@/hooks/storage/useOverview';
 import { usePeriodChoice, useVehicleChoice } from '@/hooks/view/useView';
 import * as show from '@/utils/format';
+import {
+  exactNumber,
+  odometerCovered,
+  regionNames,
+  shortRangeNote,
+  workingScope,
+} from '@/utils/savingsWords';
 
 const ORIGIN_LABELS = {
   override: 'Costs that you typed',
   rate: 'At your rates',
-  source: 'From Tessie',
+  source: 'Billed through Tessie',
+  free: 'Tessie billed $0',
   estimated: 'Estimated',
 };
 
 function Driving({ working }) {
   const units = useUnits();
+  const { miles } = working;
   return (
     <Panel title="Driving">
       <FactLine
-        label="Distance"
-        value={show.distance(working.miles, units)}
+        label={working.complete ? 'Distance' : 'Distance so far'}
+        value={show.distance(miles, units)}
         note={show.counted(working.drives, 'drive')}
       />
-      {working.unloggedMiles > 0 && (
+      {units === 'km' && (
         <FactLine
-          label="Odometer gaps"
-          value={`${show.wholeDistance(working.unloggedMiles, units)} not logged`}
-          note="No drive covers this distance, so no gas is counted for it."
+          label="In miles, as MPG needs"
+          value={`${exactNumber(miles)} mi`}
+          note={`${exactNumber(miles)} mi × ${show.KM_PER_MILE} = ${show.distance(miles, units)}`}
         />
       )}
-      {working.skipped > 0 && (
+      {working.uncoveredOdometerMi !== null && (
         <FactLine
-          label="Could not be read"
-          value={show.counted(working.skipped, 'record')}
-          note="Tessie sent these malformed. An earlier good copy still counts."
+          label="Of the odometer"
+          value={odometerCovered(working, units)}
+          note="Tessie has no drives for the rest, so it saves nothing here."
         />
       )}
     </Panel>
@@ -44,68 +56,157 @@ function Driving({ working }) {
 }
 
 function Charging({ working }) {
-  const { defaultKwhPrice } = useSettings();
+  const { defaultKwhPrice, fastKwhPrice } = useSettings();
+  const fast =
+    fastKwhPrice === null
+      ? ''
+      : `, or ${show.kwhPrice(fastKwhPrice)} when fast charging`;
+  const endings = {
+    estimated: ` added × ${show.kwhPrice(defaultKwhPrice)}${fast}`,
+    free: '. If you paid, type the cost on the session.',
+  };
   const lines = Object.keys(ORIGIN_LABELS).flatMap(name =>
     working.origins.filter(({ origin }) => origin === name),
   );
-  const basis = origin =>
-    origin === 'estimated'
-      ? `, energy added × ${show.kwhPrice(defaultKwhPrice)}`
-      : '';
   return (
     <Panel title="Charging">
-      {lines.map(({ origin, sessions, cents }) => (
+      {lines.map(({ origin, sessions, cents, kwh }) => (
         <FactLine
           key={origin}
           label={ORIGIN_LABELS[origin]}
           value={show.dollars(cents)}
-          note={show.counted(sessions, 'session') + basis(origin)}
+          note={`${show.counted(sessions, 'session')}, ${show.energy(kwh)}${endings[origin] ?? ''}`}
         />
       ))}
-      {working.freeSessions > 0 && (
-        <FactLine
-          label="Free by Tessie’s word"
-          value={show.counted(working.freeSessions, 'session')}
-          note="Supercharging that Tessie bills at $0. If you paid, override its cost."
-        />
-      )}
       <FactLine
-        label="EV cost"
+        label={working.complete ? 'Charging cost' : 'Charging cost so far'}
         value={show.dollars(working.evCents)}
-        note="Each session is rounded to the cent, then added."
+        note={[
+          'Each session is rounded to the cent, then added.',
+          shortRangeNote(working.period),
+        ]
+          .filter(Boolean)
+          .join(' ')}
       />
     </Panel>
   );
 }
 
-function Gas({ working }) {
+function NotCounted({ working }) {
+  const navigation = useNavigation();
   const units = useUnits();
+  const { leftOut, unloggedMiles, unloggedCharges, skipped } = working;
+  const hasList = leftOut > 0 || unloggedMiles > 0 || unloggedCharges > 0;
+  if (!hasList && skipped === 0) {
+    return null;
+  }
   return (
-    <Panel title="Gas">
-      <FactLine label="Pump prices" value={show.seriesName(working.series)} />
-      {working.blocker && <Caption>{BLOCKER_REASONS[working.blocker]}</Caption>}
-      {working.averagePumpPrice !== null && (
+    <Panel title="Not counted">
+      {unloggedMiles > 0 && (
         <FactLine
-          label="Average pump price"
-          value={show.pumpPrice(working.averagePumpPrice)}
-          note="Each drive takes its own week’s price. This is their average by distance, rounded."
+          label="Driving"
+          value={`${show.wholeDistance(unloggedMiles, units)} not logged`}
+          note="The odometer moved with no drive, so no gas is counted for it."
         />
       )}
-      {working.substitutedMiles > 0 && (
+      {unloggedCharges > 0 && (
         <FactLine
-          label="Priced from another week"
-          value={show.distance(working.substitutedMiles, units)}
-          note="Its own week has no price yet, so the nearest earlier one is used, or else the next."
+          label="Charging"
+          value={`${show.counted(unloggedCharges, 'charge')} not logged`}
+          note="The battery rose with no session, so the savings are too high."
         />
       )}
-      {working.cars.map(car => (
+      {leftOut > 0 && (
+        <FactLine label="Left out" value={show.counted(leftOut, 'record')} />
+      )}
+      {skipped > 0 && (
         <FactLine
-          key={car.slot}
-          label={car.label}
-          value={show.dollars(car.gasCents)}
-          note={`${show.distance(working.miles, 'mi')} ÷ ${car.mpg} MPG = ${show.gallons(car.gallons)}`}
+          label="Could not be read"
+          value={show.counted(skipped, 'record')}
+          note="Tessie sent these garbled. An earlier good copy still counts."
         />
-      ))}
+      )}
+      {hasList && (
+        <ActionButton
+          mode="outlined"
+          onPress={() => navigation.navigate('LeftOut')}
+        >
+          See what is not counted
+        </ActionButton>
+      )}
+    </Panel>
+  );
+}
+
+function Gas({ working }) {
+  const navigation = useNavigation();
+  const units = useUnits();
+  const { milesTimesPrice, substitutedMiles, staleMiles } = working;
+  const stale =
+    staleMiles > 0
+      ? ` For ${show.distance(staleMiles, units)} it is over three weeks old.`
+      : '';
+  return (
+    <Panel title={working.complete ? 'Gas' : 'Gas so far'}>
+      <FactLine
+        label={`Pump prices, ${working.grade}`}
+        value={regionNames(working.regions)}
+      />
+      {substitutedMiles > 0 && (
+        <FactLine
+          label="At a stand-in price"
+          value={show.distance(substitutedMiles, units)}
+          note={`A week with no price takes the nearest earlier one, or else the next, or else the US average.${stale}`}
+        />
+      )}
+      {milesTimesPrice !== null && (
+        <>
+          <FactLine
+            label="Miles × pump price"
+            value={exactNumber(milesTimesPrice)}
+            note="Each week’s miles at that week’s price, added up."
+          />
+          {working.cars.map(car => (
+            <FactLine
+              key={car.slot}
+              label={car.label}
+              value={show.dollars(car.gasCents)}
+              note={`${exactNumber(milesTimesPrice)} ÷ ${car.mpg} MPG`}
+            />
+          ))}
+        </>
+      )}
+      {working.weeks.length > 0 && (
+        <ActionButton
+          mode="outlined"
+          onPress={() => navigation.navigate('Weeks')}
+        >
+          See it week by week
+        </ActionButton>
+      )}
+    </Panel>
+  );
+}
+
+function Savings({ working: { blocker, cars, evCents } }) {
+  return (
+    <Panel title="Savings">
+      <Caption>
+        Gas less charging. This compares fuel only, in US dollars: not purchase
+        price, insurance or upkeep.
+      </Caption>
+      {blocker ? (
+        <Caption variant="bodyMedium">{BLOCKER_REASONS[blocker]}</Caption>
+      ) : (
+        cars.map(car => (
+          <FactLine
+            key={car.slot}
+            label={`Against ${car.label}`}
+            value={<Dollars cents={car.savingsCents} />}
+            note={`${show.dollars(car.gasCents)} − ${show.dollars(evCents)}`}
+          />
+        ))
+      )}
     </Panel>
   );
 }
@@ -119,15 +220,13 @@ export default function Working() {
         {working => (
           <>
             <Caption variant="bodyMedium">
-              {vehicle.displayName}, {show.dateRange(working.period.range)}
+              {workingScope(vehicle, working)}
             </Caption>
             <Driving working={working} />
             <Charging working={working} />
+            <NotCounted working={working} />
             <Gas working={working} />
-            <Caption>
-              Savings are gas cost less EV cost. This compares fuel only, in US
-              dollars: not purchase price, insurance or upkeep.
-            </Caption>
+            <Savings working={working} />
           </>
         )}
       </WhenRead>

@@ -5,8 +5,8 @@ import ChoiceRow from '@/components/common/ChoiceRow';
 import FailureText from '@/components/common/FailureText';
 import StackPage from '@/components/layout/StackPage';
 import { FUEL_REGIONS } from '@/config/fuelRegions';
-import { fuelSeries } from '@/engine/gas/regions';
 import useAction from '@/hooks/common/useAction';
+import { useRegionsNow } from '@/hooks/savings/useReports';
 import useSettingsEdits from '@/hooks/settings/useSettingsEdits';
 import { useSettings } from '@/hooks/storage/useOverview';
 
@@ -17,23 +17,22 @@ const CODES_BY_KIND = groups(
 
 export default function FuelRegion({ navigation }) {
   const settings = useSettings();
-  const { chooseFuel } = useSettingsEdits();
+  const { update } = useSettingsEdits();
   const { perform, busy, failure } = useAction();
-  const suggested =
-    FUEL_REGIONS[fuelSeries({ ...settings, fuelRegion: null }).region];
+  const regionsNow = useRegionsNow();
   const choice = fuelRegion => ({
     checked: settings.fuelRegion === fuelRegion,
     onPress: () =>
       busy ||
-      perform(() => chooseFuel({ fuelRegion }).then(() => navigation.goBack())),
+      perform(() => update({ fuelRegion }).then(() => navigation.goBack())),
   });
   return (
     <StackPage title="Fuel region">
       <FailureText>{failure}</FailureText>
       <Panel>
         <ChoiceRow
-          title={`Suggested: ${suggested.name}`}
-          detail="Follows where you charge most, worked out on this phone"
+          title="Automatic"
+          detail={`Each drive is priced where its car last charged.${regionsNow && ` Now: ${regionsNow}`}`}
           {...choice(null)}
         />
       </Panel>

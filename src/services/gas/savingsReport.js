@@ -22,7 +22,8 @@ import { readShortfalls } from '../counting/shortfalls';
 import { readCoverage, readPeriod } from '../periodReads';
 import { readGasPricing } from './gasPricing';
 
-async function readMonths(reader, { vin, now }, { period, complete }) {
+async function readMonths(reader, { vin, now }, periodRead) {
+  const { period, complete, throughDay, syncedThrough } = periodRead;
   const months = monthSpans(period.range, now);
   const edges = [period.range.from, ...months.map(month => month.to)];
   const costs = await readCostsInSpans(reader, vin, edges);
@@ -31,7 +32,9 @@ async function readMonths(reader, { vin, now }, { period, complete }) {
     month.sessions = costs[index][0];
     month.evCents = costs[index][1];
     month.estimatedCents = costs[index][2];
-    month.incomplete = !complete && !coverage.isComplete(month);
+    month.incomplete =
+      (throughDay !== null && month.to > syncedThrough) ||
+      (!complete && !coverage.isComplete(month));
   });
   return months;
 }
@@ -65,7 +68,6 @@ async function readReport(reader, request) {
     regions,
     grade: pricing.grade,
     series: { region: regions[0], grade: pricing.grade },
-    averagePumpPrice: null,
     blocker: noGas ?? noSavings,
     months,
     miles,

@@ -1,0 +1,116 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text, TouchableRipple, useTheme } from 'react-native-paper';
+import { CORNER, GUTTER, TOUCH_TARGET } from '@/config/theme';
+import { useUnits } from '@/hooks/storage/useOverview';
+import { dateRange, dollars, periodTitle } from '@/utils/format';
+import { quotedCar, savingsNotes } from '@/utils/savingsWords';
+import CarPicker from './CarPicker';
+
+// A loss is red, which cannot be read on green.
+const paletteFor = (cents, colors) =>
+  cents < 0
+    ? {
+        ground: colors.surface,
+        edge: colors.outlineVariant,
+        rule: colors.outlineVariant,
+        figure: colors.error,
+        ink: colors.onSurface,
+        muted: colors.onSurfaceVariant,
+      }
+    : {
+        ground: colors.hero,
+        edge: colors.hero,
+        rule: colors.secondary,
+        figure: colors.onHero,
+        ink: colors.onHero,
+        muted: colors.onHeroMuted,
+      };
+
+function sumBehind({ evCents, estimatedCents, complete }, car) {
+  const charging = `${dollars(evCents)} charging${complete ? '' : ' so far'}`;
+  const estimated =
+    estimatedCents > 0 ? ` (${dollars(estimatedCents)} estimated)` : '';
+  return car === null || car.savingsCents === null
+    ? charging + estimated
+    : `${dollars(car.gasCents)} gas − ${charging}${estimated}`;
+}
+
+/** The one figure to quote, with what it rests on and the car that it is against. */
+export default function SavingsCard({ report }) {
+  const units = useUnits();
+  const [isPicking, setIsPicking] = useState(false);
+  const car = quotedCar(report);
+  const cents = car?.savingsCents ?? null;
+  const palette = paletteFor(cents, useTheme().colors);
+  const ink = [styles.centred, { color: palette.ink }];
+  const muted = [styles.centred, { color: palette.muted }];
+  const notes = savingsNotes(report, units);
+  const against = car && `Against ${car.label}, ${car.mpg} MPG`;
+  return (
+    <View
+      style={[
+        styles.card,
+        { backgroundColor: palette.ground, borderColor: palette.edge },
+      ]}
+    >
+      <View accessible style={styles.total}>
+        <Text variant="bodyMedium" style={muted}>
+          Savings, {periodTitle(report.period)}
+        </Text>
+        <Text
+          variant="displaySmall"
+          maxFontSizeMultiplier={1.2}
+          style={{ color: palette.figure }}
+        >
+          {dollars(cents)}
+        </Text>
+        <Text variant="bodyMedium" style={ink}>
+          {sumBehind(report, car)}
+        </Text>
+        <Text variant="bodySmall" style={muted}>
+          {dateRange(report.period.range)}
+        </Text>
+        {notes.map(note => (
+          <Text key={note} variant="bodySmall" style={muted}>
+            {note}
+          </Text>
+        ))}
+      </View>
+      {car && (
+        <TouchableRipple
+          accessibilityRole="button"
+          accessibilityLabel={against}
+          accessibilityHint="Picks another car"
+          onPress={() => setIsPicking(true)}
+        >
+          <View style={[styles.against, { borderTopColor: palette.rule }]}>
+            <Text variant="titleSmall" style={ink}>
+              {against}
+            </Text>
+            <Icon source="chevron-down" size={20} color={palette.ink} />
+          </View>
+        </TouchableRipple>
+      )}
+      {isPicking && (
+        <CarPicker report={report} onClose={() => setIsPicking(false)} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: CORNER, borderWidth: 1, overflow: 'hidden' },
+  total: { alignItems: 'center', gap: 2, padding: GUTTER },
+  centred: { textAlign: 'center', flexShrink: 1 },
+  against: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 4,
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 6,
+    borderTopWidth: 1,
+  },
+});

@@ -1,0 +1,125 @@
+import Clipboard from '@react-native-clipboard/clipboard';
+import { memo, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { Divider, Text, useTheme } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import ActionButton from '@/components/common/ActionButton';
+import Caption from '@/components/common/Caption';
+import IconAction from '@/components/common/IconAction';
+import WhenRead from '@/components/common/WhenRead';
+import TitleBar from '@/components/layout/TitleBar';
+import { FUEL_REGIONS } from '@/config/fuelRegions';
+import { GAP, GUTTER } from '@/config/theme';
+import { useWorking } from '@/hooks/savings/useReports';
+import { usePeriodChoice, useVehicleChoice } from '@/hooks/view/useView';
+import { date } from '@/utils/format';
+import {
+  exactNumber,
+  exactPumpPrice,
+  weeksForSpreadsheet,
+  workingScope,
+} from '@/utils/savingsWords';
+
+const WeekRow = memo(({ week, region, miles, price }) => {
+  const cells = {
+    week: date(week),
+    region: FUEL_REGIONS[region].name,
+    miles: exactNumber(miles),
+    price: exactPumpPrice(price),
+  };
+  return (
+    <View
+      accessible
+      accessibilityLabel={`Week of ${cells.week}, ${cells.region}, ${cells.miles} mi at ${cells.price}`}
+      style={styles.row}
+    >
+      <View style={styles.week}>
+        <Text variant="bodyMedium">{cells.week}</Text>
+        <Caption>{cells.region}</Caption>
+      </View>
+      <Text variant="bodyMedium" style={styles.figure}>
+        {cells.miles}
+      </Text>
+      <Text variant="bodyMedium" style={styles.figure}>
+        {cells.price}
+      </Text>
+    </View>
+  );
+});
+
+function Introduction({ vehicle, working }) {
+  const { colors } = useTheme();
+  const [copied, setCopied] = useState(null);
+  const copy = () => {
+    Clipboard.setString(weeksForSpreadsheet(working.weeks));
+    setCopied(working);
+  };
+  return (
+    <>
+      <View style={styles.introduction}>
+        <Caption variant="bodyMedium">
+          {workingScope(vehicle, working)}. Multiply each row’s miles by its
+          price, add them up and divide by a car’s MPG: that is its gas cost.
+        </Caption>
+        <ActionButton mode="outlined" onPress={copy}>
+          {copied === working ? 'Copied' : 'Copy for a spreadsheet'}
+        </ActionButton>
+      </View>
+      <View style={[styles.row, { backgroundColor: colors.surfaceVariant }]}>
+        <Caption style={styles.week}>Week of</Caption>
+        <Caption style={styles.figure}>Miles</Caption>
+        <Caption style={styles.figure}>Per gallon</Caption>
+      </View>
+    </>
+  );
+}
+
+/** Every number behind the gas cost, unrounded. */
+export default function Weeks({ navigation }) {
+  const { bottom } = useSafeAreaInsets();
+  const { vehicle } = useVehicleChoice();
+  const read = useWorking(vehicle.vin, usePeriodChoice().period);
+  return (
+    <>
+      <TitleBar
+        title="Gas by week"
+        before={
+          <IconAction
+            icon="arrow-left"
+            label="Back"
+            onPress={navigation.goBack}
+          />
+        }
+      />
+      <WhenRead read={read}>
+        {working => (
+          <FlatList
+            data={working.weeks}
+            keyExtractor={row => row.week + row.region}
+            renderItem={({ item }) => <WeekRow {...item} />}
+            ItemSeparatorComponent={Divider}
+            ListHeaderComponent={
+              <Introduction vehicle={vehicle} working={working} />
+            }
+            initialNumToRender={16}
+            windowSize={7}
+            contentContainerStyle={{ paddingBottom: bottom }}
+          />
+        )}
+      </WhenRead>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { paddingHorizontal: GUTTER, paddingBottom: GAP, gap: GAP },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 8,
+  },
+  week: { flex: 5 },
+  figure: { flex: 3, textAlign: 'right', fontVariant: ['tabular-nums'] },
+});

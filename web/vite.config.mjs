@@ -18,12 +18,12 @@ const SHIMS = {
   '@sqlite.org/sqlite-wasm': 'sqlite-wasm.js',
 };
 
-// react-native-modal's animation library ships JSX in .js files.
-const jsxInAnimatable = {
-  name: 'jsx-in-animatable',
+// The calendar and react-native-modal's animation library ship JSX in .js files.
+const jsxInLibraries = {
+  name: 'jsx-in-libraries',
   enforce: 'pre',
   transform: (code, id) =>
-    /react-native-animatable.*\.js$/.test(id)
+    /react-native-(animatable|calendars|swipe-gestures).*\.js$/.test(id)
       ? transformWithOxc(code, id, { lang: 'jsx' })
       : null,
 };
@@ -31,7 +31,7 @@ const jsxInAnimatable = {
 export default defineConfig({
   root: at('.'),
   logLevel: 'error',
-  plugins: [jsxInAnimatable],
+  plugins: [jsxInLibraries],
   define: { global: 'globalThis', __DEV__: 'false' },
   resolve: {
     extensions: ['.web.js', '.mjs', '.js', '.jsx', '.json'],

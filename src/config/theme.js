@@ -37,10 +37,12 @@ const inBothThemes = {
   onHeroMuted: CREAM,
   chargeDot: RED,
   onChargeDot: '#FFFFFF',
+  pressed: 'rgba(76, 149, 108, 0.2)',
+  backdrop: 'rgba(0, 0, 0, 0.55)',
 };
 
 function themeFrom(base, colors) {
-  const { surface } = colors;
+  const { surface, dialog } = colors;
   return {
     ...base,
     fonts,
@@ -56,7 +58,7 @@ function themeFrom(base, colors) {
         ...base.colors.elevation,
         level1: surface,
         level2: surface,
-        level3: surface,
+        level3: dialog,
       },
     },
   };
@@ -75,6 +77,7 @@ export const lightTheme = themeFrom(MD3LightTheme, {
   onErrorContainer: '#7A1212',
   background: '#F8F8F4',
   surface: '#FFFFFF',
+  dialog: '#FFFFFF',
   surfaceVariant: '#ECEFE9',
   onSurface: '#18201B',
   onSurfaceVariant: '#535E56',
@@ -96,6 +99,7 @@ export const darkTheme = themeFrom(MD3DarkTheme, {
   onErrorContainer: '#FFDAD6',
   background: '#0F1511',
   surface: '#1A221D',
+  dialog: '#334037',
   surfaceVariant: '#27312A',
   onSurface: '#E7ECE7',
   onSurfaceVariant: '#AAB6AD',

@@ -11,12 +11,11 @@ const isBookkeeping = table => SYNC_BOOKKEEPING_TABLES.includes(table);
  */
 export function createChangePacer(reload) {
   let syncing = false;
-  let unshown = false;
   let recordsUnshown = false;
   let pause = null;
 
   function show() {
-    unshown = recordsUnshown = false;
+    recordsUnshown = false;
     reload();
   }
 
@@ -34,7 +33,6 @@ export function createChangePacer(reload) {
         show();
         return;
       }
-      unshown = true;
       recordsUnshown ||= !tables.every(isBookkeeping);
       if (pause === null) {
         showRecords();
@@ -42,13 +40,12 @@ export function createChangePacer(reload) {
     },
 
     setSyncing(running) {
+      const ended = syncing && !running;
       syncing = running;
-      if (!running) {
+      if (ended) {
         clearTimeout(pause);
         pause = null;
-        if (unshown) {
-          show();
-        }
+        show();
       }
     },
   };

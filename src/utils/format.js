@@ -1,11 +1,11 @@
 import { format } from 'd3-format';
-import dayjs from 'dayjs';
 import { FUEL_GRADES, MINUTE, PERIODS } from '@/config/constants';
 import { FUEL_REGIONS } from '@/config/fuelRegions';
+import { onClock } from '@/engine/calendar';
 
 export const NO_FIGURE = '—';
 
-const KM_PER_MILE = 1.609344;
+export const KM_PER_MILE = 1.609344;
 const whole = format(',.0f');
 const tenths = format(',.1f');
 const money = format('$,.2f');
@@ -17,7 +17,7 @@ const orNoFigure =
 export const dollars = orNoFigure(cents => money(cents / 100));
 export const axisDollars = cents =>
   format(Math.abs(cents) >= 1e6 ? '$,~s' : '$,~f')(cents / 100);
-export const kwhPrice = usd => `$${usd.toFixed(4).replace(/0{1,2}$/, '')}/kWh`;
+export const kwhPrice = usd => `$${usd.toFixed(6).replace(/0{1,4}$/, '')}/kWh`;
 export const pumpPrice = usd => `$${usd.toFixed(3)}/gal`;
 export const gallons = count => `${tenths(count)} gal`;
 export const percent = orNoFigure(value => `${format('.1~f')(value)}%`);
@@ -30,6 +30,11 @@ const perMile = units => (units === 'km' ? KM_PER_MILE : 1);
 export const distance = orNoFigure(
   (miles, units) => `${tenths(miles * perMile(units))} ${units}`,
 );
+/** For a distance under a limit, which rounding must not carry up to the limit or down to nothing. */
+export function shortDistance(miles, units) {
+  const floored = Math.floor(miles * perMile(units) * 10 + 1e-6) / 10;
+  return floored === 0 ? `under 0.1 ${units}` : `${tenths(floored)} ${units}`;
+}
 export const wholeDistance = orNoFigure(
   (miles, units) => `${whole(miles * perMile(units))} ${units}`,
 );
@@ -57,27 +62,43 @@ const level = value => (value === null ? NO_FIGURE : Math.round(value));
 export const batteryChange = ({ startPct, endPct }) =>
   `${level(startPct)}→${level(endPct)}%`;
 
-export const date = moment => dayjs(moment).format('MMM D, YYYY');
-export const weekdayDate = moment => dayjs(moment).format('ddd, MMM D, YYYY');
-export const time = moment => dayjs(moment).format('h:mm A');
-export const dateTime = moment => dayjs(moment).format('MMM D, YYYY, h:mm A');
-export const shortDateTime = moment => dayjs(moment).format('MMM D, h:mm A');
-export const dayTime = moment => dayjs(moment).format('ddd, MMM D, h:mm A');
-export const monthName = moment => dayjs(moment).format('MMMM YYYY');
-export const shortMonth = moment => dayjs(moment).format('MMM ’YY');
+export const date = moment => onClock(moment).format('MMM D, YYYY');
+export const weekdayDate = moment => onClock(moment).format('ddd, MMM D, YYYY');
+export const time = moment => onClock(moment).format('h:mm A');
+export const dateTime = moment => onClock(moment).format('MMM D, YYYY, h:mm A');
+export const shortDateTime = moment => onClock(moment).format('MMM D, h:mm A');
+export const dayTime = moment => onClock(moment).format('ddd, MMM D, h:mm A');
+export const monthName = moment => onClock(moment).format('MMMM YYYY');
+export const shortMonth = moment => onClock(moment).format('MMM ’YY');
 
 export const dateRange = ({ from, to }) =>
   from < to ? `${date(from)} – ${date(to - 1)}` : 'No history yet';
 
+/** Two days, both included, with no year said twice. */
+export function dayRange({ firstDay, lastDay }) {
+  if (firstDay === lastDay) {
+    return date(firstDay);
+  }
+  const inOneYear = onClock(firstDay).isSame(onClock(lastDay), 'year');
+  const first = inOneYear ? onClock(firstDay).format('MMM D') : date(firstDay);
+  return `${first} – ${date(lastDay)}`;
+}
+
 export const periodTitle = ({ name }) =>
   name === 'dates' ? 'chosen dates' : PERIODS[name].name;
 
-export const monthTitle = ({ month, partial, from, to }) =>
+export const monthTitle = ({ month, partial, from, through }) =>
   partial
-    ? `${monthName(month)} (partial: ${dayjs(from).date()}–${dayjs(to - 1).date()})`
+    ? `${monthName(month)} (partial: ${onClock(from).date()}–${onClock(through - 1).date()})`
     : monthName(month);
 
 export const seriesName = ({ region, grade }) =>
   `${FUEL_REGIONS[region].name}, ${FUEL_GRADES[grade].toLowerCase()}`;
+
+/** Keeps a line from breaking inside a value such as "10 h 35 min". */
+export const unbroken = text =>
+  text.replace(/\d (h( \d+ min)?|min|kWh|mi|km|[AP]M)\b/g, value =>
+    value.replaceAll(' ', '\u00a0'),
+  );
 
 export const maskedVin = vin => `VIN ••••${vin.slice(-6)}`;

@@ -1,12 +1,14 @@
 import { StyleSheet } from 'react-native';
 import { Button } from 'react-native-paper';
 import { CORNER, TOUCH_TARGET } from '@/config/theme';
+import singleTap from '@/utils/singleTap';
 
 export default function ActionButton({
   mode = 'contained',
   busy = false,
   disabled = false,
   style,
+  onPress,
   ...props
 }) {
   return (
@@ -18,6 +20,7 @@ export default function ActionButton({
       style={[styles.button, style]}
       contentStyle={styles.content}
       maxFontSizeMultiplier={1.5}
+      onPress={singleTap(onPress)}
       {...props}
     />
   );

@@ -1,7 +1,11 @@
 import { StyleSheet } from 'react-native';
 import { Dialog, Portal, Text, useTheme } from 'react-native-paper';
+import useAction from '@/hooks/common/useAction';
+import singleTap from '@/utils/singleTap';
 import ActionButton from './ActionButton';
+import FailureText from './FailureText';
 
+/** Inside a Sheet it draws in the sheet's own portal. It waits for what `onConfirm` returns. */
 export default function ConfirmDialog({
   title,
   children,
@@ -10,12 +14,14 @@ export default function ConfirmDialog({
   onCancel,
 }) {
   const { colors } = useTheme();
+  const { perform, busy, failure } = useAction();
   return (
     <Portal>
-      <Dialog visible onDismiss={onCancel}>
+      <Dialog visible onDismiss={singleTap(onCancel)}>
         <Dialog.Title>{title}</Dialog.Title>
         <Dialog.Content>
           <Text variant="bodyMedium">{children}</Text>
+          <FailureText>{failure}</FailureText>
         </Dialog.Content>
         <Dialog.Actions style={styles.actions}>
           <ActionButton mode="text" onPress={onCancel}>
@@ -24,7 +30,8 @@ export default function ConfirmDialog({
           <ActionButton
             mode="text"
             textColor={colors.error}
-            onPress={onConfirm}
+            busy={busy}
+            onPress={() => perform(onConfirm)}
           >
             {confirmLabel}
           </ActionButton>

@@ -3,13 +3,18 @@ import { GAP } from '@/config/theme';
 import ActionButton from './ActionButton';
 import FailureText from './FailureText';
 
-export default function FormButtons({ form, submitLabel = 'Save', onCancel }) {
+export default function FormButtons({
+  form,
+  submitLabel = 'Save',
+  cancelLabel = 'Cancel',
+  onCancel,
+}) {
   return (
     <>
       <FailureText>{form.failure}</FailureText>
       <View style={styles.row}>
         <ActionButton mode="outlined" onPress={onCancel} style={styles.button}>
-          Cancel
+          {cancelLabel}
         </ActionButton>
         <ActionButton
           busy={form.busy}

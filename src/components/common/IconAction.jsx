@@ -1,12 +1,21 @@
 import { StyleSheet } from 'react-native';
 import { IconButton } from 'react-native-paper';
 import { TOUCH_TARGET } from '@/config/theme';
+import singleTap from '@/utils/singleTap';
 
-export default function IconAction({ label, style, ...props }) {
+/** With `repeats`, quick taps in a run all count. */
+export default function IconAction({
+  label,
+  repeats = false,
+  onPress,
+  style,
+  ...props
+}) {
   return (
     <IconButton
       accessibilityLabel={label}
       style={[styles.button, style]}
+      onPress={singleTap(onPress, repeats && label)}
       {...props}
     />
   );

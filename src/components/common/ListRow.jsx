@@ -1,7 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text, TouchableRipple, useTheme } from 'react-native-paper';
+import { Icon, Text, useTheme } from 'react-native-paper';
 import { CORNER, GAP, GUTTER } from '@/config/theme';
+import { unbroken } from '@/utils/format';
 import Caption from './Caption';
+import Touchable from './Touchable';
 
 /** A tinted icon, a title over small figures, and a value at the end. */
 export default function ListRow({
@@ -18,33 +20,31 @@ export default function ListRow({
     ? [colors.errorContainer, colors.onErrorContainer]
     : [colors.primaryContainer, colors.onPrimaryContainer];
   return (
-    <TouchableRipple
-      accessibilityRole="button"
+    <Touchable
       accessibilityLabel={[title, detail, value, valueNote]
         .filter(Boolean)
         .join(', ')}
       onPress={onPress}
+      style={styles.row}
     >
-      <View style={styles.row}>
-        <View style={[styles.icon, { backgroundColor: tint }]}>
-          <Icon source={icon} size={20} color={ink} />
-        </View>
-        <View style={styles.words}>
-          <Text variant="titleSmall">{title}</Text>
-          {Boolean(detail) && <Caption>{detail}</Caption>}
-        </View>
-        {value === undefined ? (
-          <Icon source="chevron-right" size={20} color={colors.outline} />
-        ) : (
-          <View style={styles.value}>
-            <Text variant="titleSmall">{value}</Text>
-            {Boolean(valueNote) && (
-              <Caption style={styles.note}>{valueNote}</Caption>
-            )}
-          </View>
-        )}
+      <View style={[styles.icon, { backgroundColor: tint }]}>
+        <Icon source={icon} size={20} color={ink} />
       </View>
-    </TouchableRipple>
+      <View style={styles.words}>
+        <Text variant="titleSmall">{unbroken(title)}</Text>
+        {Boolean(detail) && <Caption>{unbroken(detail)}</Caption>}
+      </View>
+      {value === undefined ? (
+        <Icon source="chevron-right" size={20} color={colors.outline} />
+      ) : (
+        <View style={styles.value}>
+          <Text variant="titleSmall">{value}</Text>
+          {Boolean(valueNote) && (
+            <Caption style={styles.note}>{valueNote}</Caption>
+          )}
+        </View>
+      )}
+    </Touchable>
   );
 }
 

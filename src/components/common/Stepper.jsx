@@ -2,18 +2,26 @@ import { StyleSheet, View } from 'react-native';
 import IconAction from './IconAction';
 
 /** Arrows on either side of `children`. One with no handler is disabled. */
-export default function Stepper({ noun, onEarlier, onLater, children }) {
+export default function Stepper({
+  noun,
+  arrows = 'chevron',
+  onEarlier,
+  onLater,
+  children,
+}) {
   return (
     <View style={styles.stepper}>
       <IconAction
-        icon="chevron-left"
+        repeats
+        icon={`${arrows}-left`}
         label={`Earlier ${noun}`}
         disabled={!onEarlier}
         onPress={onEarlier}
       />
       <View style={styles.middle}>{children}</View>
       <IconAction
-        icon="chevron-right"
+        repeats
+        icon={`${arrows}-right`}
         label={`Later ${noun}`}
         disabled={!onLater}
         onPress={onLater}
@@ -23,6 +31,6 @@ export default function Stepper({ noun, onEarlier, onLater, children }) {
 }
 
 const styles = StyleSheet.create({
-  stepper: { flexDirection: 'row', alignItems: 'center' },
+  stepper: { flexDirection: 'row', alignItems: 'center', alignSelf: 'stretch' },
   middle: { flex: 1, alignItems: 'center' },
 });

@@ -2,19 +2,21 @@ import { groups } from 'd3-array';
 import { useMemo } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import EmptyState from '@/components/common/EmptyState';
 import WhenRead from '@/components/common/WhenRead';
 import { GUTTER } from '@/config/theme';
 import { usePullToRefresh } from '@/hooks/sync/useSync';
+import { EmptyList, ListEnd } from './ListEnd';
 
-/** A virtualized list of `pages`, under a heading for each `groupOf(startedAt)`. */
+/** A virtualized list of `pages` below any `header`, under a heading for each `groupOf(startedAt)`. */
 export default function GroupedList({
   pages,
+  header,
   groupOf,
   renderHeading,
   renderRow,
   emptyIcon,
   emptyTitle,
+  emptyAdvice,
 }) {
   const { colors } = useTheme();
   const refresh = usePullToRefresh();
@@ -27,8 +29,9 @@ export default function GroupedList({
   );
   return (
     <WhenRead read={pages}>
-      {() => (
+      {list => (
         <SectionList
+          testID="grouped-list"
           sections={sections}
           keyExtractor={row => row.id}
           renderItem={({ item }) => renderRow(item)}
@@ -42,15 +45,21 @@ export default function GroupedList({
               {renderHeading(section.key)}
             </View>
           )}
+          ListHeaderComponent={header}
           ListEmptyComponent={
-            <EmptyState
+            <EmptyList
+              list={list}
               icon={emptyIcon}
               title={emptyTitle}
-              advice="Try a longer period, or pull down to sync."
+              advice={emptyAdvice}
             />
           }
-          stickySectionHeadersEnabled
-          initialNumToRender={14}
+          ListFooterComponent={
+            sections.length > 0 ? <ListEnd list={list} /> : null
+          }
+          // Sticky headings are measured wrongly on the web, and the list then stops short.
+          stickySectionHeadersEnabled={false}
+          initialNumToRender={10}
           windowSize={7}
           onEndReached={pages.loadMore}
           {...refresh}

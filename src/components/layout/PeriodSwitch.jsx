@@ -1,27 +1,67 @@
-import { StyleSheet } from 'react-native';
-import { SegmentedButtons } from 'react-native-paper';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SegmentedButtons, Text, useTheme } from 'react-native-paper';
+import DatesSheet from '@/components/calendar/DatesSheet';
+import IconAction from '@/components/common/IconAction';
 import { PERIODS } from '@/config/constants';
 import { usePeriodChoice } from '@/hooks/view/useView';
+import { dayRange } from '@/utils/format';
+import singleTap from '@/utils/singleTap';
+
+const ignore = () => {};
 
 export default function PeriodSwitch() {
+  const { colors } = useTheme();
   const { period, choosePeriod } = usePeriodChoice();
+  const [picking, setPicking] = useState(false);
+  const dates = period.firstDay ? period : undefined;
   const buttons = Object.entries(PERIODS).map(([value, { label }]) => ({
     value,
     label,
     accessibilityLabel: label,
     labelStyle: styles.label,
     labelMaxFontSizeMultiplier: 1.15,
+    // Unlike onValueChange, this is told where the finger was.
+    onPress: singleTap(() => choosePeriod(value)),
   }));
   return (
-    <SegmentedButtons
-      value={period}
-      onValueChange={choosePeriod}
-      buttons={buttons}
-    />
+    <View>
+      <View style={styles.row}>
+        <SegmentedButtons
+          value={dates ? 'dates' : period}
+          onValueChange={ignore}
+          buttons={buttons}
+          style={styles.segments}
+        />
+        <IconAction
+          icon="calendar-range"
+          label="Choose dates"
+          mode="outlined"
+          iconColor={colors.onSurface}
+          containerColor={dates && colors.secondaryContainer}
+          onPress={() => setPicking(true)}
+        />
+      </View>
+      {dates && (
+        <Text variant="titleSmall" style={styles.dates}>
+          {dayRange(dates)}
+        </Text>
+      )}
+      {picking && (
+        <DatesSheet
+          dates={dates}
+          onPick={choosePeriod}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // Brings a segment up to a 44 pt target.
-  label: { paddingVertical: 3 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  segments: { flex: 1 },
+  // Brings a segment up to a 44 pt target, and fits "Forever" on a 320 pt screen.
+  label: { paddingVertical: 3, marginHorizontal: -12, maxWidth: 80 },
+  dates: { textAlign: 'center', paddingTop: 6 },
 });

@@ -1,10 +1,11 @@
 import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
-import { useTheme } from 'react-native-paper';
+import { Portal, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Heading from '@/components/common/Heading';
 import IconAction from '@/components/common/IconAction';
 import { GUTTER } from '@/config/theme';
+import singleTap from '@/utils/singleTap';
 import ScrollingColumn from './ScrollingColumn';
 
 /** Open for as long as it is drawn. With `hasForm`, a stray tap outside does not lose what was typed. */
@@ -16,26 +17,31 @@ export default function Sheet({ title, hasForm = false, onClose, children }) {
       isVisible
       testID="sheet"
       statusBarTranslucent
-      backdropOpacity={0.55}
-      onBackdropPress={hasForm ? Keyboard.dismiss : onClose}
+      useNativeDriver
+      backdropColor={colors.backdrop}
+      backdropOpacity={1}
+      onBackdropPress={singleTap(hasForm ? Keyboard.dismiss : onClose)}
       onBackButtonPress={onClose}
       style={styles.modal}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.frame, { paddingTop: top + 2 * GUTTER }]}
-      >
-        <View
-          onAccessibilityEscape={onClose}
-          style={[styles.sheet, { backgroundColor: colors.surface }]}
+      {/* The app's own portal lies under a native modal, so a dialog needs one in here. */}
+      <Portal.Host>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.frame, { paddingTop: top + 2 * GUTTER }]}
         >
-          <View style={styles.bar}>
-            <Heading style={styles.title}>{title}</Heading>
-            <IconAction icon="close" label="Close" onPress={onClose} />
+          <View
+            onAccessibilityEscape={onClose}
+            style={[styles.sheet, { backgroundColor: colors.surface }]}
+          >
+            <View style={styles.bar}>
+              <Heading style={styles.title}>{title}</Heading>
+              <IconAction icon="close" label="Close" onPress={onClose} />
+            </View>
+            <ScrollingColumn bottomInset={bottom}>{children}</ScrollingColumn>
           </View>
-          <ScrollingColumn bottomInset={bottom}>{children}</ScrollingColumn>
-        </View>
-      </KeyboardAvoidingView>
+        </KeyboardAvoidingView>
+      </Portal.Host>
     </Modal>
   );
 }

@@ -43,23 +43,27 @@ export default function TabPage({ title, hasPeriod = true, children }) {
           </>
         }
       />
+      <View style={styles.switches}>
+        <VehicleSwitch />
+        {hasPeriod && <PeriodSwitch />}
+      </View>
       <ScrollView
-        style={styles.controls}
-        contentContainerStyle={styles.controlsContent}
+        style={styles.notices}
+        contentContainerStyle={styles.noticesContent}
         bounces={false}
       >
         <Notices />
-        <VehicleSwitch />
-        {hasPeriod && <PeriodSwitch />}
       </ScrollView>
-      <View style={styles.fill}>{children}</View>
+      <View style={styles.body}>{children}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  // With several notices and large text, the figures still keep half the screen.
-  controls: { flexGrow: 0, maxHeight: '45%' },
-  controlsContent: { paddingHorizontal: GUTTER, paddingBottom: 8, gap: 8 },
+  switches: { paddingHorizontal: GUTTER, paddingBottom: 6, gap: 8 },
+  body: { flex: 1, paddingTop: 4 },
+  // With long notices and large text, the figures still keep their share of the screen.
+  notices: { flexGrow: 0, maxHeight: '28%' },
+  noticesContent: { paddingHorizontal: GUTTER, gap: 8 },
 });

@@ -4,6 +4,7 @@ import ActionButton from '@/components/common/ActionButton';
 import Caption from '@/components/common/Caption';
 import { TOUCH_TARGET } from '@/config/theme';
 import { useVehicleChoice } from '@/hooks/view/useView';
+import { distinctNames } from '@/utils/vehicleNames';
 
 export default function VehicleSwitch() {
   const { vehicles, vehicle, chooseVehicle } = useVehicleChoice();
@@ -22,6 +23,7 @@ export default function VehicleSwitch() {
   if (vehicles.length === 1) {
     return <Caption variant="titleSmall">{vehicle.displayName}</Caption>;
   }
+  const names = distinctNames(vehicles);
   return (
     <ScrollView
       ref={row}
@@ -29,7 +31,7 @@ export default function VehicleSwitch() {
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={styles.row}
     >
-      {vehicles.map(({ vin, displayName }) => (
+      {vehicles.map(({ vin }, index) => (
         <View
           key={vin}
           style={styles.choice}
@@ -42,12 +44,12 @@ export default function VehicleSwitch() {
             mode={vin === vehicle.vin ? 'contained-tonal' : 'text'}
             accessibilityLabel={
               vin === vehicle.vin
-                ? `${displayName}, shown`
-                : `Show ${displayName}`
+                ? `${names[index]}, shown`
+                : `Show ${names[index]}`
             }
             onPress={() => chooseVehicle(vin)}
           >
-            {displayName}
+            {names[index]}
           </ActionButton>
         </View>
       ))}
@@ -57,5 +59,5 @@ export default function VehicleSwitch() {
 
 const styles = StyleSheet.create({
   row: { flexGrow: 1, gap: 4 },
-  choice: { flexGrow: 1, maxWidth: 200 },
+  choice: { flexGrow: 1 },
 });

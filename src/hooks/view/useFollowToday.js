@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { useStore } from 'react-redux';
+import { useDispatch } from 'react-redux';
 import { MINUTE } from '@/config/constants';
 import { dayOf, startOfDay } from '@/engine/calendar';
 import useServices from '@/hooks/common/useServices';
@@ -8,7 +8,7 @@ import { readsOutdated } from '@/store/slices/storageSlice';
 
 /** Has screens read again when today starts at another instant: after midnight, or in another zone. */
 export default function useFollowToday() {
-  const store = useStore();
+  const dispatch = useDispatch();
   const { clock } = useServices();
 
   useEffect(() => {
@@ -20,7 +20,7 @@ export default function useFollowToday() {
       const start = startOfToday();
       if (start !== known) {
         known = start;
-        store.dispatch(readsOutdated());
+        dispatch(readsOutdated());
       }
     }
 
@@ -32,11 +32,9 @@ export default function useFollowToday() {
 
     tick();
     const foreground = AppState.addEventListener('change', check);
-    const unsubscribe = store.subscribe(check);
     return () => {
       clearTimeout(timer);
       foreground.remove();
-      unsubscribe();
     };
-  }, [store, clock]);
+  }, [dispatch, clock]);
 }

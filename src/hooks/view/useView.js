@@ -1,14 +1,15 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { selectChosenVehicles } from '@/store/slices/storageSlice';
+import {
+  selectChosenVehicles,
+  selectShownVehicle,
+} from '@/store/slices/storageSlice';
 import { periodChosen, vehicleChosen } from '@/store/slices/viewSlice';
 
 export function useVehicleChoice() {
   const dispatch = useDispatch();
-  const vehicles = useSelector(selectChosenVehicles);
-  const vin = useSelector(state => state.view.vin);
   return {
-    vehicles,
-    vehicle: vehicles.find(candidate => candidate.vin === vin) ?? vehicles[0],
+    vehicles: useSelector(selectChosenVehicles),
+    vehicle: useSelector(selectShownVehicle),
     chooseVehicle: chosen => dispatch(vehicleChosen(chosen)),
   };
 }

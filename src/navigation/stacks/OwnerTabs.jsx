@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { Icon, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Touchable from '@/components/common/Touchable';
 import useFollowToday from '@/hooks/view/useFollowToday';
 import ChargeList from '@/screens/Charges/ChargeList';
 import Dashboard from '@/screens/Dashboard/Dashboard';
@@ -28,16 +29,31 @@ const TABS = [
   tab('Charges', ChargeList, 'ev-station'),
 ];
 
+// The bar is often what lies under a sheet's last button.
+const tabButton = ({ onPress, style, children, role, ...props }) => (
+  <Touchable
+    accessibilityRole={role}
+    aria-label={props['aria-label']}
+    aria-selected={props['aria-selected']}
+    onPress={onPress}
+    style={style}
+  >
+    {children}
+  </Touchable>
+);
+
 export default function OwnerTabs() {
   useFollowToday();
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   return (
     <Tabs.Navigator
+      backBehavior="history"
       screenOptions={{
         headerShown: false,
         // The Google map must not exist until the Routes tab is opened.
         lazy: true,
+        tabBarButton: tabButton,
         tabBarInactiveTintColor: colors.onSurfaceVariant,
         tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',

@@ -4,37 +4,59 @@ import FigureCard from '@/components/cards/FigureCard';
 import { GAP } from '@/config/theme';
 import { MEANINGFUL_MILES } from '@/engine/efficiency';
 import { useUnits } from '@/hooks/storage/useOverview';
+import { coverageNote } from '@/utils/coverageNote';
 import {
   distance,
   efficiency,
   NO_FIGURE,
   percent,
+  shortDistance,
   wholeDistance,
 } from '@/utils/format';
 
 const HEALTH_NOTES = { source: 'from Tessie', tracked: 'since tracking began' };
 
-function SinceLastCharge({ since, units }) {
-  const [revealed, setRevealed] = useState(false);
-  const card = { icon: 'ev-plug-tesla', label: 'Since last charge' };
+function sinceLastChargeCard(
+  { sinceLastCharge: since, complete, throughDay },
+  units,
+  revealed,
+) {
   if (!since) {
-    return <FigureCard {...card} value={NO_FIGURE} note="No charge yet" />;
+    const none = complete ? 'No charge yet' : 'No charge synced yet';
+    return { value: NO_FIGURE, note: none };
   }
-  const hidden = since.tooShort && !revealed;
+  const lack = coverageNote({ complete: since.complete, throughDay });
+  const noting = note => [note, lack].filter(Boolean).join(', ');
+  const figure = efficiency(since.whPerMile, units);
+  if (!since.tooShort) {
+    return {
+      value: figure,
+      note: noting(`in ${distance(since.miles, units)}`),
+    };
+  }
+  const tooShort = `less than ${wholeDistance(MEANINGFUL_MILES, units)}`;
+  if (since.whPerMile === null) {
+    const why = since.miles === 0 ? 'Not driven since' : 'No energy figure';
+    return { value: tooShort, note: noting(why) };
+  }
+  return revealed
+    ? {
+        value: figure,
+        note: noting(`in ${shortDistance(since.miles, units)}`),
+        toggles: true,
+      }
+    : { value: tooShort, note: noting('Tap to see the figure'), toggles: true };
+}
+
+function SinceLastCharge({ figures, units }) {
+  const [revealed, setRevealed] = useState(false);
+  const { toggles, ...card } = sinceLastChargeCard(figures, units, revealed);
   return (
     <FigureCard
+      icon="ev-plug-tesla"
+      label="Since last charge"
       {...card}
-      value={
-        hidden
-          ? `less than ${wholeDistance(MEANINGFUL_MILES, units)}`
-          : efficiency(since.whPerMile, units)
-      }
-      note={
-        hidden
-          ? 'Tap to see the figure'
-          : `over ${distance(since.miles, units)}`
-      }
-      onPress={since.tooShort ? () => setRevealed(!revealed) : undefined}
+      onPress={toggles && (() => setRevealed(!revealed))}
     />
   );
 }
@@ -47,7 +69,6 @@ function VehicleFigures({ figures }) {
     ratedRangeMi,
     health,
     lifetimeWhPerMile,
-    sinceLastCharge,
   } = figures;
   return (
     <View style={styles.grid}>
@@ -69,8 +90,9 @@ function VehicleFigures({ figures }) {
         icon="leaf"
         label="Lifetime efficiency"
         value={efficiency(lifetimeWhPerMile, units)}
+        note={coverageNote(figures)}
       />
-      <SinceLastCharge since={sinceLastCharge} units={units} />
+      <SinceLastCharge figures={figures} units={units} />
       <FigureCard
         icon="counter"
         label="Odometer"

@@ -23,9 +23,10 @@ export default function KeyPanel({ form, name, explanation, onRemove }) {
 
   async function paste() {
     const text = await Clipboard.getString();
-    if (!text) {
+    // Android's module gives a copied image as the word "null".
+    if (!text || text === 'null') {
       throw new ExpectedError(
-        `There is nothing to paste. Copy your ${label} first.`,
+        `There is no text to paste. Copy your ${label} first.`,
       );
     }
     form.setValue(name, text);

@@ -49,15 +49,24 @@ function NoVehicles() {
   );
 }
 
+/** After a change of account, its first car is ticked beside the old ones. */
+function tickedAtFirst(vehicles) {
+  const selected = vehicles.filter(vehicle => vehicle.selected);
+  const allHaveLeft =
+    selected.length > 0 && !selected.some(vehicle => vehicle.inAccount);
+  const newcomer = allHaveLeft && vehicles.find(vehicle => vehicle.inAccount);
+  return [...selected, ...(newcomer ? [newcomer] : [])]
+    .slice(0, MAX_VEHICLES)
+    .map(vehicle => vehicle.vin);
+}
+
 export default function VehiclePicker({ navigation }) {
   const vehicles = useKnownVehicles();
   const isSetUp = useIsSetUp();
   const selectVehicles = useSelectVehicles();
   const { perform, busy, failure } = useAction();
-  const [ticked, setTicked] = useState(() =>
-    vehicles.filter(vehicle => vehicle.selected).map(vehicle => vehicle.vin),
-  );
-  const [blocked, setBlocked] = useState(false);
+  const [ticked, setTicked] = useState(() => tickedAtFirst(vehicles));
+  const [blockedVin, setBlockedVin] = useState(null);
   // A new token may have changed the list since these were ticked.
   const vins = ticked.filter(vin =>
     vehicles.some(vehicle => vehicle.vin === vin),
@@ -67,7 +76,7 @@ export default function VehiclePicker({ navigation }) {
     const next = vins.includes(vin)
       ? vins.filter(other => other !== vin)
       : [...vins, vin];
-    setBlocked(next.length > MAX_VEHICLES);
+    setBlockedVin(next.length > MAX_VEHICLES ? vin : null);
     if (next.length <= MAX_VEHICLES) {
       setTicked(next);
     }
@@ -98,10 +107,11 @@ export default function VehiclePicker({ navigation }) {
                 detail={describe(vehicle)}
                 checked={vins.includes(vehicle.vin)}
                 onPress={() => toggle(vehicle.vin)}
+                refusal={vehicle.vin === blockedVin && VEHICLE_LIMIT}
               />
             ))}
           </Panel>
-          <FailureText>{blocked ? VEHICLE_LIMIT : failure}</FailureText>
+          <FailureText>{failure}</FailureText>
           <ActionButton
             busy={busy}
             disabled={vins.length === 0}

@@ -3,6 +3,7 @@ import {
   createSelector,
   createSlice,
 } from '@reduxjs/toolkit';
+import { MAX_VEHICLES } from '@/config/constants';
 import { asFailure } from '@/utils/failures';
 
 /** `way` is launch, enterSample, leaveSample or eraseEverything. */
@@ -94,19 +95,40 @@ export const storedDataChanged = () => dispatch => {
   dispatch(refreshOverview());
 };
 
+const hasToken = state => state.storage.overview?.hasKey.vehicleToken;
+
+// With no token there is nothing to choose from, so any stored history is shown.
 export const selectChosenVehicles = createSelector(
   state => state.storage.overview?.vehicles,
-  vehicles => vehicles?.filter(vehicle => vehicle.selected) ?? [],
+  hasToken,
+  (vehicles = [], canChoose) => {
+    const chosen = vehicles.filter(vehicle => vehicle.selected);
+    return chosen.length > 0 || canChoose
+      ? chosen
+      : vehicles.filter(vehicle => vehicle.hasHistory).slice(0, MAX_VEHICLES);
+  },
 );
+
+/** The owner's pick, or else a vehicle with something to show. */
+export function selectShownVehicle(state) {
+  const vehicles = selectChosenVehicles(state);
+  const isLive = hasToken(state);
+  return (
+    vehicles.find(vehicle => vehicle.vin === state.view.vin) ??
+    vehicles.find(vehicle =>
+      isLive ? vehicle.inAccount : vehicle.hasHistory,
+    ) ??
+    vehicles[0]
+  );
+}
 
 export function selectIsSetUp(state) {
   const { phase, isSample, overview } = state.storage;
-  return (
-    phase === 'ready' &&
-    (isSample ||
-      (selectChosenVehicles(state).length > 0 &&
-        !overview.settings.needsVehicleChoice))
-  );
+  if (phase !== 'ready') {
+    return false;
+  }
+  const mustChoose = hasToken(state) && overview.settings.needsVehicleChoice;
+  return isSample || (selectChosenVehicles(state).length > 0 && !mustChoose);
 }
 
 export default storageSlice.reducer;

@@ -1,5 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { openWorkspace } from './storageSlice';
+import { openWorkspace, refreshOverview } from './storageSlice';
 
 const initialState = { vin: null, period: '3M' };
 
@@ -15,7 +15,17 @@ const viewSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addCase(openWorkspace.pending, () => initialState),
+    builder
+      .addCase(openWorkspace.pending, () => initialState)
+      .addCase(refreshOverview.fulfilled, (state, { payload }) => {
+        // The account has changed, so the car that was on show may not be in it.
+        if (
+          payload.settings.needsVehicleChoice &&
+          payload.hasKey.vehicleToken
+        ) {
+          state.vin = null;
+        }
+      }),
 });
 
 export const { vehicleChosen, periodChosen } = viewSlice.actions;

@@ -1,0 +1,51 @@
+import { StyleSheet } from 'react-native';
+import Caption from '@/components/common/Caption';
+import EmptyState from '@/components/common/EmptyState';
+import Spinner from '@/components/common/Spinner';
+import { GUTTER } from '@/config/theme';
+import { useSyncStatus } from '@/hooks/sync/useSync';
+import { date } from '@/utils/format';
+
+const PULL = 'Pull down to sync.';
+
+function useLack({ complete, throughDay }) {
+  const { running } = useSyncStatus();
+  if (!complete) {
+    return running
+      ? 'More of this period is still loading.'
+      : `This period is not fully read, so there may be more. ${PULL}`;
+  }
+  return throughDay && `This runs only through ${date(throughDay)}. ${PULL}`;
+}
+
+/** Under a list's rows: more are coming, that is all, or what the period lacks. */
+export function ListEnd({ list }) {
+  const lack = useLack(list);
+  if (list.hasMore) {
+    return <Spinner />;
+  }
+  return (
+    <Caption style={styles.end}>
+      {lack ?? 'That is all in this period.'}
+    </Caption>
+  );
+}
+
+/** In place of rows. `title` says that there are none, which only a complete period can. */
+export function EmptyList({ list, icon, title, advice }) {
+  const lack = useLack(list);
+  const nextStep = list.period.openEnded
+    ? PULL
+    : 'Try another period, or pull down to sync.';
+  return (
+    <EmptyState
+      icon={icon}
+      title={list.complete ? title : 'Nothing so far'}
+      advice={lack ?? advice ?? nextStep}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  end: { textAlign: 'center', padding: GUTTER },
+});

@@ -45,6 +45,3 @@ export const mileDollars = (miles, usdPerGallon) =>
 
 export const centsForGas = (summedMileDollars, mpg) =>
   divideHalfUp(summedMileDollars, Math.round(mpg * 100) * 1e5);
-
-export const averagePumpPrice = (summedMileDollars, miles) =>
-  miles > 0 ? summedMileDollars / 1e9 / miles : null;

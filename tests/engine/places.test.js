@@ -153,6 +153,7 @@ test('a rate covers 50 m in any direction and every vehicle, and says what it re
 test('a rate at the default price still changes the origin', async () => {
   const charges = daily(10, {});
   const owner = await world.synced({ charges });
+  await owner.costEdits.rename(await owner.places.homeId(), 'Home');
   await owner.setRate(charges[0], { usdPerKwh: 0.15 });
   expect(await owner.report()).toMatchObject({
     evCents: 150,

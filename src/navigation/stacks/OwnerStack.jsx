@@ -4,6 +4,7 @@ import { useVehicleChoice } from '@/hooks/view/useView';
 import LeftOut from '@/screens/Counting/LeftOut';
 import PlacePage from '@/screens/Places/PlacePage';
 import ComparisonSet from '@/screens/Savings/ComparisonSet';
+import Weeks from '@/screens/Savings/Weeks';
 import Working from '@/screens/Savings/Working';
 import About from '@/screens/Settings/About';
 import ElectricityPrice from '@/screens/Settings/ElectricityPrice';
@@ -27,6 +28,7 @@ export default function OwnerStack() {
       <Stack.Screen name="Tabs" component={OwnerTabs} />
       <Stack.Screen name="Place" component={PlacePage} />
       <Stack.Screen name="Working" component={Working} />
+      <Stack.Screen name="Weeks" component={Weeks} />
       <Stack.Screen name="LeftOut" component={LeftOut} />
       <Stack.Screen name="ComparisonSet" component={ComparisonSet} />
       <Stack.Screen name="Settings" component={Settings} />

@@ -18,7 +18,7 @@ export default function VehiclePage({ vin }) {
         {report => (
           <>
             <CostCard report={report} />
-            <SavingsLine report={report} cars={report.cars} />
+            <SavingsLine report={report} />
             <Prompt vin={vin} period={period} report={report} />
           </>
         )}

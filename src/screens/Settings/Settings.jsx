@@ -6,8 +6,6 @@ import ListRow from '@/components/common/ListRow';
 import RadioGroup from '@/components/common/RadioGroup';
 import StackPage from '@/components/layout/StackPage';
 import { FUEL_GRADES } from '@/config/constants';
-import { FUEL_REGIONS } from '@/config/fuelRegions';
-import { fuelSeries } from '@/engine/gas/regions';
 import useAction from '@/hooks/common/useAction';
 import useSettingsEdits from '@/hooks/settings/useSettingsEdits';
 import {
@@ -18,6 +16,7 @@ import {
 import { useIsSample, useWorkspaceActions } from '@/hooks/storage/useStorage';
 import { useVehicleChoice } from '@/hooks/view/useView';
 import { counted, kwhPrice } from '@/utils/format';
+import FuelRegionRow from './FuelRegionRow';
 import TipSheet from './TipSheet';
 
 const UNITS = { mi: 'Miles', km: 'Kilometers' };
@@ -35,7 +34,6 @@ export default function Settings({ navigation }) {
   const { perform, failure } = useAction();
   const [overlay, setOverlay] = useState(null);
   const open = (screen, params) => () => navigation.navigate(screen, params);
-  const regionName = FUEL_REGIONS[fuelSeries(settings).region].name;
 
   return (
     <StackPage title="Settings">
@@ -68,14 +66,7 @@ export default function Settings({ navigation }) {
           }
           onPress={open('ElectricityPrice', { price: 'fast' })}
         />
-        <ListRow
-          icon="map-marker-radius-outline"
-          title="Fuel region"
-          detail={
-            settings.fuelRegion ? regionName : `${regionName} (suggested)`
-          }
-          onPress={open('FuelRegion')}
-        />
+        <FuelRegionRow />
         <ListRow
           icon="car-multiple"
           title="Comparison Set"

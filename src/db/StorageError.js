@@ -6,6 +6,7 @@ const MESSAGES = {
   write:
     'The last change could not be saved. Nothing that was stored before is lost.',
   read: 'The stored data could not be read.',
+  undeleted: 'Some data may still be on this phone. Try again.',
 };
 
 export default class StorageError extends Error {

@@ -1,12 +1,13 @@
 import * as sqlite from '@op-engineering/op-sqlite';
 import pLimit from 'p-limit';
 import { failingAs, wrapConnection } from './connection';
-import { dropEverything, migrate } from './migrate';
+import { migrate } from './migrate';
 
 // How long to wait for another process that is writing to the same file.
 const BUSY_TIMEOUT_MS = 30000;
 
-async function connect({ name, location, beforeCreate }) {
+/** A connection on which `prepare` has run. If that fails, it is closed again. */
+export async function connect({ name, location }, prepare) {
   const connection = wrapConnection(
     await (sqlite.openAsync ?? sqlite.open)({ name, location }),
   );
@@ -16,13 +17,15 @@ async function connect({ name, location, beforeCreate }) {
     await connection.run('PRAGMA secure_delete = ON');
     // Temporary files would hold positions too, outside the folder that is not backed up.
     await connection.run('PRAGMA temp_store = MEMORY');
-    await migrate(connection, beforeCreate);
+    await prepare(connection);
     return connection;
   } catch (error) {
     await connection.close();
     throw error;
   }
 }
+
+export const asSqlText = text => `'${text.replaceAll("'", "''")}'`;
 
 /**
  * Reads and writes take turns, so each sees one state of the data.
@@ -33,8 +36,10 @@ async function connect({ name, location, beforeCreate }) {
  * `onWrite` then learns the tables that changed.
  * `beforeCreate` runs when there is no data yet, or it has just been erased.
  */
-export async function openDatabase({ onWrite, ...file }) {
-  const connection = await connect(file).catch(failingAs('unreadable'));
+export async function openDatabase({ onWrite, beforeCreate, ...file }) {
+  const connection = await connect(file, opened =>
+    migrate(opened, beforeCreate),
+  ).catch(failingAs('unreadable'));
   const inTurn = pLimit(1);
   return {
     read: query => inTurn(() => connection.read(query)),
@@ -45,9 +50,13 @@ export async function openDatabase({ onWrite, ...file }) {
           onWrite?.(changedTables);
         }
       }),
+    /** Writes the data, without free pages, to a new file. */
+    copyTo: path =>
+      inTurn(() =>
+        connection
+          .run(`VACUUM INTO ${asSqlText(path)}`)
+          .catch(failingAs('read')),
+      ),
     close: () => inTurn(connection.close),
-    /** Closes the database too. Opening it again finishes the erasing. */
-    erase: () =>
-      inTurn(() => dropEverything(connection).finally(connection.close)),
   };
 }

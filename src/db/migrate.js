@@ -1,7 +1,7 @@
 import MIGRATIONS from './migrations';
 import StorageError from './StorageError';
 
-const tableNames = async reader =>
+export const tableNames = async reader =>
   (
     await reader.all(
       "SELECT name FROM sqlite_master WHERE type = 'table' AND name NOT LIKE 'sqlite_%'",
@@ -10,18 +10,15 @@ const tableNames = async reader =>
 
 const asStep = step => (typeof step === 'string' ? [step, [[]]] : step);
 
-const toFormat = (format, steps) =>
-  [...steps, `PRAGMA user_version = ${format}`].map(asStep);
-
-const readFormat = async reader =>
+export const readFormat = async reader =>
   (await reader.one('SELECT * FROM pragma_user_version')).user_version;
 
 // The format is read again inside the transaction: another process may have been first.
-const planMigrations = async reader =>
-  toFormat(
-    MIGRATIONS.length,
-    MIGRATIONS.slice(await readFormat(reader)).flat(),
-  );
+export const planFormat = format => async reader =>
+  [
+    ...MIGRATIONS.slice(await readFormat(reader), format).flat(),
+    `PRAGMA user_version = ${format}`,
+  ].map(asStep);
 
 export async function migrate(connection, beforeCreate) {
   const format = await readFormat(connection.reader);
@@ -36,18 +33,8 @@ export async function migrate(connection, beforeCreate) {
       );
     }
     await beforeCreate?.();
-    await connection.run('VACUUM');
   }
   if (format < MIGRATIONS.length) {
-    await connection.write(planMigrations);
+    await connection.write(planFormat(MIGRATIONS.length));
   }
 }
-
-/** One commit takes the file back to format 0, which is what a fresh install has. */
-export const dropEverything = connection =>
-  connection.write(async reader =>
-    toFormat(
-      0,
-      (await tableNames(reader)).map(name => `DROP TABLE "${name}"`),
-    ),
-  );

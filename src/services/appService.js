@@ -1,5 +1,9 @@
 import { createSampleSources } from '@/api/local/sampleSources';
 import { putSettings, readSettings } from '@/db/settings';
+import StorageError from '@/db/StorageError';
+import { createTransferService } from './backup/transferService';
+import { planSampleRates } from './costs/sampleRates';
+import { createAppFolder } from './files/appFolder';
 import { openStoredData } from './upgrade';
 import { createWorkspace } from './workspace';
 
@@ -9,31 +13,36 @@ const SAMPLE_FILE = 'sample.sqlite';
 // The stand-ins take any key, so sample data never touches the keychain.
 const SAMPLE_SECRETS = { has: async () => true, get: async () => 'sample' };
 
-/** Opens, swaps and erases the two workspaces: the owner's, and the sample. */
+/** Opens, swaps, restores and erases the two workspaces: the owner's, and the sample. */
 export function createAppService({
   location,
-  secrets,
-  sources,
-  clock,
-  tipStore,
-  onChange,
-  onSyncStatus,
+  fileSystem,
+  documents,
+  ...parts
 }) {
+  const { secrets, clock, onChange } = parts;
+  const folder = createAppFolder({ location, fileSystem });
   let ownDb = null;
-  let sampleDb = null;
+  let shown = null;
   let workspace = null;
 
-  const open = (name, beforeCreate) =>
-    openStoredData({ name, location, beforeCreate, onWrite: onChange });
+  async function open(name, beforeCreate) {
+    await folder.finishReplacement(name);
+    return openStoredData({
+      ...folder.file(name),
+      beforeCreate,
+      onWrite: onChange,
+    });
+  }
 
-  // iOS keeps the keychain after an uninstall, and erasing may have been
-  // interrupted. Either way, keys without a database are leftovers.
-  const openOwn = () => open(OWN_FILE, () => secrets.clear());
+  // iOS keeps the keychain after an uninstall, so keys without a database are leftovers.
+  const openOwn = async () =>
+    (ownDb ??= await open(OWN_FILE, () => secrets.clear()));
 
   async function close() {
     await workspace?.sync.stop();
-    const databases = [sampleDb, ownDb].filter(Boolean);
-    workspace = sampleDb = ownDb = null;
+    const databases = new Set([shown?.db, ownDb].filter(Boolean));
+    workspace = shown = ownDb = null;
     for (const db of databases) {
       await db.close();
     }
@@ -41,61 +50,80 @@ export function createAppService({
 
   async function launch() {
     await close();
-    ownDb = await openOwn();
-    const { sampleSince } = await ownDb.read(readSettings);
+    await folder.clearTransit();
+    const { sampleSince } = await (await openOwn()).read(readSettings);
     const isSample = sampleSince !== null;
-    sampleDb = isSample ? await open(SAMPLE_FILE) : null;
-    workspace = createWorkspace({
-      ...(isSample
-        ? {
-            db: sampleDb,
-            secrets: SAMPLE_SECRETS,
-            sources: createSampleSources(sampleSince, clock),
-            selectsFirstVehicles: true,
-          }
-        : { db: ownDb, secrets, sources }),
-      clock,
-      tipStore,
-      onChange,
-      onSyncStatus,
-    });
+    if (!isSample) {
+      await folder.erase(SAMPLE_FILE);
+    }
+    shown = {
+      ...parts,
+      db: ownDb,
+      ownDb,
+      sampleSince,
+      ...(isSample && {
+        db: await open(SAMPLE_FILE),
+        secrets: SAMPLE_SECRETS,
+        sources: createSampleSources(sampleSince, clock),
+        selectsFirstVehicles: true,
+      }),
+    };
+    workspace = createWorkspace(shown);
     return { isSample };
   }
 
-  async function eraseSample() {
+  const showSample = async sampleSince =>
+    (await openOwn()).write(() => [putSettings({ sampleSince })]);
+
+  async function enterSample() {
     await close();
-    await (await open(SAMPLE_FILE)).erase();
-    await (await open(SAMPLE_FILE)).close();
+    await folder.erase(SAMPLE_FILE);
+    const sampleDb = await open(SAMPLE_FILE);
+    await sampleDb.write(planSampleRates).finally(sampleDb.close);
+    await showSample(clock.now());
+    return launch();
   }
 
-  async function launchWithSample(sampleSince) {
-    ownDb = await openOwn();
-    await ownDb.write(() => [putSettings({ sampleSince })]);
-    return launch();
+  // A backup of sample data comes back as sample data, never over the owner's.
+  async function replaceWith(staged, { sampleSince }) {
+    if (sampleSince === null) {
+      await folder.commitReplacement(OWN_FILE, staged);
+    } else {
+      await folder.commitReplacement(SAMPLE_FILE, staged);
+      await showSample(sampleSince);
+    }
+  }
+
+  async function eraseFiles() {
+    await close();
+    await folder.clearTransit();
+    await folder.erase(OWN_FILE);
+    await folder.erase(SAMPLE_FILE);
   }
 
   return {
     workspace: () => workspace,
+    transfers: createTransferService({
+      folder,
+      fileSystem,
+      documents,
+      clock,
+      shown: () => shown,
+      own: () => ownDb,
+      replaceWith,
+    }),
     launch,
     close,
+    enterSample,
+    leaveSample: () => showSample(null).then(launch),
 
-    async enterSample() {
-      await eraseSample();
-      return launchWithSample(clock.now());
-    },
-
-    async leaveSample() {
-      await eraseSample();
-      return launchWithSample(null);
-    },
-
-    /** After the one commit that drops the data, any launch finishes the job. */
+    /** The keys go first. The files go even if the keychain refuses. */
     async eraseEverything() {
-      if (sampleDb) {
-        await eraseSample();
+      try {
+        await secrets.clear().finally(eraseFiles);
+      } catch (error) {
+        throw new StorageError('undeleted', error);
       }
-      await close();
-      await (await openOwn()).erase();
       return launch();
     },
   };

@@ -1,15 +1,19 @@
 import { createHttpSources } from '@/api/httpSources';
-import { createLocalTipStore } from '@/api/local/localTipStore';
 import { PROVIDER_ORIGINS } from '@/config/providers';
 import { systemClock } from './clock';
+import { systemDocuments } from './files/documents';
+import { phoneFileSystem } from './files/fileSystem';
 import { createKeychainSecrets } from './keychain';
+import { createPhoneTipStore } from './phoneTipStore';
 
 /** What the services are handed on a phone. */
 export const createPhoneParts = () => ({
   // The native projects keep this folder out of backups.
   location: 'NoBackup',
+  fileSystem: phoneFileSystem,
+  documents: systemDocuments,
   secrets: createKeychainSecrets(),
   sources: createHttpSources(PROVIDER_ORIGINS),
   clock: systemClock,
-  tipStore: __DEV__ ? createLocalTipStore() : null,
+  tipStore: createPhoneTipStore(),
 });

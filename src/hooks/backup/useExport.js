@@ -1,0 +1,35 @@
+import { useState } from 'react';
+import useServices from '@/hooks/common/useServices';
+import useTransfers from './useTransfers';
+
+/** `start` exports at once, unless the period has a `shortfall` for the owner to accept first. */
+export default function useExport(kind, vin, choice) {
+  const { lists } = useServices();
+  const { perform, busy, failure } = useTransfers();
+  const [shortfall, setShortfall] = useState(null);
+  const [isFailureSeen, setFailureSeen] = useState(false);
+
+  const exporting = isAccepted => () =>
+    perform(async transfers => {
+      setShortfall(null);
+      setFailureSeen(false);
+      const { complete, throughDay } = await lists.period(vin, choice);
+      if (isAccepted || (complete && throughDay === null)) {
+        await transfers.saveExport(kind, vin, choice);
+      } else {
+        setShortfall({ complete, throughDay });
+      }
+    });
+
+  return {
+    busy,
+    shortfall,
+    failure: isFailureSeen ? null : failure,
+    start: exporting(false),
+    accept: exporting(true),
+    dismiss() {
+      setShortfall(null);
+      setFailureSeen(true);
+    },
+  };
+}

@@ -1,0 +1,22 @@
+import Notice from '@/components/common/Notice';
+import { BACKUP_IS_PRIVATE } from '@/config/backup';
+import useIsBackupDue from '@/hooks/backup/useIsBackupDue';
+import useTransfers from '@/hooks/backup/useTransfers';
+
+/** Shown once there are edits to lose, until the owner answers. */
+export default function BackupSuggestion() {
+  const isDue = useIsBackupDue();
+  const { perform, failure } = useTransfers();
+  return isDue ? (
+    <Notice
+      icon="content-save-outline"
+      detail={failure ?? BACKUP_IS_PRIVATE}
+      actions={{
+        'No thanks': () => perform(transfers => transfers.dismissSuggestion()),
+        'Save a backup': () => perform(transfers => transfers.saveBackup()),
+      }}
+    >
+      Your edits are only on this phone. A backup keeps them if you lose it.
+    </Notice>
+  ) : null;
+}

@@ -1,0 +1,48 @@
+import ConfirmDialog from '@/components/common/ConfirmDialog';
+import IconAction from '@/components/common/IconAction';
+import useExport from '@/hooks/backup/useExport';
+import { usePeriodChoice, useVehicleChoice } from '@/hooks/view/useView';
+import { date } from '@/utils/format';
+
+/** Exports the shown vehicle and period. `kind` is charges or drives. */
+export default function ExportButton({ kind }) {
+  const { vehicle } = useVehicleChoice();
+  const { period } = usePeriodChoice();
+  const { start, accept, dismiss, busy, shortfall, failure } = useExport(
+    kind,
+    vehicle?.vin,
+    period,
+  );
+  return (
+    <>
+      <IconAction
+        icon="tray-arrow-down"
+        label={`Export ${kind}`}
+        loading={busy}
+        onPress={start}
+      />
+      {shortfall && (
+        <ConfirmDialog
+          title="This period is incomplete"
+          confirmLabel="Export anyway"
+          onConfirm={accept}
+          onCancel={dismiss}
+        >
+          {shortfall.complete
+            ? `The last sync was on ${date(shortfall.throughDay)}, so the file would lack any ${kind} since then.`
+            : `Part of it has not been read from Tessie, so the file may lack some ${kind}.`}
+        </ConfirmDialog>
+      )}
+      {failure && (
+        <ConfirmDialog
+          title="Not exported"
+          confirmLabel="Try again"
+          onConfirm={start}
+          onCancel={dismiss}
+        >
+          {failure}
+        </ConfirmDialog>
+      )}
+    </>
+  );
+}

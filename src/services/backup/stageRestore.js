@@ -1,0 +1,65 @@
+import { LARGEST_BACKUP_MB } from '@/config/backup';
+import BackupError from '@/db/backup/BackupError';
+import { importFile } from '@/db/backup/importFile';
+import { openDatabase } from '@/db/database';
+import { putSettings } from '@/db/settings';
+import { dropSyncNotes } from '@/db/syncProgress';
+import { planUpgrade } from '../upgrade';
+import { readContents } from './contents';
+import { checkChoices, trialRun } from './trialRun';
+
+function refuseIfLarge(size) {
+  if (size > LARGEST_BACKUP_MB * 1e6) {
+    throw new BackupError('large');
+  }
+}
+
+async function rebuild(staged, clock) {
+  const db = await openDatabase(staged);
+  try {
+    await db.read(checkChoices);
+    // What can be worked out or learnt again is not taken on trust.
+    await db.write(() => [
+      dropSyncNotes(),
+      putSettings({ rulesVersion: null }),
+      planUpgrade,
+    ]);
+    await trialRun(db, clock);
+    return await db.read(readContents);
+  } finally {
+    await db.close();
+  }
+}
+
+/**
+ * Makes `staged`, a database ready for use, out of the document that the owner
+ * picks. Resolves to its contents, or to null if none was picked.
+ */
+export async function stageRestore(
+  { folder, fileSystem, documents, clock },
+  staged,
+) {
+  const copy = folder.transitFile('picked.sqlite');
+  const wasPicked = await documents.open(async ({ uri, size }) => {
+    refuseIfLarge(size);
+    try {
+      await folder.openTransit();
+      await fileSystem.cp(uri, copy.path);
+    } catch (error) {
+      throw new BackupError('uncopied', error);
+    }
+  });
+  if (!wasPicked) {
+    return null;
+  }
+  try {
+    // Android does not always know a document's size beforehand.
+    const { size } = await fileSystem.stat(copy.path);
+    refuseIfLarge(size);
+    await importFile({ ...copy, size }, staged);
+    await fileSystem.unlink(copy.path);
+    return await rebuild(staged, clock);
+  } catch (error) {
+    throw BackupError.from(error);
+  }
+}

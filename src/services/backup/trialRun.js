@@ -1,0 +1,76 @@
+import * as yup from 'yup';
+import {
+  ALL_MONTHS,
+  DEFAULT_SETTINGS,
+  MAX_RATE_WINDOWS,
+  WINDOW_DAYS,
+} from '@/config/constants';
+import { readPins } from '@/db/places';
+import { readSettings } from '@/db/settings';
+import { settingsSchema } from '@/utils/schemas';
+import { createWorkspace } from '../workspace';
+
+const instant = yup.number().min(-1e13).max(1e13).nullable();
+const price = yup.number().min(0).max(2);
+
+const storedSettings = yup.object({
+  ...settingsSchema.fields,
+  defaultKwhPrice: price,
+  fastKwhPrice: price.nullable(),
+  lastBackupAt: instant,
+  sampleSince: instant,
+  tipUnsettledSince: instant,
+});
+
+const minute = yup
+  .number()
+  .integer()
+  .min(0)
+  .max(24 * 60)
+  .required();
+
+const storedWindows = yup
+  .array()
+  .max(MAX_RATE_WINDOWS)
+  .of(
+    yup
+      .object({
+        usdPerKwh: price.required(),
+        fromMinute: minute,
+        toMinute: minute,
+        days: yup.string().oneOf(Object.keys(WINDOW_DAYS)).required(),
+        months: yup.array(yup.number().oneOf(ALL_MONTHS).required()).required(),
+      })
+      .required(),
+  );
+
+/** Throws unless the settings and rates, which are JSON, are ones that the app could have saved. */
+export async function checkChoices(reader) {
+  for (const { windows } of (await readPins(reader)).flatMap(
+    pin => pin.rates,
+  )) {
+    storedWindows.validateSync(windows, { strict: true });
+  }
+  const settings = await readSettings(reader);
+  storedSettings.validateSync(settings, { strict: true });
+  for (const [key, usual] of Object.entries(DEFAULT_SETTINGS)) {
+    if (usual !== null && typeof settings[key] !== typeof usual) {
+      throw new TypeError(`The setting ${key} is of the wrong kind.`);
+    }
+  }
+}
+
+/** Reads what a launch reads, so that data which would fail there is refused here. */
+export async function trialRun(db, clock) {
+  const { overview, reports, lists } = createWorkspace({
+    db,
+    ownDb: db,
+    clock,
+    secrets: { has: async () => true },
+  });
+  for (const { vin } of (await overview()).vehicles) {
+    await reports.vehicleFigures(vin);
+    await reports.working(vin, 'forever');
+    await lists.sessionPage(vin, 'forever', { size: 1 });
+  }
+}

@@ -1,0 +1,151 @@
+import { cpSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import Sqlite from 'better-sqlite3';
+import { AWKWARD_NAME, readFigures } from '../support/everyEdit';
+import { VIN } from '../support/records';
+import { FIXTURES, OWN_FILE, RELEASE_1_0, setUpApps } from '../support/testApp';
+
+// Release 1.0 wrote each of these folders, and the figures.json in it.
+
+const world = setUpApps();
+
+const figuresOf1_0 = name =>
+  JSON.parse(
+    readFileSync(join(RELEASE_1_0, name, 'figures.json'), 'utf8').replaceAll(
+      ' owner"',
+      ' override"',
+    ),
+  );
+
+async function upgraded(name) {
+  const phone = world.newPhone();
+  cpSync(join(RELEASE_1_0, name), phone.location, { recursive: true });
+  await phone.secrets.set('fuelKey', 'saved');
+  await phone.launch();
+  return phone;
+}
+
+async function asIn1_0(phone) {
+  const { sessionsToReview, vehicles, ...figures } = await readFigures(
+    phone.workspace(),
+  );
+  return {
+    ...figures,
+    needingReview: sessionsToReview.map(session => session.id),
+    vehicles: vehicles.map(({ report, sessions, ...vehicle }) => ({
+      ...vehicle,
+      ...report,
+      gasCents: report.cars.map(car => car.gasCents),
+      sessions: Object.fromEntries(
+        sessions.map(({ id, costCents, costOrigin }) => [
+          id,
+          `${costCents} ${costOrigin}`,
+        ]),
+      ),
+    })),
+  };
+}
+
+async function expectFiguresOf1_0(phone, name) {
+  const expected = figuresOf1_0(name);
+  for (const vehicle of expected.vehicles) {
+    vehicle.miles = expect.closeTo(vehicle.miles, 6);
+  }
+  expect(await asIn1_0(phone)).toMatchObject(expected);
+  expect(world.providers.requests).toEqual([]);
+}
+
+test.each(['edits', 'half-synced', 'sample'])(
+  '1.0’s %s data opens offline with 1.0’s figures',
+  async name => {
+    await expectFiguresOf1_0(await upgraded(name), name);
+  },
+);
+
+test('no cost of 1.0’s changes when the upgrade happens in another time zone', async () => {
+  setTimeZone('Asia/Tokyo');
+  const { vehicles } = await asIn1_0(await upgraded('edits'));
+  expect(vehicles.map(vehicle => vehicle.sessions)).toEqual(
+    figuresOf1_0('edits').vehicles.map(vehicle => vehicle.sessions),
+  );
+});
+
+test('a database of 1.0’s restores with 1.0’s figures', async () => {
+  const phone = world.newPhone();
+  await phone.launch();
+  await phone.secrets.set('fuelKey', 'saved');
+  await phone.restore(join(RELEASE_1_0, 'edits', OWN_FILE));
+  await expectFiguresOf1_0(phone, 'edits');
+});
+
+test.each([
+  [
+    'drives',
+    'vin, id, started_at, ended_at, distance_mi, energy_used_kwh, end_odometer_mi, end_lat',
+  ],
+  [
+    'charge_sessions',
+    'vin, id, started_at, ended_at, lat, lon, energy_added_kwh, source_cost',
+  ],
+  ['cost_overrides', '*'],
+  ['drive_paths', '*'],
+  ['skipped_records', 'vin, key, dated_at'],
+  ['snapshots', 'vin, taken_at, odometer_mi'],
+  ['tip_purchases', 'product_id, purchased_at'],
+])('every row of 1.0’s %s is kept', async (table, columns) => {
+  const rowsIn = path => {
+    const db = new Sqlite(path, { readonly: true });
+    const rows = db
+      .prepare(`SELECT ${columns} FROM ${table} ORDER BY 1, 2`)
+      .all();
+    db.close();
+    return rows;
+  };
+  const before = rowsIn(join(RELEASE_1_0, 'edits', OWN_FILE));
+  expect(before).not.toEqual([]);
+  expect(rowsIn((await upgraded('edits')).ownPath)).toEqual(before);
+});
+
+test('a merge that 1.0 flagged still shows what was typed', async () => {
+  const { lists } = (await upgraded('edits')).workspace();
+  expect(
+    (await lists.session({ vin: VIN, id: 'merged' })).reviews,
+  ).toMatchObject([{ overrideCents: 900 }]);
+});
+
+test('a database of the second format opens whole', async () => {
+  const phone = world.newPhone();
+  cpSync(join(FIXTURES, 'format-2.sqlite'), phone.ownPath);
+  await phone.secrets.set('fuelKey', 'saved');
+  await phone.launch();
+  const figures = await asIn1_0(phone);
+  expect(figures).toMatchObject({
+    settings: {
+      units: 'km',
+      fuelGrade: 'premium',
+      fuelRegion: 'STX',
+      defaultKwhPrice: 0.21,
+      fastKwhPrice: 0.45,
+    },
+    cars: [{ label: 'Old van', mpg: 17.5 }, {}, {}, {}],
+    needingReview: ['merged'],
+    vehicles: [
+      {
+        complete: true,
+        drives: 40,
+        miles: 400,
+        leftOut: 4,
+        gasCents: [8000, 4375, 2917, 4667],
+        sessions: {
+          home: '100 rate',
+          typed: '1234 override',
+          fast: '900 estimated',
+          refund: '-125 source',
+          estimated: '420 estimated',
+        },
+      },
+    ],
+  });
+  const home = await phone.workspace().lists.session({ vin: VIN, id: 'home' });
+  expect(home.placeName).toBe(AWKWARD_NAME);
+});

@@ -1,3 +1,5 @@
+import { DOUBLE_TAP_MS } from '@/utils/singleTap';
+
 const PHONE = { width: 390, height: 844 };
 
 /** A fresh phone-sized page with empty storage, and short ways to use it. */
@@ -22,11 +24,17 @@ export async function openPhone(browser, url, options = {}) {
 
   const onTop = locator => locator.filter({ visible: true }).last();
   const exactly = name => ({ name, exact: typeof name === 'string' });
+  // Without the pause, the next tap nearby would count as a double tap.
+  async function press(locator) {
+    await locator.click();
+    await page.waitForTimeout(DOUBLE_TAP_MS);
+  }
   return Object.assign(phone, {
+    press,
     tap: (name, role = 'button') =>
-      onTop(page.getByRole(role, exactly(name))).click(),
-    tapFirst: name => page.getByRole('button', exactly(name)).first().click(),
-    tab: name => page.getByLabel(`${name} tab`).click(),
+      press(onTop(page.getByRole(role, exactly(name)))),
+    tapFirst: name => press(page.getByRole('button', exactly(name)).first()),
+    tab: name => press(page.getByLabel(`${name} tab`)),
     type: (label, text) =>
       onTop(page.getByRole('textbox', exactly(label))).fill(text),
     see: text => onTop(page.getByText(text)).waitFor(),
@@ -38,7 +46,7 @@ export async function openPhone(browser, url, options = {}) {
     async chooseAllVehicles() {
       await phone.see('Choose vehicles');
       for (const box of await page.getByRole('checkbox').all()) {
-        await box.click();
+        await press(box);
       }
       await phone.tap('Save');
       await phone.see(/Last synced/);

@@ -1,12 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import {
-  Card,
-  Icon,
-  Text,
-  TouchableRipple,
-  useTheme,
-} from 'react-native-paper';
+import { Icon, Text, useTheme } from 'react-native-paper';
+import Touchable from '@/components/common/Touchable';
 import { CORNER, GUTTER, TOUCH_TARGET } from '@/config/theme';
 import { useUnits } from '@/hooks/storage/useOverview';
 import { coverageNote } from '@/utils/coverageNote';
@@ -25,10 +20,7 @@ export default function CostCard({ report }) {
   const muted = [styles.centred, { color: colors.onHeroMuted }];
   const estimate = `${dollars(report.estimatedCents)} of this is estimated`;
   return (
-    <Card
-      mode="contained"
-      style={[styles.card, { backgroundColor: colors.hero }]}
-    >
+    <View style={[styles.card, { backgroundColor: colors.hero }]}>
       <View accessible style={styles.total}>
         <Text variant="bodyMedium" style={muted}>
           Charging cost, {periodTitle(report.period)}
@@ -56,8 +48,7 @@ export default function CostCard({ report }) {
         </Text>
       </View>
       {report.estimatedCents > 0 && (
-        <TouchableRipple
-          accessibilityRole="button"
+        <Touchable
           accessibilityLabel={estimate}
           onPress={() => navigation.navigate('Charges', { view: 'estimated' })}
         >
@@ -67,14 +58,14 @@ export default function CostCard({ report }) {
             </Text>
             <Icon source="chevron-right" size={16} color={colors.onHeroMuted} />
           </View>
-        </TouchableRipple>
+        </Touchable>
       )}
-    </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: CORNER },
+  card: { borderRadius: CORNER, overflow: 'hidden' },
   total: { alignItems: 'center', gap: 2, padding: GUTTER },
   centred: { textAlign: 'center', flexShrink: 1 },
   estimate: {

@@ -1,11 +1,12 @@
 import { StyleSheet } from 'react-native';
-import { Text, TouchableRipple, useTheme } from 'react-native-paper';
+import { Text, useTheme } from 'react-native-paper';
+import Touchable from '@/components/common/Touchable';
 import { TOUCH_TARGET } from '@/config/theme';
 
 export default function ViewTab({ label, isShown, onPress }) {
   const { colors } = useTheme();
   return (
-    <TouchableRipple
+    <Touchable
       accessibilityRole="tab"
       accessibilityLabel={label}
       aria-selected={isShown}
@@ -22,7 +23,7 @@ export default function ViewTab({ label, isShown, onPress }) {
       >
         {label}
       </Text>
-    </TouchableRipple>
+    </Touchable>
   );
 }
 

@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import BlockerNotice from '@/components/cards/BlockerNotice';
+import Caption from '@/components/common/Caption';
 import FailureText from '@/components/common/FailureText';
+import { BLOCKER_REASONS } from '@/config/wording';
 import { isWorthAsking } from '@/engine/cost/priceQuestion';
 import { usePriceQuestion } from '@/hooks/charges/usePlaces';
 import { useSettings } from '@/hooks/storage/useOverview';
@@ -22,6 +24,9 @@ export default function Prompt({ vin, period, report }) {
   return (
     <>
       <FailureText>{error}</FailureText>
+      {mayAsk && question && report.blocker && (
+        <Caption>{BLOCKER_REASONS[report.blocker]}</Caption>
+      )}
       {mayAsk && question && (
         <PriceQuestion question={question} onAnswerAt={setAnsweredAt} />
       )}

@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
+import DaySheet from '@/components/calendar/DaySheet';
 import { date } from '@/utils/format';
 import Toggles from './Toggles';
 
 export default function FirstDayField({ form, today }) {
   const { field } = useController({ control: form.control, name: 'firstDay' });
-  const [, setPicking] = useState(false);
+  const [isPicking, setPicking] = useState(false);
   const days = { start: null, today };
   const chosen =
     Object.keys(days).find(name => days[name] === field.value) ?? 'other';
@@ -26,6 +27,14 @@ export default function FirstDayField({ form, today }) {
           name === 'other' ? setPicking(true) : field.onChange(days[name])
         }
       />
+      {isPicking && (
+        <DaySheet
+          title="First day of this rate"
+          day={field.value ?? today}
+          onPick={field.onChange}
+          onClose={() => setPicking(false)}
+        />
+      )}
     </>
   );
 }

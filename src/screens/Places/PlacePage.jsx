@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import EmptyState from '@/components/common/EmptyState';
 import Heading from '@/components/common/Heading';
 import IconAction from '@/components/common/IconAction';
@@ -24,7 +23,6 @@ import RateSheet from './RateSheet';
 function PlaceSessions({ place }) {
   const { vin } = useVehicleChoice().vehicle;
   const { period } = usePeriodChoice();
-  const { bottom } = useSafeAreaInsets();
   const pages = useSessionPages(vin, period, { placeId: place.id });
   const [{ session, rate }, setOpened] = useState({});
   const close = () => setOpened({});
@@ -57,7 +55,6 @@ function PlaceSessions({ place }) {
         )}
         emptyIcon="ev-station"
         emptyTitle="No charging here in this period"
-        bottomInset={bottom}
       />
       {session && <SessionSheet sessionKey={session} onClose={close} />}
       {rate && <RateSheet place={place} draft={rate.draft} onClose={close} />}

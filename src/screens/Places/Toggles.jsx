@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { Text, TouchableRipple, useTheme } from 'react-native-paper';
+import { Text, useTheme } from 'react-native-paper';
+import Touchable from '@/components/common/Touchable';
 import { CORNER, TOUCH_TARGET } from '@/config/theme';
 
 /** A row of small choices. `choices` are `[value, label]`; `role` is radio or checkbox. */
@@ -12,9 +13,8 @@ export default function Toggles({ role, choices, isOn, onPress }) {
   return (
     <View style={styles.row}>
       {choices.map(([value, label]) => (
-        <TouchableRipple
+        <Touchable
           key={value}
-          borderless
           accessibilityRole={role}
           accessibilityLabel={label}
           aria-checked={isOn(value)}
@@ -34,7 +34,7 @@ export default function Toggles({ role, choices, isOn, onPress }) {
           >
             {label}
           </Text>
-        </TouchableRipple>
+        </Touchable>
       ))}
     </View>
   );

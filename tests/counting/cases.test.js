@@ -42,6 +42,16 @@ test.each([
   expect(await owner.report()).toEqual(before);
 });
 
+test('L2: an empty reply in the middle of the history deletes nothing', async () => {
+  const owner = await world.synced(dailyHistory(800));
+  const before = await owner.report();
+  world.providers.intercept = ({ query }) =>
+    query.from * 1000 < daysAgo(150) &&
+    query.to * 1000 > daysAgo(150) && { json: { results: [] } };
+  await owner.reread();
+  expect(await owner.report()).toEqual(before);
+});
+
 test('L3: a repeated import counts once, whichever of the two is then deleted', async () => {
   const history = dailyHistory(200);
   const owner = await world.synced(history);
@@ -248,6 +258,27 @@ describe('gaps', () => {
     world.car.drives.splice(3, 1);
     await owner.sync.run();
     expect(await gapsOf(owner)).toEqual([['drive', 20]]);
+  });
+
+  test('follow a change across drives that have no odometer', async () => {
+    const first = trip(9, [100, 110]);
+    const blind = [8, 7].map(days => drive(daysAgo(days), 10));
+    const owner = await world.synced({
+      drives: [first, ...blind, trip(6, [200, 210])],
+    });
+    expect(await gapsOf(owner)).toEqual([['drive', 70]]);
+    await owner.counting.leaveOut('drive', keyOf(first));
+    expect(await gapsOf(owner)).toEqual([]);
+  });
+
+  test('open before a copy that counts again, although it starts before its cover', async () => {
+    const cover = { ...trip(3, [110, 170]), ended_at: daysAgo(2.9) / 1000 };
+    const owner = await world.synced({
+      drives: [trip(9, [100, 110]), trip(3.001, [160, 170]), cover],
+    });
+    expect(await gapsOf(owner)).toEqual([]);
+    await owner.counting.leaveOut('drive', keyOf(cover));
+    expect(await gapsOf(owner)).toEqual([['drive', 50]]);
   });
 
   test('are not found in a session during which a drive was logged', async () => {

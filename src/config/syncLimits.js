@@ -5,7 +5,6 @@ export const TOTAL_TIMEOUT = 120 * SECOND;
 export const MAX_REPLY_MEGABYTES = 25;
 export const MAX_REPLY_VALUES = 1e6;
 export const MAX_REQUESTS_PER_SYNC = 5000;
-export const MAX_FUEL_PAGES = 200;
 
 export const REQUESTS_AT_ONCE = 4;
 export const FAILURES_BEFORE_PROBE = 6;
@@ -17,7 +16,7 @@ export const LONGEST_RETRY_AFTER = DAY;
 
 export const RECORD_LIMIT = 2000;
 export const MAX_RECORD_LIMIT = 16000;
-export const TARGET_WINDOW_RECORDS = 800;
+export const TARGET_WINDOW_RECORDS = 1000;
 export const SMALLEST_CAP = 100;
 export const WINDOW_OVERLAP = 4 * DAY;
 export const SHORTEST_WINDOW = 8 * DAY;
@@ -30,7 +29,6 @@ export const REREAD_INTERVAL = 30 * DAY;
 
 export const FIRST_MODEL_S = Date.UTC(2012, 0, 1);
 
-export const FUEL_REVISION_DAYS = 28;
 export const FOREGROUND_SYNC_AFTER = 5 * MINUTE;
 // The last one repeats.
 export const RETRY_DELAYS = [30 * SECOND, 2 * MINUTE, 10 * MINUTE, 30 * MINUTE];

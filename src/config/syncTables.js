@@ -2,7 +2,7 @@
 export const SYNC_BOOKKEEPING_TABLES = [
   'vehicles',
   'snapshots',
-  'sync_progress',
   'read_stretches',
   'sync_notes',
+  'fuel_progress',
 ];

@@ -1,4 +1,3 @@
-import { readCostsInSpans } from '@/db/chargeSessions';
 import { readStoredRange } from '@/db/history';
 import { readStretches } from '@/db/syncProgress';
 import { dayOf, startOfDay } from '@/engine/calendar';
@@ -9,7 +8,6 @@ import {
   isComplete,
   lastGoodRead,
 } from '@/engine/sync/stretches';
-import { monthSpans } from '@/engine/timeline';
 
 /** One vehicle's stretches, as far as they can be believed at `now`. */
 export async function readBelievedStretches(reader, vin, now) {
@@ -46,13 +44,4 @@ export async function readPeriod(reader, vin, choice, now) {
     syncedThrough: coverage.syncedThrough,
     throughDay: coverage.throughDay(reachOf(period)),
   };
-}
-
-export async function readMonthlyCosts(reader, vin, range, now) {
-  const spans = monthSpans(range, now);
-  const costs = await readCostsInSpans(reader, vin, spans);
-  return spans.map(({ month, from, to, partial }, index) => {
-    const [sessions, evCents, estimatedCents] = costs[index];
-    return { month, from, to, partial, sessions, evCents, estimatedCents };
-  });
 }

@@ -1,4 +1,5 @@
 import { DAY, HOUR } from '@/config/constants';
+import StorageError from '@/db/StorageError';
 import {
   charge,
   dailyHistory,
@@ -100,7 +101,9 @@ test('S5: after a stop before any write, the next sync ends as a clean one does'
   const wrapDb = db => ({
     ...db,
     write: plan =>
-      ++writes > stopAt ? Promise.reject(new Error('stopped')) : db.write(plan),
+      ++writes > stopAt
+        ? Promise.reject(new StorageError('write'))
+        : db.write(plan),
   });
   const clean = await (
     await world.synced(dailyHistory(500), { wrapDb })

@@ -10,106 +10,106 @@ import { useRetryActions, useSyncStatus } from '@/hooks/sync/useSync';
 import { useVehicleChoice } from '@/hooks/view/useView';
 import { counted, dateTime, monthName, time } from '@/utils/format';
 
-function SyncNotice({ openKeys }) {
-  const { lastSyncAt } = useSettings();
-  const hasKey = useHasKey();
-  const {
-    isConnected,
-    running,
-    loadingBackTo,
-    waitingUntil,
-    outcome,
-    problem,
-  } = useSyncStatus();
-  const retry = useRetryActions();
+const limiting = (provider, until) => ({
+  icon: 'timer-sand',
+  children: `${provider} is limiting requests. Trying again at ${time(until)}.`,
+});
 
-  if (!hasKey.vehicleToken) {
-    return (
-      <Notice icon="key-outline" actions={{ 'Add token': openKeys }}>
-        There is no Tessie token, so nothing new can sync.
-      </Notice>
-    );
-  }
-  if (waitingUntil) {
-    return (
-      <Notice icon="timer-sand">
-        Tessie is limiting requests. Trying again at {time(waitingUntil)}.
-      </Notice>
-    );
-  }
-  if (loadingBackTo && isConnected) {
-    return (
-      <Notice icon="history">
-        Loading history, back to {monthName(loadingBackTo)}
-      </Notice>
-    );
-  }
-  if (!isConnected || outcome === 'offline') {
-    return (
-      <Notice icon="cloud-off-outline" actions={retry}>
-        Offline,{' '}
-        {lastSyncAt === null
-          ? 'not synced yet'
-          : `last synced at ${dateTime(lastSyncAt)}`}
-      </Notice>
-    );
-  }
-  if (running || !problem) {
-    return null;
-  }
-  return outcome === 'unauthorized' ? (
-    <Notice alert icon="key-alert-outline" actions={{ Keys: openKeys }}>
-      {TOKEN_REFUSED}
-    </Notice>
-  ) : (
-    <Notice alert icon="alert-circle-outline" actions={retry}>
-      Sync failed. {problem.message}
-    </Notice>
-  );
+function offline({ syncedThrough, displayName }, isOneOfSeveral) {
+  const when = syncedThrough
+    ? `last synced at ${dateTime(syncedThrough)}`
+    : 'not synced yet';
+  return {
+    icon: 'cloud-off-outline',
+    children: `Offline, ${when}${isOneOfSeveral ? ` (${displayName})` : ''}`,
+  };
 }
 
-/** What every tab says about the sync, the keys and the chosen vehicle. */
+/** A Notice's props for whatever keeps Tessie from being read, if anything does. */
+function useTessieNotice(openKeys) {
+  const hasKey = useHasKey();
+  const { vehicle, vehicles } = useVehicleChoice();
+  const status = useSyncStatus();
+  const actions = useRetryActions();
+  const { isConnected, running, waitingUntil, retryAt, problems } = status;
+  const isShown = ({ vin }) => vin === null || vin === vehicle.vin;
+  const problem = problems.find(isShown) ?? status.problem;
+  const isUnderWay = waitingUntil || status.loadingByVin[vehicle.vin];
+
+  if (!hasKey.vehicleToken) {
+    return {
+      icon: 'key-outline',
+      actions: { 'Add token': openKeys },
+      children: 'There is no Tessie token, so nothing new can sync.',
+    };
+  }
+  if (
+    !isConnected ||
+    (problem?.kind === 'offline' && isShown(problem) && !isUnderWay)
+  ) {
+    return { ...offline(vehicle, vehicles.length > 1), actions };
+  }
+  if (running || !problem) {
+    return waitingUntil && limiting('Tessie', waitingUntil);
+  }
+  if (problem.kind === 'rate-limited') {
+    return limiting('Tessie', retryAt);
+  }
+  if (problem.kind === 'unauthorized' || problem.cause === 'keychain') {
+    return {
+      alert: true,
+      icon: 'key-alert-outline',
+      actions: { Keys: openKeys },
+      children: problem.cause === 'keychain' ? problem.message : TOKEN_REFUSED,
+    };
+  }
+  return {
+    alert: true,
+    icon: 'alert-circle-outline',
+    actions,
+    children: `Sync failed. ${problem.message}`,
+  };
+}
+
+/** The most pressing thing that every tab has to say about the sync, the keys and the chosen vehicle. */
 export default function StatusNotices() {
   const navigation = useNavigation();
   const { fuelKeyRefused } = useSettings();
   const hasKey = useHasKey();
   const { vehicle } = useVehicleChoice();
+  const { fuelWaitingUntil, loadingByVin } = useSyncStatus();
+  const loadingBackTo = loadingByVin[vehicle.vin];
   const toReview = useSessionsToReview().filter(
     session => session.vin === vehicle.vin,
   );
   const openKeys = () => navigation.navigate('Keys');
-  return (
-    <>
-      <SyncNotice openKeys={openKeys} />
-      {hasKey.fuelKey && fuelKeyRefused && (
-        <Notice
-          alert
-          icon="gas-station-outline"
-          actions={{ 'Check key': openKeys }}
-        >
-          {BLOCKER_REASONS['key-refused']}
-        </Notice>
-      )}
-      {!vehicle.inAccount && (
-        <Notice
-          icon="car-off"
-          actions={{ Vehicles: () => navigation.navigate('VehiclePicker') }}
-        >
-          Tessie no longer lists this vehicle. Its history is kept.
-        </Notice>
-      )}
-      {toReview.length > 0 && (
-        <Notice
-          icon="flag-outline"
-          actions={{
-            Review: () =>
-              navigation.navigate('Charges', { session: toReview[0] }),
-          }}
-        >
-          Tessie merged or split charging that you had edited:{' '}
-          {counted(toReview.length, 'session')} to check.
-        </Notice>
-      )}
-    </>
-  );
+
+  const notice = [
+    useTessieNotice(openKeys),
+    fuelWaitingUntil && limiting('The EIA', fuelWaitingUntil),
+    loadingBackTo && {
+      icon: 'history',
+      children: `Loading history, back to ${monthName(loadingBackTo)}`,
+    },
+    hasKey.fuelKey &&
+      fuelKeyRefused && {
+        alert: true,
+        icon: 'gas-station-outline',
+        actions: { 'Check key': openKeys },
+        children: BLOCKER_REASONS['key-refused'],
+      },
+    toReview.length > 0 && {
+      icon: 'flag-outline',
+      actions: {
+        Review: () => navigation.navigate('Charges', { session: toReview[0] }),
+      },
+      children: `Tessie merged or split charging that you had edited: ${counted(toReview.length, 'session')} to check.`,
+    },
+    !vehicle.inAccount && {
+      icon: 'car-off',
+      actions: { Vehicles: () => navigation.navigate('VehiclePicker') },
+      children: 'Tessie no longer lists this vehicle. Its history is kept.',
+    },
+  ].find(Boolean);
+  return notice ? <Notice {...notice} /> : null;
 }

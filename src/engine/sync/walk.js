@@ -15,7 +15,7 @@ const QUICK_GROWTH = 3;
 const WARY_GROWTH = 1.25;
 
 // Only the longest reply needs a check for a cap, so an early one is made longer.
-const EARLY_TARGET = 1.125 * TARGET_WINDOW_RECORDS;
+const EARLY_TARGET = 1.1 * TARGET_WINDOW_RECORDS;
 
 // How much to pass over after each failure of a shortest window in a row. One
 // bad day fails three of them. After the last, the rest of the range is left.
@@ -45,15 +45,19 @@ export function createWalk({
   let batches = 0;
   let isFailing = false;
   let holesInARow = 0;
-  // A window that reaches past the first of these asks for all the rest. Each
-  // time that fails, one is dropped.
+  // Once records thin out, a window that reaches past the first of these asks
+  // for all the rest. Each time that fails, one is dropped.
   let restBefore = [...new Set([historyStart, FIRST_MODEL_S])];
+  let isQuiet = true;
   let asksForEverything = false;
+  let hasAskedForEverything = false;
 
   function take(range) {
     const to = Math.min(range.to + WINDOW_OVERLAP, now);
     const reach = to - length + SECOND;
-    const takesTheRest = reach < restBefore[0] && range.from < reach;
+    const takesTheRest =
+      asksForEverything ||
+      (isQuiet && range.from < reach && reach < restBefore[0]);
     const start = takesTheRest ? range.from : Math.max(range.from, reach);
     const stretch = {
       from: start < FIRST_MODEL_S ? range.from : start,
@@ -64,6 +68,7 @@ export function createWalk({
     const isShortest = to - from <= SHORTEST_WINDOW;
     const isLast = isShortest || asksForEverything;
     pending = without(pending, [stretch]);
+    asksForEverything = false;
     return {
       from,
       to,
@@ -134,6 +139,7 @@ export function createWalk({
       isFailing = failed.length > 0;
       if (read.length > 0) {
         holesInARow = 0;
+        isQuiet = read.at(-1).records < TARGET_WINDOW_RECORDS / 2;
       }
       if (read.length > 0 && !isFailing) {
         length = lengthToFit(read);
@@ -150,12 +156,11 @@ export function createWalk({
 
     /** For a server that sends everything whatever is asked. False if already tried. */
     askForEverything() {
-      if (asksForEverything) {
+      if (hasAskedForEverything) {
         return false;
       }
-      asksForEverything = true;
+      asksForEverything = hasAskedForEverything = true;
       planned = pending = [{ from: 0, to: now }];
-      restBefore = [Infinity];
       return true;
     },
   };

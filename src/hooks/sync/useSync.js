@@ -1,10 +1,13 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useSelector } from 'react-redux';
 import useServices from '@/hooks/common/useServices';
 
 export const useSyncStatus = () => useSelector(state => state.sync);
 
-export const useSyncNow = () => useServices().sync.run;
+export function useSyncNow() {
+  const { sync } = useServices();
+  return useCallback(() => sync.run(), [sync]);
+}
 
 /** A Notice's actions: Retry, unless a sync is running. */
 export function useRetryActions() {
@@ -14,13 +17,14 @@ export function useRetryActions() {
 
 /** Props for a RefreshControl. Its spinner shows only for the owner's own pull. */
 export function usePullToRefresh() {
-  const syncNow = useSyncNow();
+  const { sync } = useServices();
   const [refreshing, setRefreshing] = useState(false);
   return {
     refreshing,
     async onRefresh() {
       setRefreshing(true);
-      await syncNow();
+      // It is what someone does after repricing old sessions in Tessie.
+      await sync.run({ allCharges: true });
       setRefreshing(false);
     },
   };

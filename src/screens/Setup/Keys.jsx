@@ -19,15 +19,23 @@ const REFUSALS = {
     'The EIA key was refused. Check it against the email from the EIA, or leave it empty for now.',
 };
 
-function explain(name, { kind, message }) {
+function explain(name, failures, keys) {
+  const { kind, message } = failures[name];
   if (kind === 'unauthorized') {
     return REFUSALS[name];
   }
+  const unchecked = `The ${KEY_NAMES[name]} could not be checked.`;
+  if (kind === 'offline' && failures.vehicleToken?.kind === 'offline') {
+    return `${unchecked} No network. Check your connection and try again.`;
+  }
+  if (name === 'vehicleToken') {
+    return `${unchecked} ${message}`;
+  }
   const cause =
-    kind === 'offline'
-      ? 'No network. Check your connection and try again.'
+    kind === 'offline' && keys.vehicleToken
+      ? 'Tessie answered, but the EIA could not be reached.'
       : message;
-  return `The ${KEY_NAMES[name]} could not be checked. ${cause}`;
+  return `${unchecked} ${cause} You can leave it empty for now, and add it later.`;
 }
 
 export default function Keys({ navigation, route }) {
@@ -44,11 +52,12 @@ export default function Keys({ navigation, route }) {
       if (!keys.vehicleToken && !keys.fuelKey) {
         throw new ExpectedError('Enter a new key to verify.');
       }
-      const failures = Object.entries(await verifyAndSave(keys));
-      failures.forEach(([name, failure]) =>
-        setError(name, { message: explain(name, failure) }),
+      const failures = await verifyAndSave(keys);
+      const names = Object.keys(failures);
+      names.forEach(name =>
+        setError(name, { message: explain(name, failures, keys) }),
       );
-      if (failures.length === 0 && !isOnboarding && navigation.isFocused()) {
+      if (names.length === 0 && !isOnboarding && navigation.isFocused()) {
         navigation.goBack();
       }
     },

@@ -1,7 +1,9 @@
 import ProviderError from '@/api/ProviderError';
+import { asFailure } from '@/utils/failures';
 
-// A problem is `{ kind, message, vin, retryAfter }`. `vin` is null unless it is
-// one vehicle's alone. `retryAfter` is the least wait, or null if no retry can help.
+// A problem is `{ kind, cause, message, vin, retryAfter }`. `kind` is the outcome
+// that it makes, and `cause` the error's own kind. `vin` is null unless it is one
+// vehicle's alone. `retryAfter` is the least wait, or null if no retry can help.
 
 // A refused token needs the owner, so it is the failure to show.
 const MOST_PRESSING_FIRST = [
@@ -11,21 +13,14 @@ const MOST_PRESSING_FIRST = [
   'failed',
 ];
 
-export const WRONG_DATE = {
-  kind: 'failed',
-  message: 'The date on this device is wrong. Correct it, then sync again.',
-  vin: null,
-  retryAfter: 0,
-};
-
 export function asProblem(error, vehicle) {
-  const isProviders = error instanceof ProviderError;
+  const { kind, message } = asFailure(error);
   // One vehicle's windows timed out while Tessie went on answering.
   const isSlow = vehicle && error.timedOut;
-  const cause = error.message;
   return {
-    kind: isProviders && !isSlow ? error.kind : 'failed',
-    message: vehicle ? `${vehicle.displayName}: ${cause}` : cause,
+    kind: error instanceof ProviderError && !isSlow ? kind : 'failed',
+    cause: kind,
+    message: vehicle ? `${vehicle.displayName}: ${message}` : message,
     vin: vehicle?.vin ?? null,
     retryAfter: error.lacksToken ? null : (error.retryAfter ?? 0),
   };

@@ -1,4 +1,3 @@
-import { putSettings } from '@/db/settings';
 import { createFuelSync } from './fuelSync';
 import { asProblem, resultOf } from './problems';
 import { createSyncContext } from './syncContext';
@@ -16,11 +15,11 @@ export async function runSync(parts, options) {
     parts,
     options,
   ).catch(error => ({ problems: [asProblem(error)] }));
-  if (problems.length === 0) {
-    await context.write(() => [putSettings({ lastSyncAt: context.now })]);
+  let fuelProblem = await recentFuel;
+  // Old prices fall due with old history, which must be noted even if the EIA is down.
+  if (!fuelProblem || historyWasReread) {
+    const ofRest = await problemOf(fuel.readRest({ historyWasReread }));
+    fuelProblem ??= ofRest;
   }
-  const fuelProblem =
-    (await recentFuel) ??
-    (await problemOf(fuel.readRest({ historyWasReread })));
   return resultOf(problems, fuelProblem);
 }

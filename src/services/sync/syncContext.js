@@ -1,6 +1,7 @@
 import { EIA } from '@/api/fuelSource';
 import { TESSIE } from '@/api/vehicleSource';
 import { putSyncNote, readSyncNotes } from '@/db/syncProgress';
+import { ExpectedError } from '@/utils/failures';
 import { createProviderGate } from './providerGate';
 
 /** How one sync asks and writes: within its limits, and not once cancelled. */
@@ -8,7 +9,7 @@ export async function createSyncContext(parts) {
   const { db, clock, signal, onProgress } = parts;
   const notes = await db.read(readSyncNotes);
   const now = clock.now();
-  const cancellation = new Error('The sync was cancelled.');
+  const cancellation = new ExpectedError('The sync was cancelled.');
 
   function stopIfCancelled() {
     if (signal.aborted) {

@@ -13,7 +13,7 @@ const IDLE = {
 
 /** One sync at a time. `run` never rejects: its result says what happened. */
 export function createSyncService(parts) {
-  const { db, clock, onSyncStatus = () => {}, onChange } = parts;
+  const { db, clock, onSyncStatus = () => {} } = parts;
   let current = null;
   let changes = Promise.resolve();
   let pauses = 0;
@@ -45,8 +45,6 @@ export function createSyncService(parts) {
       return CANCELLED;
     }
     onSyncStatus({ ...IDLE, ...result, retryAt: planRetry(result) });
-    // Even when nothing was written, the day or the time zone may have moved.
-    onChange?.();
     return result;
   }
 
@@ -101,8 +99,9 @@ export function createSyncService(parts) {
     pausedFor,
     /** Resolves when the new sync has begun, not when it ends. */
     async restart() {
+      const allCharges = current?.allCharges ?? false;
       await pausedFor(() => {});
-      startOrJoin(false);
+      startOrJoin(allCharges);
     },
     /** For good: nothing is written after it resolves. */
     stop() {

@@ -1,10 +1,11 @@
 import { FIRST_MODEL_S, HEALTH_GRACE } from '@/config/syncLimits';
 import { readVehicles } from '@/db/vehicles';
+import { ExpectedError } from '@/utils/failures';
 import { requireToken } from '../openVehicleSource';
 import { readBelievedStretches } from '../periodReads';
 import { syncBatteryHealth, syncVehicleList } from './accountSync';
 import { createHistorySync } from './historySync';
-import { asProblem, WRONG_DATE } from './problems';
+import { asProblem } from './problems';
 
 async function readChosen(reader, now) {
   const chosen = [];
@@ -27,7 +28,9 @@ const errorOf = work =>
 export async function syncTessie(context, parts, options) {
   const { tessie, clock, now } = context;
   if (now < FIRST_MODEL_S) {
-    return { problems: [WRONG_DATE], historyWasReread: false };
+    throw new ExpectedError(
+      'The date on this device is wrong. Correct it, then sync again.',
+    );
   }
   const token = await requireToken(parts.secrets);
   const source = parts.sources.vehicles(token, tessie.signal);

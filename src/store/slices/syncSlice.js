@@ -4,10 +4,13 @@ import { openWorkspace, refreshOverview, selectIsSetUp } from './storageSlice';
 const initialState = {
   isConnected: true,
   running: false,
-  loadingBackTo: null,
+  loadingByVin: {},
   waitingUntil: null,
+  fuelWaitingUntil: null,
+  retryAt: null,
   outcome: null,
   problem: null,
+  problems: [],
   fuelProblem: null,
 };
 

@@ -31,6 +31,7 @@ export default [
   // All of it is due, since format 1 did not keep every field of a record.
   `INSERT INTO read_stretches (vin, starts_at, ends_at, due_at) ${CERTAINLY_READ}`,
   'DROP TABLE sync_progress',
+  "DELETE FROM settings WHERE key = 'lastSyncAt'",
 
   `CREATE TABLE sync_notes (
     key TEXT PRIMARY KEY,

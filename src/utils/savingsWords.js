@@ -1,6 +1,7 @@
 import { format } from 'd3-format';
 import { DAY } from '@/config/constants';
 import { FUEL_REGIONS } from '@/config/fuelRegions';
+import { coverageNote } from './coverageNote';
 import { counted, date, dateRange, NO_FIGURE, wholeDistance } from './format';
 
 // Over less than this, one charge more or less can move the savings by much.
@@ -9,6 +10,8 @@ const MOST_REGIONS_NAMED = 3;
 
 /** Every digit, for a working that must multiply out to the cent. */
 export const exactNumber = format(',.9~f');
+
+export const exactMiles = miles => format(',.6f')(miles).replace(/0{1,4}$/, '');
 
 export const exactPumpPrice = usd =>
   usd === null ? NO_FIGURE : `$${usd.toFixed(6).replace(/0{1,3}$/, '')}`;
@@ -57,13 +60,8 @@ export const savingsNotes = (report, units) =>
   ].filter(Boolean);
 
 /** Whose figures a working holds, and how far they run. */
-export const workingScope = (vehicle, { period, complete, throughDay }) =>
-  [
-    vehicle.displayName,
-    dateRange(period.range),
-    throughDay !== null && `read through ${date(throughDay)}`,
-    !complete && 'not fully read',
-  ]
+export const workingScope = (vehicle, working) =>
+  [vehicle.displayName, dateRange(working.period.range), coverageNote(working)]
     .filter(Boolean)
     .join(', ');
 

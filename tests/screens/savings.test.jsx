@@ -4,7 +4,6 @@ import Big from 'big.js';
 import { chartGeometry } from '@/components/charts/chartGeometry';
 import { DAY, HOUR } from '@/config/constants';
 import { lightTheme } from '@/config/theme';
-import { shortRangeNote } from '@/utils/savingsWords';
 import { AUSTIN, DENVER, LOS_ANGELES, regionalPrices } from '../support/cities';
 import {
   AWAY,
@@ -44,10 +43,11 @@ test('one figure is quoted, against the middle car until the owner picks another
   await see('Savings against Midsize sedan, 32 MPG');
   await see('$20.81');
   await tab('Savings');
-  await see('$32.81 gas − $12.00 charging ($12.00 estimated)');
+  await see('$32.81 gas − $12.00 charging');
+  await see('$12.00 of the charging is estimated.');
   await tap('Against Midsize sedan, 32 MPG');
   await tap('Pickup truck, 20 MPG');
-  await see('$52.50 gas − $12.00 charging ($12.00 estimated)');
+  await see('$52.50 gas − $12.00 charging');
   await phone.launch();
   await see('Savings against Pickup truck, 20 MPG');
   expect(await see('$40.50')).toBeOnTheScreen();
@@ -109,7 +109,7 @@ test('a car is deleted only after a question, and "Add car" opens the form at on
   await gone('Pickup truck');
   expect(screen.getAllByText('Add car')).toHaveLength(5);
   await tap('Back');
-  await see('$12.00 charging ($12.00 estimated)');
+  await see('$12.00 charging');
 
   await tap('Add car');
   await type('Label', '\u200B');
@@ -284,11 +284,16 @@ test('a figure from before today says through which day it runs', async () => {
   expect(await see(/^July 2026 .*not fully read$/)).toBeOnTheScreen();
 });
 
-test('a short range of dates says that charging just outside it is not counted', () => {
-  const noteFor = (name, days) =>
-    shortRangeNote({ name, range: { from: NOW, to: NOW + days * DAY } });
-  expect(noteFor('dates', 31)).toMatch(/just outside/);
-  expect([noteFor('dates', 365), noteFor('forever', 3)]).toEqual([null, null]);
+test('a month says that charging just outside it is not counted, and is not called partial', async () => {
+  await phone.connect(history());
+  await tab('Savings');
+  await see('June 2026');
+  expect(screen.queryByText(/just outside/)).toBeNull();
+  await tap('Choose dates');
+  await tap('Last month');
+  await see('Charging just outside these dates is not counted.');
+  await see('$0.00 gas − $6.00 charging');
+  expect(await see('May 2026')).toBeOnTheScreen();
 });
 
 test.each([

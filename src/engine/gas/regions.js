@@ -67,8 +67,3 @@ export function routeThrough(arrivals) {
 
 export const regionOnRoute = ({ regions, ends }, instant) =>
   regions[bisectRight(ends, instant)];
-
-export const fuelSeries = ({ fuelRegion, fuelGrade }) => ({
-  region: fuelRegion ?? US_AVERAGE,
-  grade: fuelGrade,
-});

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text, TouchableRipple, useTheme } from 'react-native-paper';
+import { Icon, Text, useTheme } from 'react-native-paper';
+import Touchable from '@/components/common/Touchable';
 import { CORNER, GUTTER, TOUCH_TARGET } from '@/config/theme';
 import { useUnits } from '@/hooks/storage/useOverview';
 import { dateRange, dollars, periodTitle } from '@/utils/format';
@@ -27,13 +28,11 @@ const paletteFor = (cents, colors) =>
         muted: colors.onHeroMuted,
       };
 
-function sumBehind({ evCents, estimatedCents, complete }, car) {
+function sumBehind({ evCents, complete }, car) {
   const charging = `${dollars(evCents)} charging${complete ? '' : ' so far'}`;
-  const estimated =
-    estimatedCents > 0 ? ` (${dollars(estimatedCents)} estimated)` : '';
   return car === null || car.savingsCents === null
-    ? charging + estimated
-    : `${dollars(car.gasCents)} gas − ${charging}${estimated}`;
+    ? charging
+    : `${dollars(car.gasCents)} gas − ${charging}`;
 }
 
 /** The one figure to quote, with what it rests on and the car that it is against. */
@@ -45,7 +44,12 @@ export default function SavingsCard({ report }) {
   const palette = paletteFor(cents, useTheme().colors);
   const ink = [styles.centred, { color: palette.ink }];
   const muted = [styles.centred, { color: palette.muted }];
-  const notes = savingsNotes(report, units);
+  const notes = [
+    dateRange(report.period.range),
+    report.estimatedCents > 0 &&
+      `${dollars(report.estimatedCents)} of the charging is estimated.`,
+    ...savingsNotes(report, units),
+  ].filter(Boolean);
   const against = car && `Against ${car.label}, ${car.mpg} MPG`;
   return (
     <View
@@ -68,9 +72,6 @@ export default function SavingsCard({ report }) {
         <Text variant="bodyMedium" style={ink}>
           {sumBehind(report, car)}
         </Text>
-        <Text variant="bodySmall" style={muted}>
-          {dateRange(report.period.range)}
-        </Text>
         {notes.map(note => (
           <Text key={note} variant="bodySmall" style={muted}>
             {note}
@@ -78,19 +79,17 @@ export default function SavingsCard({ report }) {
         ))}
       </View>
       {car && (
-        <TouchableRipple
-          accessibilityRole="button"
+        <Touchable
+          style={[styles.against, { borderTopColor: palette.rule }]}
           accessibilityLabel={against}
           accessibilityHint="Picks another car"
           onPress={() => setIsPicking(true)}
         >
-          <View style={[styles.against, { borderTopColor: palette.rule }]}>
-            <Text variant="titleSmall" style={ink}>
-              {against}
-            </Text>
-            <Icon source="chevron-down" size={20} color={palette.ink} />
-          </View>
-        </TouchableRipple>
+          <Text variant="titleSmall" style={ink}>
+            {against}
+          </Text>
+          <Icon source="chevron-down" size={20} color={palette.ink} />
+        </Touchable>
       )}
       {isPicking && (
         <CarPicker report={report} onClose={() => setIsPicking(false)} />

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Divider, Text, TouchableRipple, useTheme } from 'react-native-paper';
+import { Divider, Text, useTheme } from 'react-native-paper';
 import Panel from '@/components/cards/Panel';
 import Caption from '@/components/common/Caption';
 import Dollars from '@/components/common/Dollars';
 import ListRow from '@/components/common/ListRow';
+import Touchable from '@/components/common/Touchable';
 import { COMPARISON_SLOTS } from '@/config/constants';
 import { GUTTER } from '@/config/theme';
 import { useUnits } from '@/hooks/storage/useOverview';
@@ -44,8 +45,7 @@ export default function SavingsTable({ report: { cars, complete } }) {
       {cars.map(car => (
         <View key={car.slot}>
           <Divider />
-          <TouchableRipple
-            accessibilityRole="button"
+          <Touchable
             accessibilityLabel={`${car.label}, ${car.mpg} MPG, ${gasHeading.toLowerCase()} ${dollars(car.gasCents)}, savings ${dollars(car.savingsCents)}`}
             accessibilityHint="Edits this car"
             onPress={() =>
@@ -71,7 +71,7 @@ export default function SavingsTable({ report: { cars, complete } }) {
                 />
               }
             />
-          </TouchableRipple>
+          </Touchable>
         </View>
       ))}
       {emptySlot !== undefined && (

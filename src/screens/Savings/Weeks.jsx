@@ -2,19 +2,17 @@ import Clipboard from '@react-native-clipboard/clipboard';
 import { memo, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Divider, Text, useTheme } from 'react-native-paper';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ActionButton from '@/components/common/ActionButton';
 import Caption from '@/components/common/Caption';
-import IconAction from '@/components/common/IconAction';
 import WhenRead from '@/components/common/WhenRead';
-import TitleBar from '@/components/layout/TitleBar';
+import StackPage from '@/components/layout/StackPage';
 import { FUEL_REGIONS } from '@/config/fuelRegions';
 import { GAP, GUTTER } from '@/config/theme';
 import { useWorking } from '@/hooks/savings/useReports';
 import { usePeriodChoice, useVehicleChoice } from '@/hooks/view/useView';
 import { date } from '@/utils/format';
 import {
-  exactNumber,
+  exactMiles,
   exactPumpPrice,
   weeksForSpreadsheet,
   workingScope,
@@ -24,7 +22,7 @@ const WeekRow = memo(({ week, region, miles, price }) => {
   const cells = {
     week: date(week),
     region: FUEL_REGIONS[region].name,
-    miles: exactNumber(miles),
+    miles: exactMiles(miles),
     price: exactPumpPrice(price),
   };
   return (
@@ -75,22 +73,11 @@ function Introduction({ vehicle, working }) {
 }
 
 /** Every number behind the gas cost, unrounded. */
-export default function Weeks({ navigation }) {
-  const { bottom } = useSafeAreaInsets();
+export default function Weeks() {
   const { vehicle } = useVehicleChoice();
   const read = useWorking(vehicle.vin, usePeriodChoice().period);
   return (
-    <>
-      <TitleBar
-        title="Gas by week"
-        before={
-          <IconAction
-            icon="arrow-left"
-            label="Back"
-            onPress={navigation.goBack}
-          />
-        }
-      />
+    <StackPage title="Gas by week" scrolls={false}>
       <WhenRead read={read}>
         {working => (
           <FlatList
@@ -103,11 +90,10 @@ export default function Weeks({ navigation }) {
             }
             initialNumToRender={16}
             windowSize={7}
-            contentContainerStyle={{ paddingBottom: bottom }}
           />
         )}
       </WhenRead>
-    </>
+    </StackPage>
   );
 }
 

@@ -1,36 +1,51 @@
-import { groups } from 'd3-array';
-import { hasPosition, isSamePlace } from './cost/places';
+import { ascending, group, groups, groupSort } from 'd3-array';
+import { hasPosition, joinSpots, positionOfSpot, spotOf } from './cost/places';
 
-const locationKey = ({ lat, lon }) => `${lat.toFixed(4)},${lon.toFixed(4)}`;
+// Unlike a place, a dot holds sessions of both kinds.
+const spotOfAnyKind = ({ lat, lon }) =>
+  spotOf({ lat, lon, isSupercharger: false });
 
-/** One dot for each place, busiest first, each with its sessions newest first. */
+/**
+ * One dot for each place, busiest first. Its sessions are newest first, each
+ * with the running total up to and including it. It has two `placeNames` where a
+ * Supercharger stands beside another charger.
+ */
 export function groupIntoDots(sessions) {
-  const busiestFirst = groups(sessions.filter(hasPosition), locationKey).sort(
-    ([keyA, a], [keyB, b]) => b.length - a.length || (keyA < keyB ? -1 : 1),
+  const located = sessions.filter(hasPosition);
+  const bySpot = group(located, spotOfAnyKind);
+  const spots = [...bySpot.keys()].sort(ascending);
+  const centreOf = joinSpots(
+    spots,
+    spots.map(spot => bySpot.get(spot).length),
   );
-  const dots = [];
-  for (const [key, here] of busiestFirst) {
-    const [lat, lon] = key.split(',').map(Number);
-    const spot = { key, lat, lon, sessions: here };
-    const dot = dots.find(busier => isSamePlace(busier, spot));
-    if (dot) {
-      dot.sessions.push(...here);
-    } else {
-      dots.push(spot);
-    }
-  }
-  return dots
-    .map(withRunningTotal)
+  return groups(spots, spot => centreOf.get(spot) ?? spot)
+    .map(([centre, joined]) =>
+      dotAt(
+        centre,
+        joined.flatMap(spot => bySpot.get(spot)),
+      ),
+    )
     .sort((a, b) => b.sessions.length - a.sessions.length);
 }
 
-function withRunningTotal(dot) {
+function dotAt(spot, here) {
   let totalCents = 0;
-  const sessions = dot.sessions
-    .sort((a, b) => b.startedAt - a.startedAt)
+  const sessions = here
+    .sort((a, b) => a.startedAt - b.startedAt)
     .map(session => ({
       ...session,
       runningCents: (totalCents += session.costCents),
-    }));
-  return { ...dot, sessions, totalCents };
+    }))
+    .reverse();
+  return {
+    key: spot,
+    ...positionOfSpot(spot),
+    sessions,
+    totalCents,
+    placeNames: groupSort(
+      sessions,
+      some => -some.length,
+      session => session.placeName,
+    ),
+  };
 }

@@ -3,19 +3,22 @@ import { sum } from 'd3-array';
 import { MAP_DAYS } from '@/config/constants';
 import { readSessions } from '@/db/chargeSessions';
 import { putDrivePath } from '@/db/drivePaths';
-import {
-  readDrivesAround,
-  readDrivesWithPaths,
-  readDriveTimes,
-  readLatestDriveStart,
-} from '@/db/drives';
-import { dayOf, rangeOfDays, rangeOfMonth } from '@/engine/calendar';
-import { lastDays } from '@/engine/periods';
+import { readDriveStarts } from '@/db/driveStarts';
+import { readDrivesAround, readDrivesWithPaths } from '@/db/drives';
+import { dayOf, rangeOfDays } from '@/engine/calendar';
 import { hasPosition } from '@/engine/cost/places';
+import { distinctDays } from '@/engine/days';
 import { groupIntoDots } from '@/engine/dots';
+import { ALL_TIME, lastDays } from '@/engine/periods';
+import { withPlaceNames } from './costs/placeNames';
 import { openVehicleSource } from './openVehicleSource';
+import { readCoverage } from './periodReads';
+
+const AFTER_EVERYTHING = { from: ALL_TIME.to, to: ALL_TIME.to };
 
 const dayOrNull = instant => (instant === null ? null : dayOf(instant));
+
+const isDrawable = path => path.length > 1;
 
 function withLine({ polyline, startLat, startLon, endLat, endLon, ...drive }) {
   const path = decode(polyline ?? '').map(([lat, lon]) => ({ lat, lon }));
@@ -23,13 +26,8 @@ function withLine({ polyline, startLat, startLon, endLat, endLon, ...drive }) {
     { lat: startLat, lon: startLon },
     { lat: endLat, lon: endLon },
   ].filter(hasPosition);
-  const traced = path.length > 1;
-  return {
-    ...drive,
-    traced,
-    needsPath: polyline === null,
-    line: traced ? path : ends,
-  };
+  const traced = isDrawable(path);
+  return { ...drive, traced, line: traced ? path : ends };
 }
 
 async function readNeighbours(reader, vin, range) {
@@ -37,51 +35,72 @@ async function readNeighbours(reader, vin, range) {
   return { earlierDay: dayOrNull(earlier), laterDay: dayOrNull(later) };
 }
 
-export const createRouteService = ({ db, secrets, sources, clock }) => ({
-  dots: vin =>
-    db.read(async reader =>
-      groupIntoDots(
-        await readSessions(reader, vin, lastDays(MAP_DAYS, clock.now())),
+export function createRouteService({ db, secrets, sources, clock }) {
+  const dotRange = () => lastDays(MAP_DAYS, clock.now());
+
+  async function readHowFar(reader, vin, range) {
+    const coverage = await readCoverage(reader, vin, clock.now());
+    return {
+      complete: coverage.isComplete(range),
+      throughDay: coverage.throughDay(range),
+    };
+  }
+
+  return {
+    dots: vin =>
+      db.read(async reader =>
+        groupIntoDots(
+          await withPlaceNames(
+            reader,
+            await readSessions(reader, vin, dotRange()),
+          ),
+        ),
       ),
-    ),
 
-  /** A day's drives: by default the latest day that has any. Null with no drives at all. */
-  day: (vin, chosenDay) =>
-    db.read(async reader => {
-      const day =
-        chosenDay ?? dayOrNull(await readLatestDriveStart(reader, vin));
-      if (day === null) {
-        return null;
+    dotCoverage: vin => db.read(reader => readHowFar(reader, vin, dotRange())),
+
+    /** A day's drives: by default the latest day that has any. With no drives at all, `day` is null. */
+    day: (vin, chosenDay) =>
+      db.read(async reader => {
+        const day =
+          chosenDay ??
+          (await readNeighbours(reader, vin, AFTER_EVERYTHING)).earlierDay;
+        if (day === null) {
+          return {
+            day,
+            drives: [],
+            ...(await readHowFar(reader, vin, ALL_TIME)),
+          };
+        }
+        const range = rangeOfDays(day, day);
+        const drives = (await readDrivesWithPaths(reader, vin, range)).map(
+          withLine,
+        );
+        return {
+          day,
+          drives,
+          miles: sum(drives, drive => drive.distanceMi),
+          ...(await readNeighbours(reader, vin, range)),
+          ...(await readHowFar(reader, vin, range)),
+        };
+      }),
+
+    /** Oldest first. */
+    daysWithDrives: async vin =>
+      distinctDays(await db.read(reader => readDriveStarts(reader, vin))),
+
+    /** False if Tessie has no path for the drive. That is not stored, as it may have one later. */
+    async fetchPath(vin, drive, signal) {
+      const source = await openVehicleSource({ secrets, sources }, signal);
+      const path = await source.getPath(vin, drive.startedAt, drive.endedAt);
+      if (!isDrawable(path)) {
+        return false;
       }
-      const range = rangeOfDays(day, day);
-      const drives = (await readDrivesWithPaths(reader, vin, range)).map(
-        withLine,
+      const polyline = encode(path.map(({ lat, lon }) => [lat, lon]));
+      await db.write(() =>
+        signal.aborted ? [] : [putDrivePath(vin, drive, polyline)],
       );
-      return {
-        day,
-        drives,
-        miles: sum(drives, drive => drive.distanceMi),
-        ...(await readNeighbours(reader, vin, range)),
-      };
-    }),
-
-  daysWithDrives: (vin, month) =>
-    db.read(async reader => {
-      const range = rangeOfMonth(month);
-      const drives = await readDriveTimes(reader, vin, range);
-      return {
-        days: [...new Set(drives.map(drive => dayOf(drive.startedAt)))],
-        ...(await readNeighbours(reader, vin, range)),
-      };
-    }),
-
-  /** Stores a drive's path, even an empty one, so that it is asked for once. */
-  async fetchPath(vin, drive, signal) {
-    const source = await openVehicleSource({ secrets, sources }, signal);
-    const path = await source.getPath(vin, drive.startedAt, drive.endedAt);
-    const polyline = encode(path.map(({ lat, lon }) => [lat, lon]));
-    await db.write(() =>
-      signal.aborted ? [] : [putDrivePath(vin, drive, polyline)],
-    );
-  },
-});
+      return true;
+    },
+  };
+}

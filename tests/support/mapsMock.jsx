@@ -7,7 +7,9 @@ export const Marker = Pressable;
 
 export const Polyline = props => <View testID="route" {...props} />;
 
+export const animateToRegion = jest.fn();
+
 export default function MapView({ ref, ...props }) {
-  useImperativeHandle(ref, () => ({ animateToRegion() {} }));
+  useImperativeHandle(ref, () => ({ animateToRegion }));
   return <View testID="map" {...props} />;
 }

@@ -123,6 +123,7 @@ export function Polyline({
 
 export function Marker({
   coordinate: { latitude, longitude },
+  zIndex,
   accessibilityLabel,
   onPress,
   children,
@@ -138,9 +139,11 @@ export function Marker({
     const marker = L.marker([latitude, longitude], {
       icon,
       keyboard: false,
+      // Leaflet adds this to the marker's distance from the top.
+      zIndexOffset: zIndex * 1000,
     }).addTo(map);
     return () => marker.remove();
-  }, [map, element, latitude, longitude]);
+  }, [map, element, latitude, longitude, zIndex]);
   return createPortal(
     <Pressable
       accessibilityRole="button"

@@ -1,35 +1,36 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import DaySheet from '@/components/calendar/DaySheet';
 import Panel from '@/components/cards/Panel';
 import ActionButton from '@/components/common/ActionButton';
 import Caption from '@/components/common/Caption';
 import EmptyState from '@/components/common/EmptyState';
+import FailureText from '@/components/common/FailureText';
+import Notice from '@/components/common/Notice';
 import Stepper from '@/components/common/Stepper';
 import { GUTTER } from '@/config/theme';
-import { usePathFetching } from '@/hooks/routes/useRoutes';
+import usePathFetching from '@/hooks/routes/usePathFetching';
+import { useDaysWithDrives } from '@/hooks/routes/useRoutes';
+import useUnreadNote from '@/hooks/routes/useUnreadNote';
 import { useUnits } from '@/hooks/storage/useOverview';
+import LeaveOutButton from '@/screens/Counting/LeaveOutButton';
 import DriveRow from '@/screens/Drives/DriveRow';
 import { counted, distance, weekdayDate } from '@/utils/format';
-import DayPicker from './DayPicker';
 
-export default function DayPanel({ vin, drivesOfDay, driveId, onChoose }) {
-  const units = useUnits();
+function DaysWithDrives({ vin, ...sheet }) {
+  const { data: days, error } = useDaysWithDrives(vin);
+  return days?.length > 0 ? (
+    <DaySheet days={days} {...sheet} />
+  ) : (
+    <FailureText>{error}</FailureText>
+  );
+}
+
+function DayChooser({ vin, day, earlierDay, laterDay, onChoose }) {
   const [picking, setPicking] = useState(false);
-  const pathProblem = usePathFetching(vin, drivesOfDay?.drives);
-  if (!drivesOfDay) {
-    return (
-      <EmptyState
-        icon="map-marker-path"
-        title="No drives yet"
-        advice="Drives appear here after a sync."
-      />
-    );
-  }
-
-  const { day, drives, miles, earlierDay, laterDay } = drivesOfDay;
   const stepTo = other => (other ? () => onChoose(other) : undefined);
   return (
-    <Panel flush>
+    <>
       <Stepper
         noun="day"
         onEarlier={stepTo(earlierDay)}
@@ -45,32 +46,75 @@ export default function DayPanel({ vin, drivesOfDay, driveId, onChoose }) {
           {weekdayDate(day)}
         </ActionButton>
       </Stepper>
+      {picking && (
+        <DaysWithDrives
+          vin={vin}
+          day={day}
+          onPick={picked => onChoose(picked)}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </>
+  );
+}
+
+/** A day's drives, or the chosen one alone, so that it is in view however long the day. */
+export default function DayPanel({ vin, drivesOfDay, driveId, onChoose }) {
+  const { day, drives, miles, earlierDay, laterDay } = drivesOfDay;
+  const units = useUnits();
+  const unread = useUnreadNote(drivesOfDay);
+  const chosen = drives.find(drive => drive.id === driveId);
+  const shown = chosen ? [chosen] : drives;
+  const { problem, retry } = usePathFetching(vin, shown);
+
+  if (day === null) {
+    return (
+      <EmptyState
+        icon="map-marker-path"
+        title={unread ? 'No drives read yet' : 'No drives yet'}
+        advice={unread ?? 'Drives appear here after a sync.'}
+      />
+    );
+  }
+
+  const showDay = () => onChoose(day);
+  return (
+    <Panel flush>
+      <DayChooser {...{ vin, day, earlierDay, laterDay, onChoose }} />
       <Caption variant="bodyMedium" style={styles.summary}>
         {distance(miles, units)} in {counted(drives.length, 'drive')}
       </Caption>
-      {pathProblem && (
-        <Caption style={styles.summary}>
-          {pathProblem} Dashed lines join each drive’s ends.
-        </Caption>
-      )}
-      {drives.map(drive => {
-        const isChosen = drive.id === driveId;
-        return (
-          <DriveRow
-            key={drive.id}
-            drive={drive}
-            icon={isChosen ? 'crosshairs-gps' : undefined}
-            onPress={() => onChoose(day, isChosen ? undefined : drive.id)}
-          />
-        );
-      })}
-      {picking && (
-        <DayPicker
-          vin={vin}
-          day={day}
-          onPick={onChoose}
-          onClose={() => setPicking(false)}
+      {unread && <Caption style={styles.summary}>{unread}</Caption>}
+      {shown.map(drive => (
+        <DriveRow
+          key={drive.id}
+          drive={drive}
+          icon={chosen ? 'crosshairs-gps' : undefined}
+          onPress={() => onChoose(day, drive.id)}
         />
+      ))}
+      {chosen && (
+        <View style={styles.actions}>
+          <ActionButton mode="text" onPress={showDay}>
+            Show the whole day
+          </ActionButton>
+          <LeaveOutButton
+            kind="drive"
+            record={{ vin, id: chosen.id }}
+            onDone={showDay}
+          />
+        </View>
+      )}
+      {problem && (
+        <View style={styles.problem}>
+          <Notice
+            icon="map-marker-path"
+            detail="A dashed line joins a drive’s ends instead."
+            actions={retry && { Retry: retry }}
+          >
+            {problem}
+          </Notice>
+        </View>
       )}
     </Panel>
   );
@@ -78,4 +122,6 @@ export default function DayPanel({ vin, drivesOfDay, driveId, onChoose }) {
 
 const styles = StyleSheet.create({
   summary: { textAlign: 'center', paddingHorizontal: GUTTER, paddingBottom: 4 },
+  actions: { paddingHorizontal: GUTTER },
+  problem: { paddingHorizontal: GUTTER, paddingVertical: 8 },
 });

@@ -8,7 +8,10 @@ import ChargeRow from '@/screens/Charges/ChargeRow';
 import SessionSheet from '@/screens/Charges/SessionSheet';
 import { counted, dollars } from '@/utils/format';
 
-export default function DotSheet({ dot: { sessions, totalCents }, onClose }) {
+export default function DotSheet({
+  dot: { sessions, totalCents, placeNames },
+  onClose,
+}) {
   const [opened, setOpened] = useState(null);
   if (sessions.length === 1) {
     return <SessionSheet sessionKey={sessions[0]} onClose={onClose} />;
@@ -18,12 +21,16 @@ export default function DotSheet({ dot: { sessions, totalCents }, onClose }) {
       title={`${counted(sessions.length, 'session')} here`}
       onClose={onClose}
     >
-      <FactLine label="Total" value={dollars(totalCents)} />
+      <FactLine
+        label={`Total at ${placeNames.join(' and ')}`}
+        value={dollars(totalCents)}
+      />
       <View style={styles.rows}>
         {sessions.map(session => (
           <ChargeRow
             key={session.id}
             session={session}
+            showsPlace={placeNames.length > 1}
             note={`${COST_ORIGINS[session.costOrigin]}\n${dollars(session.runningCents)} so far`}
             onPress={() => setOpened(session)}
           />

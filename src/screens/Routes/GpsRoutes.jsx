@@ -1,76 +1,52 @@
-import { useState } from 'react';
-import Panel from '@/components/cards/Panel';
-import Caption from '@/components/common/Caption';
-import ListRow from '@/components/common/ListRow';
+import { useEffect, useRef, useState } from 'react';
 import WhenRead from '@/components/common/WhenRead';
 import RefreshingColumn from '@/components/layout/RefreshingColumn';
 import TabPage from '@/components/layout/TabPage';
-import { MAP_DAYS } from '@/config/constants';
 import { useDayOfDrives, useDots } from '@/hooks/routes/useRoutes';
 import { useVehicleChoice } from '@/hooks/view/useView';
-import { counted, date, dollars } from '@/utils/format';
+import ChargingPlaces from './ChargingPlaces';
 import DayPanel from './DayPanel';
 import DotSheet from './DotSheet';
 import MapArea from './MapArea';
 
-function Places({ dots, onOpen }) {
-  if (dots.length === 0) {
-    return (
-      <Panel>
-        <Caption variant="bodyMedium">
-          No charging to map in the last {MAP_DAYS} days.
-        </Caption>
-      </Panel>
-    );
-  }
-  return (
-    <Panel flush title={`Charging, last ${MAP_DAYS} days`}>
-      {dots.map(({ key, sessions, totalCents }) => (
-        <ListRow
-          key={key}
-          alert
-          icon="map-marker"
-          title={counted(
-            sessions.length,
-            sessions[0].isSupercharger ? 'Supercharger session' : 'session',
-          )}
-          detail={`Latest ${date(sessions[0].startedAt)}`}
-          value={dollars(totalCents)}
-          onPress={() => onOpen(key)}
-        />
-      ))}
-    </Panel>
-  );
-}
+const LATEST_DAY = {};
 
-function VehicleRoutes({ vin, day, driveId, onChoose }) {
-  const dayRead = useDayOfDrives(vin, day);
+/** `choice` is `{ day, driveId }`, and a new object each time that one is opened. */
+function VehicleRoutes({ vin, choice, onChoose }) {
+  const dayRead = useDayOfDrives(vin, choice.day);
   const dotsRead = useDots(vin);
+  const dots = dotsRead.data?.dots;
   const [openKey, setOpenKey] = useState(null);
-  const openDot = dotsRead.data?.find(dot => dot.key === openKey);
+  const openDot = dots?.find(dot => dot.key === openKey);
+  const column = useRef(null);
+
+  useEffect(() => {
+    column.current.scrollTo({ y: 0, animated: false });
+  }, [choice]);
+
   return (
     <>
-      {dayRead.data !== undefined && dotsRead.data && (
+      {dayRead.data && dots && (
         <MapArea
-          drives={dayRead.data?.drives ?? []}
-          driveId={driveId}
-          dots={dotsRead.data}
+          drives={dayRead.data.drives}
+          choice={choice}
+          dots={dots}
           onOpenDot={setOpenKey}
         />
       )}
-      <RefreshingColumn>
+      <RefreshingColumn ref={column}>
         <WhenRead read={dayRead}>
           {drivesOfDay => (
             <DayPanel
               vin={vin}
               drivesOfDay={drivesOfDay}
-              driveId={driveId}
+              driveId={choice.driveId}
               onChoose={onChoose}
             />
           )}
         </WhenRead>
         <WhenRead read={dotsRead}>
-          {dots => <Places dots={dots} onOpen={setOpenKey} />}
+          {charging => <ChargingPlaces {...charging} onOpen={setOpenKey} />}
         </WhenRead>
       </RefreshingColumn>
       {openDot && <DotSheet dot={openDot} onClose={() => setOpenKey(null)} />}
@@ -80,13 +56,12 @@ function VehicleRoutes({ vin, day, driveId, onChoose }) {
 
 export default function GpsRoutes({ navigation, route }) {
   const { vin } = useVehicleChoice().vehicle;
-  const chosen = route.params?.vin === vin ? route.params : {};
   return (
     <TabPage title="GPS Routes" hasPeriod={false}>
       <VehicleRoutes
+        key={vin}
         vin={vin}
-        day={chosen.day}
-        driveId={chosen.driveId}
+        choice={route.params?.vin === vin ? route.params : LATEST_DAY}
         onChoose={(day, driveId) => navigation.setParams({ vin, day, driveId })}
       />
     </TabPage>

@@ -26,7 +26,7 @@ function WatchedMap(props) {
   return (
     <View style={styles.map}>
       <RouteMap {...props} onLoaded={() => setTiles('loaded')} />
-      {(tiles === 'late' || !isConnected) && (
+      {(tiles === 'late' || (tiles === 'loading' && !isConnected)) && (
         <View style={styles.overlay}>
           <Notice icon="map-outline">
             The map could not load. The lists below still work.

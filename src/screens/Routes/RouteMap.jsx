@@ -1,9 +1,11 @@
-import { extent } from 'd3-array';
-import { useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { extent, sum } from 'd3-array';
+import { useEffect, useRef, useState } from 'react';
+import { PixelRatio, Platform, StyleSheet, View } from 'react-native';
 import MapView, { Marker, Polyline, PROVIDER_GOOGLE } from 'react-native-maps';
 import { Text, useTheme } from 'react-native-paper';
 import IconAction from '@/components/common/IconAction';
+import { SECOND } from '@/config/constants';
 import { TOUCH_TARGET } from '@/config/theme';
 import { counted } from '@/utils/format';
 
@@ -13,7 +15,10 @@ const LOWER_48 = [
 ];
 const SMALLEST_SPAN = 0.01;
 const MARGIN = 1.4;
-const DASHES = [10, 8];
+const DASH_AND_GAP = [10, 8];
+const DASHES_IN_A_LINE = 20;
+const METRES_IN_A_DEGREE = 111195;
+const MARKERS_DRAW_WITHIN = SECOND;
 
 const coordinateOf = ({ lat, lon }) => ({ latitude: lat, longitude: lon });
 
@@ -28,17 +33,62 @@ function regionAround(points) {
   };
 }
 
-function ChargeDot({ dot, onPress }) {
+/** Android counts a pattern in pixels. iOS counts it in metres, and makes an object of each dash. */
+function dashesBetween([start, end]) {
+  const degrees = Math.hypot(
+    end.lat - start.lat,
+    (end.lon - start.lon) * Math.cos((start.lat * Math.PI) / 180),
+  );
+  const metres = Math.max(degrees * METRES_IN_A_DEGREE, 1);
+  const unit = Platform.select({
+    ios: metres / DASHES_IN_A_LINE / sum(DASH_AND_GAP),
+    android: PixelRatio.get(),
+    default: 1,
+  });
+  return DASH_AND_GAP.map(length => length * unit);
+}
+
+function DriveLine({ drive: { line, traced }, isFramed }) {
+  const { colors } = useTheme();
+  return (
+    <Polyline
+      coordinates={line.map(coordinateOf)}
+      strokeColor={isFramed ? colors.primary : colors.outline}
+      strokeWidth={isFramed ? 4 : 2}
+      zIndex={isFramed ? 1 : 0}
+      // With a round cap, Android draws dots for dashes.
+      lineCap={traced ? 'round' : 'butt'}
+      lineDashPattern={traced ? undefined : dashesBetween(line)}
+    />
+  );
+}
+
+/** iOS redraws a tracked marker on every frame, so it is tracked only just after a change. */
+function useJustChanged(looks) {
+  const isFocused = useIsFocused();
+  const [isRecent, setIsRecent] = useState(true);
+  useEffect(() => {
+    setIsRecent(true);
+    const timer = setTimeout(() => setIsRecent(false), MARKERS_DRAW_WITHIN);
+    return () => clearTimeout(timer);
+  }, [looks, isFocused]);
+  return isRecent;
+}
+
+function ChargeDot({ dot, isTracked, onPress }) {
   const { colors } = useTheme();
   const count = dot.sessions.length;
   return (
     <Marker
       coordinate={coordinateOf(dot)}
       anchor={{ x: 0.5, y: 0.5 }}
+      zIndex={count}
+      tracksViewChanges={isTracked}
       accessibilityLabel={`Charging dot, ${counted(count, 'session')}`}
       onPress={onPress}
     >
-      <View style={styles.target}>
+      {/* Flattened, this would leave only the dot itself to tap. */}
+      <View collapsable={false} style={styles.target}>
         <View
           style={[
             styles.dot,
@@ -64,16 +114,20 @@ function ChargeDot({ dot, onPress }) {
   );
 }
 
+/** Each new `choice` is framed, even if it names the same day and drive as the last. */
 export default function RouteMap({
   drives,
-  driveId,
+  choice,
   dots,
   onOpenDot,
   onLoaded,
 }) {
   const { colors, dark } = useTheme();
   const map = useRef(null);
-  const chosen = drives.filter(drive => drive.id === driveId);
+  const isTracked = useJustChanged(
+    `${dark} ${dots.map(dot => [dot.key, dot.sessions.length])}`,
+  );
+  const chosen = drives.filter(drive => drive.id === choice.driveId);
   const framed = chosen.length > 0 ? chosen : drives;
   const points = [framed.flatMap(drive => drive.line), dots, LOWER_48].find(
     some => some.length > 0,
@@ -88,11 +142,13 @@ export default function RouteMap({
       latitudeDelta,
       longitudeDelta,
     });
-  }, [latitude, longitude, latitudeDelta, longitudeDelta]);
+  }, [choice, latitude, longitude, latitudeDelta, longitudeDelta]);
 
   return (
     <>
       <MapView
+        // Android reads the theme only when the map is made.
+        key={dark}
         ref={map}
         provider={PROVIDER_GOOGLE}
         initialRegion={region}
@@ -105,20 +161,17 @@ export default function RouteMap({
         {drives
           .filter(drive => drive.line.length > 1)
           .map(drive => (
-            <Polyline
+            <DriveLine
               key={`${drive.id} ${drive.traced}`}
-              coordinates={drive.line.map(coordinateOf)}
-              strokeColor={
-                framed.includes(drive) ? colors.primary : colors.outline
-              }
-              strokeWidth={framed.includes(drive) ? 4 : 2}
-              lineDashPattern={drive.traced ? undefined : DASHES}
+              drive={drive}
+              isFramed={framed.includes(drive)}
             />
           ))}
         {dots.map(dot => (
           <ChargeDot
             key={dot.key}
             dot={dot}
+            isTracked={isTracked}
             onPress={() => onOpenDot(dot.key)}
           />
         ))}

@@ -9,6 +9,7 @@ import useSchemaForm from '@/hooks/common/useSchemaForm';
 import { useHasKey, useIsSetUp } from '@/hooks/storage/useOverview';
 import { useWorkspaceActions } from '@/hooks/storage/useStorage';
 import useKeyEdits from '@/hooks/sync/useKeyEdits';
+import RestoreButton from '@/screens/Backup/RestoreButton';
 import { ExpectedError } from '@/utils/failures';
 import { keysSchema } from '@/utils/schemas';
 import KeyPanel from './KeyPanel';
@@ -88,13 +89,16 @@ export default function Keys({ navigation, route }) {
         Verify
       </ActionButton>
       {isOnboarding && (
-        <ActionButton
-          mode="outlined"
-          disabled={form.busy}
-          onPress={enterSample}
-        >
-          Try with sample data
-        </ActionButton>
+        <>
+          <ActionButton
+            mode="outlined"
+            disabled={form.busy}
+            onPress={enterSample}
+          >
+            Try with sample data
+          </ActionButton>
+          <RestoreButton disabled={form.busy} />
+        </>
       )}
       <Caption>
         Keys stay in this phone’s keychain. The app only reads from Tessie, and

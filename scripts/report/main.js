@@ -2,13 +2,15 @@ import { basename, dirname } from 'node:path';
 import { createHttpSources } from '@/api/httpSources';
 import { TOKEN_REFUSED } from '@/config/wording';
 import { systemClock } from '@/services/clock';
+import { readCsv } from '@/services/export/csv';
 import { openStoredData } from '@/services/upgrade';
 import { createWorkspace } from '@/services/workspace';
+import { coverageNote } from '@/utils/coverageNote';
 import { readOptions, USAGE } from './options';
 import { asJson, asText, printable } from './print';
 
-function assemble(db, { keys, offline, origins, now }) {
-  return createWorkspace({
+function partsFor(db, { keys, offline, origins, now }) {
+  return {
     db,
     secrets: {
       get: async name => keys[name] || null,
@@ -24,7 +26,7 @@ function assemble(db, { keys, offline, origins, now }) {
         );
       }
     },
-  });
+  };
 }
 
 async function synchronise({ sync }, { full, keys }) {
@@ -72,7 +74,30 @@ async function saveHomeRate({ places, costEdits }, rate) {
   await costEdits.saveRate(homeId, rate);
 }
 
-async function printReport(workspace, options) {
+async function printCsv(parts, { lists }, vehicles, { csv, period }) {
+  for (const { vin, displayName } of vehicles) {
+    const lacks = coverageNote(await lists.period(vin, period));
+    if (lacks) {
+      console.error(
+        `${printable(displayName)}: this period is incomplete (${lacks}).`,
+      );
+    }
+  }
+  const vins = vehicles.map(vehicle => vehicle.vin);
+  process.stdout.write(await readCsv(parts, csv, vins, period));
+}
+
+const readReports = ({ reports, places }, vehicles, period) =>
+  Promise.all(
+    vehicles.map(async vehicle => ({
+      vehicle,
+      report: await reports.working(vehicle.vin, period),
+      places: (await places.list(vehicle.vin, period)).places,
+    })),
+  );
+
+async function run(parts, options) {
+  const workspace = createWorkspace(parts);
   await saveSettings(workspace, options);
   const sync = options.offline
     ? 'skipped'
@@ -80,18 +105,17 @@ async function printReport(workspace, options) {
   if (options.homeRate) {
     await saveHomeRate(workspace, options.homeRate);
   }
-  const { vehicles } = await workspace.overview();
-  const reports = await Promise.all(
-    vehicles
-      .filter(vehicle => vehicle.selected)
-      .map(async vehicle => ({
-        vehicle,
-        report: await workspace.reports.working(vehicle.vin, options.period),
-        places: (await workspace.places.list(vehicle.vin, options.period))
-          .places,
-      })),
+  const vehicles = (await workspace.overview()).vehicles.filter(
+    vehicle => vehicle.selected,
   );
-  console.log((options.json ? asJson : asText)(sync, reports));
+  if (options.csv) {
+    await printCsv(parts, workspace, vehicles, options);
+  } else {
+    const print = options.json ? asJson : asText;
+    console.log(
+      print(sync, await readReports(workspace, vehicles, options.period)),
+    );
+  }
 }
 
 async function main() {
@@ -106,7 +130,7 @@ async function main() {
     name: basename(options.file),
     location: dirname(options.file),
   });
-  await printReport(assemble(db, options), options).finally(db.close);
+  await run(partsFor(db, options), options).finally(db.close);
 }
 
 main().catch(error => {

@@ -44,7 +44,6 @@ export const DEFAULT_SETTINGS = {
   fastKwhPrice: null,
   priceQuestionsDismissed: false,
   units: 'mi',
-  lastSyncAt: null,
   needsVehicleChoice: false,
   sampleSince: null,
   lastBackupAt: null,

@@ -120,4 +120,3 @@ export async function readLastChargeEnd(reader, vin) {
   );
   return latest?.ended_at ?? null;
 }
-export { readCostsInSpans } from './reportTotals';

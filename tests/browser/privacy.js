@@ -48,7 +48,7 @@ async function failInEveryWay(phone, providers, shown) {
     await phone.tap(/^Sync now/);
     await phone.see(message);
     shown.push(await phone.page.content());
-    await phone.see(/Last synced/);
+    await phone.synced();
   }
   providers.intercept = () => null;
 }

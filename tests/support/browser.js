@@ -38,6 +38,7 @@ export async function openPhone(browser, url, options = {}) {
     type: (label, text) =>
       onTop(page.getByRole('textbox', exactly(label))).fill(text),
     see: text => onTop(page.getByText(text)).waitFor(),
+    synced: () => onTop(page.getByLabel(/^Sync now\. Last synced/)).waitFor(),
     async verify(token, fuelKey) {
       await phone.type('Tessie token', token);
       await phone.type('EIA key', fuelKey);
@@ -49,11 +50,11 @@ export async function openPhone(browser, url, options = {}) {
         await press(box);
       }
       await phone.tap('Save');
-      await phone.see(/Last synced/);
+      await phone.synced();
     },
     async trySample() {
       await phone.tap('Try with sample data');
-      await phone.see(/Last synced/);
+      await phone.synced();
     },
   });
 }

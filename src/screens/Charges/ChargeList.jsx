@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import TabPage from '@/components/layout/TabPage';
 import { GUTTER } from '@/config/theme';
 import { usePeriodChoice, useVehicleChoice } from '@/hooks/view/useView';
+import ExportButton from '@/screens/Backup/ExportButton';
 import PlaceList from '@/screens/Places/PlaceList';
 import EstimatedSessions from './EstimatedSessions';
 import SessionList from './SessionList';
@@ -27,7 +28,7 @@ export default function ChargeList({ navigation, route }) {
   const Shown = VIEWS[view];
   return (
     <TabPage title="Charges">
-      <View accessibilityRole="tablist" style={styles.tabs}>
+      <View style={styles.tabs}>
         <ViewTab
           label="Sessions"
           isShown={view !== 'places'}
@@ -38,6 +39,7 @@ export default function ChargeList({ navigation, route }) {
           isShown={view === 'places'}
           onPress={() => show('places')}
         />
+        <ExportButton kind="charges" />
       </View>
       <Shown
         vin={vin}
@@ -56,6 +58,7 @@ const styles = StyleSheet.create({
   tabs: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: GUTTER,
+    paddingLeft: GUTTER,
+    paddingRight: 4,
   },
 });

@@ -4,15 +4,17 @@ import Caption from '@/components/common/Caption';
 import FailureText from '@/components/common/FailureText';
 import { BLOCKER_REASONS } from '@/config/wording';
 import { isWorthAsking } from '@/engine/cost/priceQuestion';
+import useIsBackupDue from '@/hooks/backup/useIsBackupDue';
 import { usePriceQuestion } from '@/hooks/charges/usePlaces';
 import { useSettings } from '@/hooks/storage/useOverview';
+import BackupSuggestion from '@/screens/Backup/BackupSuggestion';
 import RateSheet from '@/screens/Places/RateSheet';
 import PriceQuestion from './PriceQuestion';
 
 // What is estimated lies before any rate that the place has.
 const FROM_THE_START = { firstDay: null };
 
-/** The one thing that the Dashboard asks or points out. */
+/** The one thing that the Dashboard asks or points out. A dash keeps its reason beside any of them. */
 export default function Prompt({ vin, period, report }) {
   const { priceQuestionsDismissed } = useSettings();
   const mayAsk =
@@ -21,18 +23,30 @@ export default function Prompt({ vin, period, report }) {
     isWorthAsking(report.estimatedCents, report.evCents);
   const { data: question, error } = usePriceQuestion(vin, period, mayAsk);
   const [answeredAt, setAnsweredAt] = useState(null);
+  const isBackupDue = useIsBackupDue();
+  const { blocker } = report;
+
+  function choose() {
+    if (mayAsk && question !== null) {
+      return (
+        question && (
+          <PriceQuestion question={question} onAnswerAt={setAnsweredAt} />
+        )
+      );
+    }
+    return isBackupDue && <BackupSuggestion />;
+  }
+
+  const chosen = choose();
   return (
     <>
       <FailureText>{error}</FailureText>
-      {mayAsk && question && report.blocker && (
-        <Caption>{BLOCKER_REASONS[report.blocker]}</Caption>
+      {chosen ? (
+        blocker && <Caption>{BLOCKER_REASONS[blocker]}</Caption>
+      ) : (
+        <BlockerNotice blocker={blocker} />
       )}
-      {mayAsk && question && (
-        <PriceQuestion question={question} onAnswerAt={setAnsweredAt} />
-      )}
-      {(!mayAsk || question === null) && (
-        <BlockerNotice blocker={report.blocker} />
-      )}
+      {chosen}
       {answeredAt && (
         <RateSheet
           place={answeredAt}

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import Panel from '@/components/cards/Panel';
-import ConfirmDialog from '@/components/common/ConfirmDialog';
 import FailureText from '@/components/common/FailureText';
 import ListRow from '@/components/common/ListRow';
 import RadioGroup from '@/components/common/RadioGroup';
@@ -13,8 +12,10 @@ import {
   useHasKey,
   useSettings,
 } from '@/hooks/storage/useOverview';
-import { useIsSample, useWorkspaceActions } from '@/hooks/storage/useStorage';
+import { useIsSample } from '@/hooks/storage/useStorage';
 import { useVehicleChoice } from '@/hooks/view/useView';
+import BackupPanel from '@/screens/Backup/BackupPanel';
+import EraseDialog from '@/screens/Backup/EraseDialog';
 import { counted, kwhPrice } from '@/utils/format';
 import FuelRegionRow from './FuelRegionRow';
 import TipSheet from './TipSheet';
@@ -29,7 +30,6 @@ export default function Settings({ navigation }) {
   const cars = useComparisonCars();
   const { vehicles } = useVehicleChoice();
   const isSample = useIsSample();
-  const { eraseEverything } = useWorkspaceActions();
   const { update, chooseFuel, rereadHistory } = useSettingsEdits();
   const { perform, failure } = useAction();
   const [overlay, setOverlay] = useState(null);
@@ -90,6 +90,7 @@ export default function Settings({ navigation }) {
           onChange={units => perform(() => update({ units }))}
         />
       </Panel>
+      <BackupPanel />
       <Panel flush title="Your data">
         {!isSample && (
           <ListRow
@@ -133,17 +134,7 @@ export default function Settings({ navigation }) {
         />
       </Panel>
       {overlay === 'tip' && <TipSheet onClose={() => setOverlay(null)} />}
-      {overlay === 'erase' && (
-        <ConfirmDialog
-          title="Delete all data?"
-          confirmLabel="Delete everything"
-          onConfirm={eraseEverything}
-          onCancel={() => setOverlay(null)}
-        >
-          This removes your keys, history, edits and settings from this phone.
-          There is no backup. Your Tessie account is not changed.
-        </ConfirmDialog>
-      )}
+      {overlay === 'erase' && <EraseDialog onCancel={() => setOverlay(null)} />}
     </StackPage>
   );
 }

@@ -9,6 +9,7 @@ import { navigationThemeOf } from '@/config/theme';
 import { ServicesContext, useAppService } from '@/hooks/common/useServices';
 import { useIsSetUp } from '@/hooks/storage/useOverview';
 import { useLaunch } from '@/hooks/storage/useStorage';
+import WaysOut from '@/screens/Backup/WaysOut';
 import StorageFailure from '@/screens/Setup/StorageFailure';
 import OwnerStack from './stacks/OwnerStack';
 import SetupStack from './stacks/SetupStack';
@@ -47,7 +48,7 @@ export default function Root() {
         },
       ]}
     >
-      <FailSafe what="This screen" style={styles.root}>
+      <FailSafe what="This screen" waysOut={<WaysOut />} style={styles.root}>
         {phase === 'opening' && <Spinner />}
         {phase === 'failed' && (
           <StorageFailure failure={failure} onRetry={retry} />

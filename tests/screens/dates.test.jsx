@@ -91,7 +91,9 @@ test.each([
 
 describe('with no sync', () => {
   const connect = async () => {
-    await phone.connect({ charges: sessionsAt(daysAgo(90), daysAgo(1)) });
+    await phone.connect({
+      charges: sessionsAt('2026-04-01T01:00-07:00', daysAgo(1)),
+    });
     await see('$3.00');
     phone.providers.requests.length = 0;
   };

@@ -89,6 +89,7 @@ test('a token for other vehicles returns to the picker; removing it leaves histo
     await screen.findByLabelText(/^Blue.*not in this account/),
   ).toBeChecked();
   await tap('Save');
+  await tap('Show Blue');
   await see(/Tessie no longer lists this vehicle/);
 
   await tap('Settings');

@@ -2,6 +2,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card, Icon, Text, useTheme } from 'react-native-paper';
 import Caption from '@/components/common/Caption';
 import { CORNER, GUTTER } from '@/config/theme';
+import singleTap from '@/utils/singleTap';
 
 const NARROWEST = 136;
 
@@ -13,7 +14,7 @@ export default function FigureCard({ icon, label, value, note, onPress }) {
     <View style={[styles.cell, { flexBasis: NARROWEST * fontScale }]}>
       <Card
         mode="outlined"
-        onPress={onPress}
+        onPress={singleTap(onPress)}
         style={[styles.card, { borderColor: colors.outlineVariant }]}
       >
         <View accessible={!onPress} style={styles.content}>

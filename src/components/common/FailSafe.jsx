@@ -5,9 +5,16 @@ import EmptyState from './EmptyState';
 
 /**
  * Keeps a bug in drawing `children` from closing the app. `what` names them, as
- * in "The chart". A change in `resetKeys` tries again. React logs the stack.
+ * in "The chart". A change in `resetKeys` tries again. `waysOut` go under Retry.
+ * React logs the stack.
  */
-export default function FailSafe({ what, resetKeys, style, children }) {
+export default function FailSafe({
+  what,
+  resetKeys,
+  waysOut,
+  style,
+  children,
+}) {
   const fallback = ({ resetErrorBoundary }) => (
     <View style={[styles.fallback, style]}>
       <EmptyState
@@ -16,6 +23,7 @@ export default function FailSafe({ what, resetKeys, style, children }) {
         advice="Something went wrong in the app. Your data is safe."
       >
         <ActionButton onPress={() => resetErrorBoundary()}>Retry</ActionButton>
+        {waysOut}
       </EmptyState>
     </View>
   );

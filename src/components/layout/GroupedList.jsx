@@ -1,11 +1,14 @@
 import { groups } from 'd3-array';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import WhenRead from '@/components/common/WhenRead';
 import { GUTTER } from '@/config/theme';
 import { usePullToRefresh } from '@/hooks/sync/useSync';
 import { EmptyList, ListEnd } from './ListEnd';
+
+// The list draws in batches, and would draw every earlier row again with each.
+const Drawn = memo(({ render, value }) => render(value));
 
 /** A virtualized list of `pages` below any `header`, under a heading for each `groupOf(startedAt)`. */
 export default function GroupedList({
@@ -34,7 +37,7 @@ export default function GroupedList({
           testID="grouped-list"
           sections={sections}
           keyExtractor={row => row.id}
-          renderItem={({ item }) => renderRow(item)}
+          renderItem={({ item }) => <Drawn render={renderRow} value={item} />}
           renderSectionHeader={({ section }) => (
             <View
               style={[
@@ -42,7 +45,7 @@ export default function GroupedList({
                 { backgroundColor: colors.surfaceVariant },
               ]}
             >
-              {renderHeading(section.key)}
+              <Drawn render={renderHeading} value={section.key} />
             </View>
           )}
           ListHeaderComponent={header}
@@ -60,7 +63,7 @@ export default function GroupedList({
           // Sticky headings are measured wrongly on the web, and the list then stops short.
           stickySectionHeadersEnabled={false}
           initialNumToRender={10}
-          windowSize={7}
+          windowSize={5}
           onEndReached={pages.loadMore}
           {...refresh}
         />

@@ -10,7 +10,7 @@ import singleTap from '@/utils/singleTap';
 
 const ignore = () => {};
 
-export default function PeriodSwitch() {
+export default function PeriodSwitch({ after }) {
   const { colors } = useTheme();
   const { period, choosePeriod } = usePeriodChoice();
   const [picking, setPicking] = useState(false);
@@ -19,6 +19,7 @@ export default function PeriodSwitch() {
     value,
     label,
     accessibilityLabel: label,
+    style: value === 'forever' ? styles.wide : styles.narrow,
     labelStyle: styles.label,
     labelMaxFontSizeMultiplier: 1.15,
     // Unlike onValueChange, this is told where the finger was.
@@ -41,6 +42,7 @@ export default function PeriodSwitch() {
           containerColor={dates && colors.secondaryContainer}
           onPress={() => setPicking(true)}
         />
+        {after}
       </View>
       {dates && (
         <Text variant="titleSmall" style={styles.dates}>
@@ -59,9 +61,11 @@ export default function PeriodSwitch() {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   segments: { flex: 1 },
+  narrow: { minWidth: 48 },
+  wide: { flexBasis: 24 },
   // Brings a segment up to a 44 pt target, and fits "Forever" on a 320 pt screen.
-  label: { paddingVertical: 3, marginHorizontal: -12, maxWidth: 80 },
+  label: { paddingVertical: 3, marginHorizontal: -14, maxWidth: 80 },
   dates: { textAlign: 'center', paddingTop: 6 },
 });

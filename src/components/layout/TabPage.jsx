@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import IconAction from '@/components/common/IconAction';
 import Notice from '@/components/common/Notice';
@@ -10,26 +11,11 @@ import StatusNotices from './StatusNotices';
 import TitleBar from './TitleBar';
 import VehicleSwitch from './VehicleSwitch';
 
-function Notices() {
-  const { failure, retry } = useOverviewFailure();
-  return failure ? (
-    <Notice
-      alert
-      icon="database-alert-outline"
-      actions={{ Retry: retry }}
-      detail={failure}
-    >
-      What is shown may be out of date.
-    </Notice>
-  ) : (
-    <StatusNotices />
-  );
-}
-
-export default function TabPage({ title, hasPeriod = true, children }) {
+// These two are memoised, so a screen that redraws for a new period leaves them alone.
+const Top = memo(({ title }) => {
   const navigation = useNavigation();
   return (
-    <View style={styles.fill}>
+    <>
       <TitleBar
         title={title}
         after={
@@ -43,27 +29,58 @@ export default function TabPage({ title, hasPeriod = true, children }) {
           </>
         }
       />
-      <View style={styles.switches}>
+      <View style={styles.control}>
         <VehicleSwitch />
-        {hasPeriod && <PeriodSwitch />}
       </View>
-      <ScrollView
-        style={styles.notices}
-        contentContainerStyle={styles.noticesContent}
-        bounces={false}
-      >
-        <Notices />
-      </ScrollView>
+    </>
+  );
+});
+
+const Notices = memo(() => {
+  const { failure, retry } = useOverviewFailure();
+  return (
+    <ScrollView
+      style={styles.notices}
+      contentContainerStyle={styles.noticesContent}
+      bounces={false}
+    >
+      {failure ? (
+        <Notice
+          alert
+          icon="database-alert-outline"
+          actions={{ Retry: retry }}
+          detail={failure}
+        >
+          What is shown may be out of date.
+        </Notice>
+      ) : (
+        <StatusNotices />
+      )}
+    </ScrollView>
+  );
+});
+
+/** Notices go below the switches, so they never move one. `action` sits beside the period. */
+export default function TabPage({ title, hasPeriod = true, action, children }) {
+  return (
+    <View style={styles.page}>
+      <Top title={title} />
+      {hasPeriod && (
+        <View style={styles.control}>
+          <PeriodSwitch after={action} />
+        </View>
+      )}
+      <Notices />
       <View style={styles.body}>{children}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  switches: { paddingHorizontal: GUTTER, paddingBottom: 6, gap: 8 },
-  body: { flex: 1, paddingTop: 4 },
-  // With long notices and large text, the figures still keep their share of the screen.
+  page: { flex: 1 },
+  control: { paddingHorizontal: GUTTER, paddingBottom: 6 },
+  // With a long notice and large text, the figures still keep their share of the screen.
   notices: { flexGrow: 0, maxHeight: '28%' },
   noticesContent: { paddingHorizontal: GUTTER, gap: 8 },
+  body: { flex: 1, paddingTop: 4 },
 });

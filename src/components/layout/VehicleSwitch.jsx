@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import ActionButton from '@/components/common/ActionButton';
 import Caption from '@/components/common/Caption';
@@ -9,16 +9,17 @@ import { distinctNames } from '@/utils/vehicleNames';
 export default function VehicleSwitch() {
   const { vehicles, vehicle, chooseVehicle } = useVehicleChoice();
   const row = useRef(null);
-  const [offsets, setOffsets] = useState({});
-  const chosenOffset = offsets[vehicle.vin] ?? 0;
+  const offsets = useRef({});
 
   // A swipe or another tab can choose a vehicle that is out of sight here.
-  useEffect(() => {
-    row.current?.scrollTo({
-      x: Math.max(0, chosenOffset - TOUCH_TARGET),
-      animated: false,
-    });
-  }, [chosenOffset]);
+  const revealChosen = useCallback(() => {
+    const offset = offsets.current[vehicle.vin];
+    if (offset !== undefined) {
+      const x = Math.max(0, offset - TOUCH_TARGET);
+      row.current?.scrollTo({ x, animated: false });
+    }
+  }, [vehicle.vin]);
+  useEffect(revealChosen, [revealChosen]);
 
   if (vehicles.length === 1) {
     return <Caption variant="titleSmall">{vehicle.displayName}</Caption>;
@@ -31,28 +32,31 @@ export default function VehicleSwitch() {
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={styles.row}
     >
-      {vehicles.map(({ vin }, index) => (
-        <View
-          key={vin}
-          style={styles.choice}
-          onLayout={({ nativeEvent: { layout } }) =>
-            setOffsets(known => ({ ...known, [vin]: layout.x }))
-          }
-        >
-          <ActionButton
-            compact
-            mode={vin === vehicle.vin ? 'contained-tonal' : 'text'}
-            accessibilityLabel={
-              vin === vehicle.vin
-                ? `${names[index]}, shown`
-                : `Show ${names[index]}`
-            }
-            onPress={() => chooseVehicle(vin)}
+      {vehicles.map(({ vin }, index) => {
+        const isChosen = vin === vehicle.vin;
+        const name = names[index];
+        return (
+          <View
+            key={vin}
+            style={styles.choice}
+            onLayout={({ nativeEvent: { layout } }) => {
+              offsets.current[vin] = layout.x;
+              if (isChosen) {
+                revealChosen();
+              }
+            }}
           >
-            {names[index]}
-          </ActionButton>
-        </View>
-      ))}
+            <ActionButton
+              compact
+              mode={isChosen ? 'contained-tonal' : 'text'}
+              accessibilityLabel={isChosen ? `${name}, shown` : `Show ${name}`}
+              onPress={() => chooseVehicle(vin)}
+            >
+              {name}
+            </ActionButton>
+          </View>
+        );
+      })}
     </ScrollView>
   );
 }

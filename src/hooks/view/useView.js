@@ -1,4 +1,5 @@
 import { useDispatch, useSelector } from 'react-redux';
+import useShownSelector from '@/hooks/common/useShownSelector';
 import {
   selectChosenVehicles,
   selectShownVehicle,
@@ -17,7 +18,7 @@ export function useVehicleChoice() {
 export function usePeriodChoice() {
   const dispatch = useDispatch();
   return {
-    period: useSelector(state => state.view.period),
+    period: useShownSelector(state => state.view.period),
     choosePeriod: chosen => dispatch(periodChosen(chosen)),
   };
 }

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { Icon, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Touchable from '@/components/common/Touchable';
+import useTipSettling from '@/hooks/tips/useTipSettling';
 import useFollowToday from '@/hooks/view/useFollowToday';
 import ChargeList from '@/screens/Charges/ChargeList';
 import Dashboard from '@/screens/Dashboard/Dashboard';
@@ -44,6 +45,7 @@ const tabButton = ({ onPress, style, children, role, ...props }) => (
 
 export default function OwnerTabs() {
   useFollowToday();
+  useTipSettling();
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   return (

@@ -1,14 +1,18 @@
-import { useEffect, useRef } from 'react';
+import { useDeferredValue, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import PagerView from 'react-native-pager-view';
 import TabPage from '@/components/layout/TabPage';
-import { useVehicleChoice } from '@/hooks/view/useView';
+import { usePeriodChoice, useVehicleChoice } from '@/hooks/view/useView';
 import VehiclePage from './VehiclePage';
 
 function VehiclePager() {
   const { vehicles, vehicle, chooseVehicle } = useVehicleChoice();
+  const { period } = usePeriodChoice();
+  // The page on show reads and draws before those on either side.
+  const periodBeside = useDeferredValue(period, null);
   const pager = useRef(null);
   const position = vehicles.indexOf(vehicle);
+  const periodAt = index => [period, periodBeside][Math.abs(index - position)];
 
   useEffect(() => {
     pager.current.setPageWithoutAnimation(position);
@@ -31,7 +35,9 @@ function VehiclePager() {
           aria-hidden={index !== position}
           style={styles.page}
         >
-          {Math.abs(index - position) <= 1 && <VehiclePage vin={vin} />}
+          {periodAt(index) && (
+            <VehiclePage vin={vin} period={periodAt(index)} />
+          )}
         </View>
       ))}
     </PagerView>

@@ -5,10 +5,13 @@ import TabPage from '@/components/layout/TabPage';
 import { dayOf } from '@/engine/calendar';
 import useDrivePages from '@/hooks/drives/useDrivePages';
 import { usePeriodChoice, useVehicleChoice } from '@/hooks/view/useView';
+import ExportButton from '@/screens/Backup/ExportButton';
 import { weekdayDate } from '@/utils/format';
 import DriveRow from './DriveRow';
 
-function Drives({ vin, period }) {
+function Drives() {
+  const { vin } = useVehicleChoice().vehicle;
+  const { period } = usePeriodChoice();
   const navigation = useNavigation();
   const openMap = drive =>
     navigation.navigate('Routes', {
@@ -33,11 +36,9 @@ function Drives({ vin, period }) {
 }
 
 export default function DriveList() {
-  const { vin } = useVehicleChoice().vehicle;
-  const { period } = usePeriodChoice();
   return (
-    <TabPage title="Drives">
-      <Drives vin={vin} period={period} />
+    <TabPage title="Drives" action={<ExportButton kind="drives" />}>
+      <Drives />
     </TabPage>
   );
 }

@@ -38,16 +38,16 @@ export async function readTrail(reader, vin, { from, to }) {
     }));
 }
 
-/** The starts of the nearest drives on either side of a range, else of sessions, else its ends. */
+/** The starts of the nearest drives on either side of a range, else of sessions, else null. */
 export function readTrailEnds(reader, vin, { from, to }) {
   const nearest = (pick, side) =>
     `coalesce(${['drives', 'charge_sessions'].map(
       table =>
         `(SELECT ${pick}(started_at) FROM ${table} WHERE ${IN_TRAIL} AND started_at ${side} ?)`,
-    )}, ?)`;
+    )})`;
   return reader.one(
     `SELECT ${nearest('max', '<')} AS first, ${nearest('min', '>=')} AS last`,
-    [from, to].flatMap(edge => [vin, edge, vin, edge, edge]),
+    [from, to].flatMap(edge => [vin, edge, vin, edge]),
   );
 }
 

@@ -79,13 +79,17 @@ async function judgeStep(reader, vin, kind, range, arrivedIds) {
 
 /** Finds again every gap that a record which starts in `range` can bear on. */
 const planGaps = (vin, range) => async reader => {
+  // With no record beyond an end, there is nothing more to read on that side.
   const { first, last } = await readTrailEnds(reader, vin, {
     from: range.from,
     to: range.to + GAP_REACH,
   });
-  const affected = { from: range.from, to: last + 1 };
+  const affected = {
+    from: range.from,
+    to: last === null ? ALL_TIME.to : last + 1,
+  };
   const trail = await readTrail(reader, vin, {
-    from: first - GAP_REACH,
+    from: first === null ? ALL_TIME.from : first - GAP_REACH,
     to: affected.to,
   });
   const gaps = gapsIn(trail).filter(gap => isIn(affected, gap.endedAt));

@@ -10,8 +10,8 @@ const phone = setUpPhone();
 async function openList() {
   await tab('Savings');
   await tap(/^How this was worked out/);
-  await tap(/left out|gaps?\b/i);
-  await see('What does not count');
+  await tap('See what is not counted');
+  await see('Not counted');
 }
 
 test('an impossible drive is listed with its reason, and counts only once the owner confirms', async () => {
@@ -38,7 +38,6 @@ test('a session is left out from its sheet, stays out after a sync, and can be c
   });
   await tab('Charges');
   await tap(/40\.0 kWh/);
-  await tap('Leave out');
   await tap('Leave out');
   await tap('Cancel');
   await tap('Leave out');

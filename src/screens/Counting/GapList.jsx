@@ -21,6 +21,7 @@ export default function GapList({ vin, period }) {
       renderRow={gap => <GapRow gap={gap} />}
       emptyIcon="check-circle-outline"
       emptyTitle="No gaps in this period"
+      emptyAdvice="The odometer and the battery agree with what Tessie logged."
     />
   );
 }

@@ -52,7 +52,7 @@ export default function LeftOut() {
   const { vehicle } = useVehicleChoice();
   const { period } = usePeriodChoice();
   return (
-    <StackPage title="What does not count" scrolls={false}>
+    <StackPage title="Not counted" scrolls={false}>
       <WhenRead read={useShortfalls(vehicle.vin, period)}>
         {shortfalls => (
           <Lists vehicle={vehicle} choice={period} shortfalls={shortfalls} />

@@ -1,13 +1,9 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import ActionButton from '@/components/common/ActionButton';
 import ConfirmDialog from '@/components/common/ConfirmDialog';
-import FailureText from '@/components/common/FailureText';
 import Heading from '@/components/common/Heading';
 import GroupedList from '@/components/layout/GroupedList';
-import { GUTTER } from '@/config/theme';
 import { dayOf } from '@/engine/calendar';
-import useAction from '@/hooks/common/useAction';
 import {
   useCountingEdits,
   useLeftOutPages,
@@ -20,13 +16,12 @@ import { REASON_WORDS, recordName } from './wording';
 export default function LeftOutList({ vin, period }) {
   const units = useUnits();
   const { countIt } = useCountingEdits();
-  const { perform, failure } = useAction();
   // A counted row leaves and the next takes its place under the finger, so each is asked about.
   const [asked, setAsked] = useState(null);
 
-  function confirm() {
+  async function confirm() {
+    await countIt(asked.kind, { vin: asked.vin, id: asked.recordId });
     setAsked(null);
-    perform(() => countIt(asked.kind, { vin: asked.vin, id: asked.recordId }));
   }
 
   const renderRow = record => (
@@ -50,9 +45,6 @@ export default function LeftOutList({ vin, period }) {
 
   return (
     <>
-      <View style={styles.failure}>
-        <FailureText>{failure}</FailureText>
-      </View>
       <GroupedList
         pages={useLeftOutPages(vin, period)}
         groupOf={dayOf}
@@ -62,6 +54,7 @@ export default function LeftOutList({ vin, period }) {
         renderRow={renderRow}
         emptyIcon="check-circle-outline"
         emptyTitle="Nothing is left out in this period"
+        emptyAdvice="Every drive and session that has been read counts."
       />
       {asked && (
         <ConfirmDialog
@@ -76,7 +69,3 @@ export default function LeftOutList({ vin, period }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  failure: { paddingHorizontal: GUTTER },
-});

@@ -146,7 +146,7 @@ export default [
       }
       await assertInView(page.getByText('Up to 5 vehicles'), phone);
       await phone.tap('Save');
-      await phone.see(/Last synced/);
+      await phone.synced();
       for (const name of ['Blue 000001', 'Blue 000002', /north$/, /south$/]) {
         await phone.see(name);
       }

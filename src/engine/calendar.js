@@ -56,11 +56,6 @@ export const rangeOfDays = (firstDay, lastDay) => ({
   to: startOfDay(addDays(lastDay, 1)),
 });
 
-export const rangeOfMonth = month => ({
-  from: startOfDay(`${month}-01`),
-  to: startOfDay(`${monthOf(addDays(`${month}-01`, 31))}-01`),
-});
-
 // Weeks start on Monday, and are numbered from the one that holds 1970-01-01.
 const WEEK = 7 * DAY;
 const FIRST_MONDAY = -3 * DAY;

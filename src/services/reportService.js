@@ -5,7 +5,7 @@ import { batteryHealth } from '@/engine/batteryHealth';
 import { inOneZone } from '@/engine/calendar';
 import { sinceLastCharge, whPerMile } from '@/engine/efficiency';
 import { ALL_TIME } from '@/engine/periods';
-import { readTravels } from './gas/gasPricing';
+import { mayUsePrices, readTravels } from './gas/gasPricing';
 import { readSavings, readWorking } from './gas/savingsReport';
 import { readCoverage } from './periodReads';
 
@@ -38,7 +38,7 @@ async function readVehicleFigures(reader, vin, now) {
 
 export function createReportService({ db, secrets, clock }) {
   const reporting = read => async (vin, choice) => {
-    const hasFuelKey = await secrets.has('fuelKey');
+    const hasFuelKey = await mayUsePrices(secrets);
     return db.read(reader =>
       inOneZone(() =>
         read(reader, { vin, choice, hasFuelKey, now: clock.now() }),

@@ -183,6 +183,14 @@ test.each([
   },
 );
 
+test('stored prices serve with no keys at all, but not with a token alone', async () => {
+  const owner = await world.synced({ drives: [drive(daysAgo(1), 300)] });
+  await owner.secrets.remove('fuelKey');
+  expect(await suvGas(owner)).toBeNull();
+  await owner.secrets.remove('vehicleToken');
+  expect(await suvGas(owner)).toBe(3500);
+});
+
 test('charging outside the US withholds savings until the owner picks a region', async () => {
   const toronto = { latitude: 43.6532, longitude: -79.3832 };
   const charges = [

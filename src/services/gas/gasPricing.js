@@ -8,6 +8,10 @@ import { regionOnRoute, routeThrough, stayingIn } from '@/engine/gas/regions';
 import { keyBlocker } from '@/engine/gas/savings';
 import { pumpPrice } from '@/engine/gas/weeklyGas';
 
+/** With no keys at all, as after a restore, the app shows what is stored, prices included. */
+export const mayUsePrices = async secrets =>
+  (await secrets.has('fuelKey')) || !(await secrets.has('vehicleToken'));
+
 /** Where a vehicle has charged: its Route, and whether that is mostly outside the US. */
 export async function readTravels(reader, vin) {
   const { arrivals, inUs, abroad } = await readWhereabouts(reader, vin);

@@ -89,11 +89,11 @@ function weeksOf(pricedDrives) {
 export function naiveReport({
   drives,
   charges,
-  overrides,
+  overrides = {},
   prices,
   fuelRegion,
   mpgs,
-  kwhPrice,
+  kwhPrice = 0.15,
   period,
   now,
   zone,

@@ -63,9 +63,7 @@ function liveOneDay(car, date) {
   } else if (car.random() < 0.93) {
     if (weekday >= 1 && weekday <= 5) {
       car.driveTo(car.model.office, at(7.3, 8.5), weather);
-      if (weekday <= 3) {
-        car.chargeHereInstead();
-      }
+      car.chargeHereInstead();
     }
     if (car.place === HOME || car.random() < 0.4) {
       car.driveTo(

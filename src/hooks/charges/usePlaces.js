@@ -19,12 +19,17 @@ export const usePriceQuestion = (vin, period, isWanted) =>
     { keepsWhile: [vin, isWanted] },
   );
 
-/** What saving `rate` would change. `data` is null while there is no rate to try. */
-export const useRateEffect = (id, rate) =>
-  useStoredData(
-    [id, rate],
-    async ({ costEdits }) => rate && costEdits.previewRate(id, rate),
+/** What saving `rate` would change. The last answer stands in, with `isCurrent` false, so the form keeps still. */
+export function useRateEffect(id, rate) {
+  const terms = JSON.stringify(rate);
+  const { data, error } = useStoredData(
+    [id, terms],
+    async ({ costEdits }) =>
+      rate && { terms, ...(await costEdits.previewRate(id, rate)) },
+    { keepsWhile: id },
   );
+  return { data, error, isCurrent: Boolean(error) || data?.terms === terms };
+}
 
 export const useRemovalEffect = (id, firstDay) =>
   useStoredData([id, firstDay], ({ costEdits }) =>

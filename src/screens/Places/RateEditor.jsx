@@ -78,7 +78,7 @@ function RateForm({ place, draft = nextRateAt(place), onDone }) {
   const effect = useRateEffect(place.id, rate);
   const replaced = place.rates.find(other => other.firstDay === typed.firstDay);
   // A rate is saved only once its effect is on show.
-  const isUnseen = rate !== null && !effect.data && !effect.error;
+  const isUnseen = rate !== null && !effect.isCurrent;
   const guarded = { ...form, submit: () => isUnseen || form.submit() };
 
   return (
@@ -97,12 +97,7 @@ function RateForm({ place, draft = nextRateAt(place), onDone }) {
           <FormField
             form={guarded}
             name="usdPerKwh"
-            label={
-              windows.fields.length > 0
-                ? 'Dollars per kWh at other times'
-                : 'Dollars per kWh'
-            }
-            accessibilityLabel="Dollars per kWh"
+            label="Dollars per kWh"
             keyboardType="decimal-pad"
           />
         </View>
@@ -118,8 +113,9 @@ function RateForm({ place, draft = nextRateAt(place), onDone }) {
         </ActionButton>
       </View>
       <Caption>
-        For all your vehicles here, on energy from the wall where Tessie knows
-        it.
+        {windows.fields.length > 0
+          ? 'The price outside the windows below.'
+          : 'For all your vehicles here, on energy from the wall where Tessie knows it.'}
       </Caption>
       {wantsFirstDay && <FirstDayField form={form} today={place.today} />}
       {windows.fields.map(({ id }, index) => (
@@ -155,7 +151,7 @@ function RateForm({ place, draft = nextRateAt(place), onDone }) {
       </View>
       <Effect read={effect} replaced={replaced} />
       <FormButtons
-        form={{ ...guarded, busy: form.busy || isUnseen }}
+        form={guarded}
         submitLabel={replaced ? 'Replace rate' : 'Save rate'}
         onCancel={onDone}
       />

@@ -3,9 +3,23 @@ import { launchChromium } from '../../scripts/chromium.mjs';
 import { servePreview } from '../../scripts/preview.mjs';
 import { openPhone } from '../support/browser';
 import { startProviders } from '../support/providerServer';
+import counting from './counting';
 import journeys from './journeys';
 import places from './places';
 import privacy from './privacy';
+import routes from './routes';
+import savings from './savings';
+import shell from './shell';
+
+const JOURNEYS = [
+  journeys,
+  places,
+  savings,
+  counting,
+  routes,
+  shell,
+  privacy,
+].flat();
 
 // The zone that the pages are opened in.
 process.env.TZ = 'America/Los_Angeles';
@@ -22,7 +36,7 @@ after(async () => {
   providers.close();
 });
 
-for (const { name, pageOptions, run } of [...journeys, ...places, privacy]) {
+for (const { name, pageOptions, run } of JOURNEYS) {
   test(name, async () => {
     const phone = await openPhone(browser, preview.url, pageOptions);
     await run({ phone, providers, url: preview.url }).finally(() =>

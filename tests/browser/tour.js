@@ -26,7 +26,7 @@ export default async function tour(
   if (hasHistory) {
     await visit(tap(/^Pick a day/), 'Sun', 'Close');
     await visit(
-      () => phone.tapFirst(/^\d+ sessions, Latest/),
+      () => phone.tapFirst(/\d+ sessions · latest/),
       /sessions here/,
       'Close',
     );

@@ -215,7 +215,8 @@ withRealPrices.each([
     ).json.vehicles;
     const expected = naiveReport({
       ...car,
-      prices: pricesOf(region, 'EPMR'),
+      prices: { [region]: pricesOf(region, 'EPMR') },
+      fuelRegion: region,
       mpgs: [35, 32, 48, 30, 20],
       period,
       now: NOW,

@@ -27,8 +27,8 @@ export default function ChargeList({ navigation, route }) {
     });
   const Shown = VIEWS[view];
   return (
-    <TabPage title="Charges">
-      <View style={styles.tabs}>
+    <TabPage title="Charges" action={<ExportButton kind="charges" />}>
+      <View accessibilityRole="tablist" style={styles.tabs}>
         <ViewTab
           label="Sessions"
           isShown={view !== 'places'}
@@ -39,7 +39,6 @@ export default function ChargeList({ navigation, route }) {
           isShown={view === 'places'}
           onPress={() => show('places')}
         />
-        <ExportButton kind="charges" />
       </View>
       <Shown
         vin={vin}
@@ -57,8 +56,6 @@ export default function ChargeList({ navigation, route }) {
 const styles = StyleSheet.create({
   tabs: {
     flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: GUTTER,
-    paddingRight: 4,
+    paddingHorizontal: GUTTER,
   },
 });

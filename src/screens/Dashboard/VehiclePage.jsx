@@ -1,15 +1,14 @@
+import { memo } from 'react';
 import CostCard from '@/components/cards/CostCard';
 import WhenRead from '@/components/common/WhenRead';
 import RefreshingColumn from '@/components/layout/RefreshingColumn';
 import { useSavings } from '@/hooks/savings/useReports';
 import useVehicleFigures from '@/hooks/vehicles/useVehicleFigures';
-import { usePeriodChoice } from '@/hooks/view/useView';
 import Prompt from './Prompt';
 import SavingsLine from './SavingsLine';
 import VehicleFigures from './VehicleFigures';
 
-export default function VehiclePage({ vin }) {
-  const { period } = usePeriodChoice();
+function VehiclePage({ vin, period }) {
   const savings = useSavings(vin, period);
   const figures = useVehicleFigures(vin);
   return (
@@ -29,3 +28,5 @@ export default function VehiclePage({ vin }) {
     </RefreshingColumn>
   );
 }
+
+export default memo(VehiclePage);

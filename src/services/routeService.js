@@ -35,7 +35,8 @@ async function readNeighbours(reader, vin, range) {
   return { earlierDay: dayOrNull(earlier), laterDay: dayOrNull(later) };
 }
 
-export function createRouteService({ db, secrets, sources, clock }) {
+export function createRouteService(parts) {
+  const { db, clock } = parts;
   const dotRange = () => lastDays(MAP_DAYS, clock.now());
 
   async function readHowFar(reader, vin, range) {
@@ -91,7 +92,7 @@ export function createRouteService({ db, secrets, sources, clock }) {
 
     /** False if Tessie has no path for the drive. That is not stored, as it may have one later. */
     async fetchPath(vin, drive, signal) {
-      const source = await openVehicleSource({ secrets, sources }, signal);
+      const source = await openVehicleSource(parts, signal);
       const path = await source.getPath(vin, drive.startedAt, drive.endedAt);
       if (!isDrawable(path)) {
         return false;

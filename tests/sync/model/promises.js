@@ -1,0 +1,197 @@
+import assert from 'node:assert';
+import { DAY } from '@/config/constants';
+import { REASON } from '@/config/counting';
+import { readCoverage } from '@/services/periodReads';
+import { naiveReasons } from '../../counting/naiveCounting';
+import { overlap } from './ChangingList';
+
+// What a sync promises, checked from outside: from Tessie's records, the stored
+// rows, and what the app calls complete. Times here are Tessie's, in seconds.
+
+const STORED = {
+  drives: 'distance_mi AS odometer_distance FROM drives',
+  charges: 'energy_added_kwh AS energy_added FROM charge_sessions',
+};
+const ABSENT = new Map([
+  [REASON.merged, 'merged'],
+  [REASON.deleted, 'deleted'],
+]);
+const FOUR_DAYS = (4 * DAY) / 1000;
+
+const byId = records => new Map(records.map(record => [record.id, record]));
+const isAbsent = row => ABSENT.has(row.reason);
+const contains = (a, b) =>
+  a.started_at <= b.started_at && b.ended_at <= a.ended_at;
+
+function check(holds, promise, ...records) {
+  if (!holds) {
+    assert.fail(`${promise}: ${JSON.stringify(records)}`);
+  }
+}
+
+/** What the app has stored of one car, and which starts it calls complete. */
+export const readStored = ({ db, clock }, vin) =>
+  db.read(async reader => {
+    const rows = {};
+    for (const [kind, source] of Object.entries(STORED)) {
+      rows[kind] = await reader.all(
+        `SELECT CAST(id AS INTEGER) AS id, started_at / 1000 AS started_at, ended_at / 1000 AS ended_at,
+          left_out AS reason, ${source} WHERE vin = ? ORDER BY started_at`,
+        [vin],
+      );
+    }
+    const { isComplete, syncedThrough } = await readCoverage(
+      reader,
+      vin,
+      clock.now(),
+    );
+    const covers = seconds =>
+      isComplete({ from: seconds * 1000, to: seconds * 1000 + 1 });
+    return { ...rows, syncedThrough, covers };
+  });
+
+/** A row changes only into what Tessie holds now, or leaves for a reason that Tessie gives now. */
+function expectOnlyTessiesChanges(list, before, after, isSame) {
+  const served = byId(list.records);
+  const rows = byId(after);
+  before.forEach(old => check(rows.has(old.id), 'No row is lost', old));
+  const olds = byId(before);
+  for (const row of after) {
+    const old = olds.get(row.id);
+    if (old && isSame(old, row) && isAbsent(old) === isAbsent(row)) {
+      continue;
+    }
+    if (!isAbsent(row)) {
+      const isServed = isSame(row, served.get(row.id));
+      check(isServed, "A row is Tessie's", row, served.get(row.id));
+      continue;
+    }
+    const hasReason =
+      row.reason === REASON.merged
+        ? list.records.some(record => overlap(record, row))
+        : list.records[0]?.started_at < row.started_at &&
+          list.records.at(-1).started_at > row.started_at;
+    check(!served.has(row.id) && hasReason, 'A row leaves for a reason', row);
+  }
+}
+
+/** Wherever `wasRead`, the rows are Tessie's records, less what it may only have forgotten. */
+function expectReadPartsToMatch(list, after, wasRead, isSame) {
+  const rows = byId(after);
+  const wellFormed = list.wellFormed();
+  for (const record of wellFormed) {
+    const row = rows.get(record.id);
+    if (wasRead(record.started_at, record)) {
+      check(
+        isSame(record, row) && !isAbsent(row),
+        'What was read is stored',
+        record,
+        row,
+      );
+    }
+  }
+  const served = byId(list.records);
+  for (const row of after) {
+    if (served.has(row.id) || isAbsent(row) || !wasRead(row.started_at)) {
+      continue;
+    }
+    const near = wellFormed.filter(
+      record =>
+        Math.abs(record.started_at - row.started_at) < FOUR_DAYS &&
+        wasRead(record.started_at),
+    );
+    const isWithheld = list.records.some(
+      record =>
+        list.defects.has(record.id) && record.started_at === row.started_at,
+    );
+    const isReplaced = near.some(
+      one => contains(one, row) || contains(row, one),
+    );
+    const isBetween =
+      near.some(one => one.started_at < row.started_at) &&
+      near.some(
+        one =>
+          one.started_at > row.started_at &&
+          one.ended_at < row.started_at + FOUR_DAYS,
+      );
+    check(
+      isWithheld || !(isReplaced || isBetween),
+      'What is gone stops counting',
+      row,
+    );
+  }
+}
+
+function expectTheRulesToCount(rows) {
+  const absences = new Map(
+    rows.filter(isAbsent).map(row => [row.id, ABSENT.get(row.reason)]),
+  );
+  // Only rows that overlap bear on each other, which keeps every-pair rules quick.
+  const clusters = [];
+  let end = -Infinity;
+  for (const row of rows) {
+    if (row.started_at >= end) {
+      clusters.push([]);
+    }
+    clusters.at(-1).push(row);
+    end = Math.max(end, row.ended_at);
+  }
+  for (const cluster of clusters) {
+    const reasons = naiveReasons(cluster, { absences });
+    for (const row of cluster) {
+      const expected = REASON[reasons.get(row.id) ?? 'none'];
+      check(
+        row.reason === expected,
+        'The rules decide what counts',
+        row,
+        expected,
+      );
+    }
+  }
+}
+
+/**
+ * After a sync, however it ended. A part that has just become complete equals
+ * Tessie's state now, and other rows stay as they were or move to that state. So
+ * every complete range equals Tessie's state as of when each part was read.
+ * `wasDue(start, record)` names what else this sync had to read.
+ */
+export function expectSyncToKeepItsPromises(list, before, after, wasDue) {
+  const isSame = (a, b) =>
+    ['started_at', 'ended_at', list.amount].every(key => a[key] === b?.[key]);
+  const wasRead = (start, record) =>
+    wasDue(start, record) || (after.covers(start) && !before.covers(start));
+  const rows = after[list.kind];
+  expectOnlyTessiesChanges(list, before[list.kind], rows, isSame);
+  expectReadPartsToMatch(list, rows, wasRead, isSame);
+  expectTheRulesToCount(rows);
+}
+
+/** A period that is called complete has no hole, and its figures are those of the rows that count. */
+export async function expectFiguresOfTheRows(owner, car, stored, choice) {
+  const report = await owner.reports.savings(car.vin, choice);
+  const { range, openEnded } = report.period;
+  const isIn = ({ started_at }) =>
+    openEnded ||
+    (started_at * 1000 >= range.from && started_at * 1000 < range.to);
+  const counted = rows => rows.filter(row => !row.reason && isIn(row));
+  const sum = values => values.reduce((total, value) => total + value, 0);
+  const miles = sum(counted(stored.drives).map(row => row.odometer_distance));
+  assert.equal(report.evCents, sum(counted(stored.charges).map(car.centsOf)));
+  check(
+    Math.abs(report.miles - miles) < 1e-6,
+    'Miles add up',
+    report.miles,
+    miles,
+  );
+
+  const unread = car.lists
+    .flatMap(list => list.records)
+    .find(
+      record =>
+        isIn(record) &&
+        record.started_at * 1000 < report.syncedThrough &&
+        !stored.covers(record.started_at),
+    );
+  check(!(report.complete && unread), 'A complete period has no hole', unread);
+}

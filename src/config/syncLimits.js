@@ -16,7 +16,7 @@ export const LONGEST_RETRY_AFTER = DAY;
 
 export const RECORD_LIMIT = 2000;
 export const MAX_RECORD_LIMIT = 16000;
-export const TARGET_WINDOW_RECORDS = 1000;
+export const TARGET_WINDOW_RECORDS = 900;
 export const SMALLEST_CAP = 100;
 export const WINDOW_OVERLAP = 4 * DAY;
 export const SHORTEST_WINDOW = 8 * DAY;

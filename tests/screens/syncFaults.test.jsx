@@ -12,13 +12,14 @@ import {
   numberedVehicle,
   vehicle,
 } from '../support/records';
-import { isHistory } from '../support/syncChecks';
+import { isHistory, windowOf } from '../support/syncChecks';
 import {
   gone,
   see,
   setUpPhone,
   syncEnds,
   syncNow,
+  tab,
   tap,
   verify,
 } from '../support/testPhone';
@@ -75,6 +76,28 @@ test('a car that is ticked again offline shows its own last-synced time', async 
   expect(
     screen.getByLabelText('Sync now. Last synced Jun 30, 8:00 AM. Blue'),
   ).toBeOnTheScreen();
+});
+
+test('after a first sync is cut, whatever rests on unread history says so', async () => {
+  phone.providers.vehicles = [numberedVehicle(2, history())];
+  phone.providers.intercept = request =>
+    (request.path.includes('000002/') ||
+      windowOf(request).from < daysAgo(94)) &&
+    'reset';
+  await phone.connect({
+    drives: [drive(daysAgo(1), 300), drive(daysAgo(200), 300)],
+    charges: [charge(daysAgo(92), 40), charge(daysAgo(100), 40)],
+  });
+  await tap(/^1Y/);
+  expect(await see('not fully read')).toBeOnTheScreen();
+  await tab('Savings');
+  await see('Gas so far');
+  await tab('Charges');
+  await see(/from the wall.*not fully read/);
+  await tab('Drives');
+  await tap(/Car 2/);
+  expect(await see('Nothing so far')).toBeOnTheScreen();
+  expect(screen.queryByText(/No drives in this period|oading/)).toBeNull();
 });
 
 test("a 403 from battery health says nothing, and one car's names the car, not the token", async () => {

@@ -1,5 +1,9 @@
 import { createHttpSources } from '@/api/httpSources';
-import { DAY, HOUR, MINUTE } from '@/config/constants';
+import { answerAsTessie } from '@/api/local/replies';
+import ProviderError from '@/api/ProviderError';
+import { createVehicleSource, TESSIE } from '@/api/vehicleSource';
+import { DAY, HOUR, MINUTE, SECOND } from '@/config/constants';
+import { TOTAL_TIMEOUT } from '@/config/syncLimits';
 import {
   charge,
   dailyHistory,
@@ -105,6 +109,33 @@ test.each([
     expect(tessieRequests().length).toBeLessThan(mostRequests);
   },
 );
+
+test('S10: at 10 kB/s with 5 s of latency, one sync completes the history', async () => {
+  const car = vehicle(dailyHistory(1100));
+  let timeouts = 0;
+  // As if four replies always shared the link.
+  const overSlowLink = async (path, query) => {
+    const reply = answerAsTessie([car], path, query);
+    if (
+      5 + (4 * JSON.stringify(reply).length) / 10000 >
+      TOTAL_TIMEOUT / SECOND
+    ) {
+      timeouts++;
+      throw ProviderError.timeout(TESSIE);
+    }
+    return reply;
+  };
+  const owner = await world.owner({
+    sources: {
+      ...createHttpSources(world.providers.origins),
+      vehicles: () => createVehicleSource(overSlowLink),
+    },
+  });
+  expect((await owner.sync.run()).outcome).toBe('ok');
+  await expectAllStored(owner, car);
+  expect(timeouts).toBeGreaterThan(0);
+  expect(timeouts).toBeLessThan(8);
+});
 
 describe('S11: a 500 for any window that holds one day', () => {
   const failing = (first, last) => request =>

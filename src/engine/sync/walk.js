@@ -14,7 +14,7 @@ import { united, without } from './stretches';
 const QUICK_GROWTH = 3;
 const WARY_GROWTH = 1.25;
 
-// Only the longest reply needs a check for a cap, so an early one is made longer.
+// Only the longest replies need a check for a cap, so one walk makes its early ones longer.
 const EARLY_TARGET = 1.1 * TARGET_WINDOW_RECORDS;
 
 // How much to pass over after each failure of a shortest window in a row. One
@@ -37,6 +37,7 @@ export function createWalk({
   historyStart,
   firstLength = FIRST_WINDOW,
   leadWith = null,
+  aimsHigh = false,
 }) {
   let planned = wanted;
   let pending = wanted;
@@ -107,7 +108,8 @@ export function createWalk({
 
   // Growth is bounded, since a quiet stretch may be a gap in a busy history.
   function lengthToFit(read) {
-    const target = batches === 1 ? EARLY_TARGET : TARGET_WINDOW_RECORDS;
+    const target =
+      aimsHigh && batches === 1 ? EARLY_TARGET : TARGET_WINDOW_RECORDS;
     const fitting = read.map(
       ({ window, records }) =>
         ((window.to - window.from) * target) / Math.max(records, 1),

@@ -47,6 +47,7 @@ export function createHistorySync(context, source) {
   // What planWindow carries from each of a vehicle's windows to the next.
   const heldByVin = new Map();
   let loadingByVin = {};
+  let vehiclesBegun = 0;
   let wasReread = false;
 
   function showLoading(vin, instant) {
@@ -145,6 +146,7 @@ export function createHistorySync(context, source) {
       wanted: toBeRead(stretches, now),
       now,
       historyStart,
+      aimsHigh: vehiclesBegun++ === 0,
       // Or a connection that never lasts would be spent on the same recent days.
       leadWith:
         now - lastGoodRead(stretches) < LATE_RECORD_MARGIN &&

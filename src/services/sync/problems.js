@@ -27,8 +27,11 @@ export function asProblem(error, vehicle) {
 }
 
 export function resultOf(found, fuelProblem = null) {
+  const distinct = [
+    ...new Map(found.map(one => [`${one.vin} ${one.message}`, one])).values(),
+  ];
   const problems = MOST_PRESSING_FIRST.flatMap(kind =>
-    found.filter(problem => problem.kind === kind),
+    distinct.filter(problem => problem.kind === kind),
   );
   const problem = problems[0] ?? null;
   return { outcome: problem?.kind ?? 'ok', problem, problems, fuelProblem };

@@ -10,6 +10,10 @@ import {
 
 const isRateLimit = error => error.kind === 'rate-limited';
 
+/** What is left of a noted wait. One that has not begun yet was noted by a wrong clock. */
+export const waitLeft = (note, now) =>
+  note?.from <= now ? note.from + note.duration - now : 0;
+
 /**
  * Every request of one sync to one provider goes through here: a few at once,
  * one at a time after a 429, and none after `end`, which also aborts `signal`.

@@ -2,7 +2,7 @@ import { EIA } from '@/api/fuelSource';
 import { TESSIE } from '@/api/vehicleSource';
 import { putSyncNote, readSyncNotes } from '@/db/syncProgress';
 import { ExpectedError } from '@/utils/failures';
-import { createProviderGate } from './providerGate';
+import { createProviderGate, waitLeft } from './providerGate';
 
 /** How one sync asks and writes: within its limits, and not once cancelled. */
 export async function createSyncContext(parts) {
@@ -23,12 +23,10 @@ export async function createSyncContext(parts) {
   const keepNote = (key, value) => write(() => [putSyncNote(key, value)]);
 
   function openGate(provider, noteKey, statusKey) {
-    const { from = now, duration = 0 } = notes[noteKey] ?? {};
     const gate = createProviderGate({
       provider,
       clock,
-      // A wait that has not begun yet was noted by a wrong clock.
-      owedWait: from <= now ? from + duration - now : 0,
+      owedWait: waitLeft(notes[noteKey], now),
       keepWait: wait =>
         keepNote(noteKey, { from: clock.now(), duration: wait }),
       onWait: until => onProgress({ [statusKey]: until }),

@@ -14,13 +14,13 @@ const daysAgo = fc.oneof(
   fc.constantFrom(0, 1, 14, 15, 89, 93, 94, 364, 368),
   fc.nat(1500),
 );
-const crowd = (kinds, counts) =>
+const crowd = (kinds, counts, lengths = [0.25, 2, 8]) =>
   fc.record({
     car,
     kind: kinds,
     daysAgo,
     hours: fc
-      .tuple(counts, fc.constantFrom(0.25, 2, 8))
+      .tuple(counts, fc.constantFrom(...lengths))
       .map(([count, hours]) => Array(count).fill(hours)),
   });
 const burst = weighted(
@@ -39,7 +39,7 @@ const burst = weighted(
   // Enough to meet a cap, and enough to fill the app's own limit.
   [36, crowd(fc.constant('drives'), fc.constantFrom(100, 130, 260))],
   [2, crowd(fc.constant('charges'), fc.constant(110))],
-  [2, crowd(fc.constant('drives'), fc.constant(2100))],
+  [4, crowd(fc.constant('drives'), fc.constant(2100), [0.25])],
 );
 
 const change = step('change', {
@@ -83,7 +83,7 @@ export const anyHistory = fc.record({
     weighted(
       [12, change],
       [4, step('add', { burst })],
-      [4, step('wait', { days: fc.constantFrom(1, 13, 20, 31, 200, 730) })],
+      [4, step('wait', { days: fc.constantFrom(1, 13, 20, 20, 31, 200, 730) })],
       [4, step('override', { car, pick: fc.nat(), usd: fc.nat(50) })],
       [1, step('removeOverride', { pick: fc.nat() })],
       [1, step('setPrice', { cents: fc.integer({ min: 1, max: 60 }) })],

@@ -1,6 +1,6 @@
 import { DAY } from '@/config/constants';
 import { FUEL_REGIONS } from '@/config/fuelRegions';
-import { weekOnClock } from '../calendar';
+import { mondayOf, weekOnClock } from '../calendar';
 
 // What to ask the EIA for, as `{ knownFrom, before }` in weeks. All of it is
 // worked out in UTC, so that a request does not give the phone's zone away.
@@ -37,9 +37,10 @@ export function olderRead(progress, oldestDriveStart, freshFrom) {
 
 /** The regions that a reply gives no price to start from, and those of them that it prices later. */
 export function unanchoredRegions(pricesByRegion, knownFrom) {
+  const monday = mondayOf(knownFrom);
   const all = Object.keys(FUEL_REGIONS).filter(
     region =>
-      !pricesByRegion.get(region)?.some(({ week }) => week <= knownFrom),
+      !pricesByRegion.get(region)?.some(price => price.weekOf <= monday),
   );
   return { all, resumed: all.filter(region => pricesByRegion.has(region)) };
 }

@@ -1,5 +1,6 @@
 import { extent } from 'd3-array';
 import { US_AVERAGE } from '@/config/fuelRegions';
+import { weekOfDay } from '../calendar';
 
 /**
  * One region's and grade's pump prices. Weeks are numbers, see calendar.js.
@@ -13,19 +14,20 @@ import { US_AVERAGE } from '@/config/fuelRegions';
 export const NO_SERIES = { knownFrom: Infinity, firstWeek: 0, prices: [] };
 
 /**
- * A Series with what a reply said of it, as `{ week, usdPerGallon }`. The reply
+ * A Series with what a reply said of it, as `{ weekOf, usdPerGallon }`. The reply
  * replaces all between its first and last week, so a withdrawn price goes too.
  */
 export function mergeSeries(series, replied, knownFrom) {
-  const [first, last] = extent(replied, price => price.week);
-  const byWeek = new Map();
+  const byWeek = new Map(
+    replied.map(price => [weekOfDay(price.weekOf), price.usdPerGallon]),
+  );
+  const [first, last] = extent(byWeek.keys());
   series.prices.forEach((price, index) => {
     const week = series.firstWeek + index;
     if (price !== null && !(week >= first && week <= last)) {
       byWeek.set(week, price);
     }
   });
-  replied.forEach(({ week, usdPerGallon }) => byWeek.set(week, usdPerGallon));
   const [firstWeek = 0, lastWeek = -1] = extent(byWeek.keys());
   return {
     knownFrom: Math.min(series.knownFrom, knownFrom),

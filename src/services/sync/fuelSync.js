@@ -9,7 +9,7 @@ import {
 } from '@/db/fuelPrices';
 import { readOldestDriveStart } from '@/db/reportTotals';
 import { putSettings, readSettings } from '@/db/settings';
-import { mondayOf, weekOf, weekOfDay } from '@/engine/calendar';
+import { dayOf, mondayOf, weekOfDay } from '@/engine/calendar';
 import {
   MARGIN_WEEKS,
   olderRead,
@@ -39,14 +39,8 @@ export function createFuelSync(context, { secrets, sources, signal }) {
   async function ask(request) {
     try {
       const prices = await context.askEia(request);
-      const thisWeek = weekOf(now);
-      return prices
-        .map(({ region, weekOf: monday, usdPerGallon }) => ({
-          region,
-          week: weekOfDay(monday),
-          usdPerGallon,
-        }))
-        .filter(price => price.week <= thisWeek);
+      const today = dayOf(now);
+      return prices.filter(price => price.weekOf <= today);
     } catch (error) {
       if (error.kind === 'unauthorized') {
         await context.write(() => [putSettings({ fuelKeyRefused: true })]);
@@ -55,7 +49,7 @@ export function createFuelSync(context, { secrets, sources, signal }) {
     }
   }
 
-  /** A read's prices. Where they start in a gap, those before it too. */
+  /** A read's prices by region. Where they start in a gap, those before it too. */
   async function fetchPrices(key, grade, { knownFrom, before, isUpdate }) {
     const source = sources.fuel(key, signal);
     const firstWeek = knownFrom - MARGIN_WEEKS;
@@ -65,21 +59,24 @@ export function createFuelSync(context, { secrets, sources, signal }) {
         end: Number.isFinite(before) && mondayOf(before),
       }),
     );
-    const { all, resumed } = unanchoredRegions(byRegion(prices), knownFrom);
+    const replied = byRegion(prices);
+    const { all, resumed } = unanchoredRegions(replied, knownFrom);
     if (isUpdate || all.length === 0) {
-      return prices;
+      return replied;
     }
     const earlier = await ask(() =>
       source.getEarlierPrices(grade, mondayOf(firstWeek - 1), resumed),
     );
-    return earlier.concat(prices);
+    return byRegion(earlier.concat(prices));
   }
 
   /** Fetches and stores a read, and then `progressAfter(latestWeek)` of its reply. */
   async function carryOut(read, { key, grade }, progressAfter) {
-    const prices = await fetchPrices(key, grade, read);
-    const progress = progressAfter(max(prices, price => price.week));
-    const replied = byRegion(prices);
+    const replied = await fetchPrices(key, grade, read);
+    const latestMonday = max(replied.values(), prices =>
+      max(prices, price => price.weekOf),
+    );
+    const progress = progressAfter(latestMonday && weekOfDay(latestMonday));
     const storeAll = () => [
       ...Object.keys(FUEL_REGIONS).map(region =>
         storeSeries({

@@ -15,11 +15,7 @@ const orNoFigure =
     value === null ? NO_FIGURE : write(value, ...rest);
 
 export const dollars = orNoFigure(cents => money(cents / 100));
-export const axisDollars = cents =>
-  format(Math.abs(cents) >= 1e6 ? '$,~s' : '$,~f')(cents / 100);
 export const kwhPrice = usd => `$${usd.toFixed(6).replace(/0{1,4}$/, '')}/kWh`;
-export const pumpPrice = usd => `$${usd.toFixed(3)}/gal`;
-export const gallons = count => `${tenths(count)} gal`;
 export const percent = orNoFigure(value => `${format('.1~f')(value)}%`);
 export const energy = orNoFigure(kwh => `${tenths(kwh)} kWh`);
 /** Every digit, for a working that must multiply out to the cent. */

@@ -1,12 +1,14 @@
 import { useCallback, useEffect, useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import ActionButton from '@/components/common/ActionButton';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Text, useTheme } from 'react-native-paper';
 import Caption from '@/components/common/Caption';
-import { TOUCH_TARGET } from '@/config/theme';
+import Touchable from '@/components/common/Touchable';
+import { CORNER, TOUCH_TARGET } from '@/config/theme';
 import { useVehicleChoice } from '@/hooks/view/useView';
 import { distinctNames } from '@/utils/vehicleNames';
 
 export default function VehicleSwitch() {
+  const { colors } = useTheme();
   const { vehicles, vehicle, chooseVehicle } = useVehicleChoice();
   const row = useRef(null);
   const offsets = useRef({});
@@ -36,25 +38,31 @@ export default function VehicleSwitch() {
         const isChosen = vin === vehicle.vin;
         const name = names[index];
         return (
-          <View
+          <Touchable
             key={vin}
-            style={styles.choice}
+            accessibilityLabel={isChosen ? `${name}, shown` : `Show ${name}`}
+            onPress={() => chooseVehicle(vin)}
             onLayout={({ nativeEvent: { layout } }) => {
               offsets.current[vin] = layout.x;
               if (isChosen) {
                 revealChosen();
               }
             }}
+            style={[
+              styles.choice,
+              isChosen && { backgroundColor: colors.primaryContainer },
+            ]}
           >
-            <ActionButton
-              compact
-              mode={isChosen ? 'contained-tonal' : 'text'}
-              accessibilityLabel={isChosen ? `${name}, shown` : `Show ${name}`}
-              onPress={() => chooseVehicle(vin)}
+            <Text
+              variant="labelLarge"
+              maxFontSizeMultiplier={1.5}
+              style={{
+                color: isChosen ? colors.onPrimaryContainer : colors.primary,
+              }}
             >
               {name}
-            </ActionButton>
-          </View>
+            </Text>
+          </Touchable>
         );
       })}
     </ScrollView>
@@ -63,5 +71,13 @@ export default function VehicleSwitch() {
 
 const styles = StyleSheet.create({
   row: { flexGrow: 1, gap: 4 },
-  choice: { flexGrow: 1 },
+  choice: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: 8,
+    borderRadius: CORNER,
+  },
 });

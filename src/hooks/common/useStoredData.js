@@ -9,8 +9,9 @@ import useServices from './useServices';
  * stored data has changed. `key` lists every value that `load` depends on.
  *
  * `data` is undefined until there is an answer for this key. With `keepsWhile`,
- * the last answer stands in meanwhile, as long as that value has not changed.
- * If it is still current too, `load` is handed it, to build on.
+ * the last answer stands in meanwhile, as long as that value has not changed;
+ * the `key` that comes back is the one that it was read for. If no write has
+ * outdated it, `load` is handed it too, to build on.
  */
 export default function useStoredData(key, load, { keepsWhile = key } = {}) {
   const services = useServices();
@@ -38,6 +39,7 @@ export default function useStoredData(key, load, { keepsWhile = key } = {}) {
         const known = isCurrent && last.subject === subject && last.answer;
         try {
           read.answer = {
+            key: JSON.parse(id),
             data: await latestLoad.current(services, known?.data),
           };
         } catch (error) {

@@ -1,8 +1,8 @@
 import { COUNTED, COUNTED_IN_RANGE, PAGE, pageParams } from './history';
 import { upsertRows } from './statements';
 
-const TIMES = 'id, started_at AS startedAt, ended_at AS endedAt';
-const SUMMARY = `${TIMES}, distance_mi AS distanceMi, energy_used_kwh AS energyUsedKwh`;
+const SUMMARY = `id, started_at AS startedAt, ended_at AS endedAt,
+  distance_mi AS distanceMi, energy_used_kwh AS energyUsedKwh`;
 
 const COLUMNS = {
   id: 'id',
@@ -31,13 +31,6 @@ export const putDrives = (vin, drives) =>
     drives,
   );
 
-export const readDriveTimes = (reader, vin, { from, to }) =>
-  reader.all(`SELECT ${TIMES} FROM drives WHERE ${COUNTED_IN_RANGE}`, [
-    vin,
-    from,
-    to,
-  ]);
-
 export const readDrivePage = (reader, vin, range, page) =>
   reader.all(
     `SELECT ${SUMMARY} FROM drives WHERE ${PAGE}`,
@@ -59,7 +52,7 @@ export const readDrivesWithPaths = (reader, vin, { from, to }) =>
 export const readDriveTotals = (reader, vin, { from, to }) =>
   reader.one(
     `SELECT count(*) AS drives, total(distance_mi) AS miles, total(energy_used_kwh) AS energyKwh,
-      total(distance_mi) FILTER (WHERE energy_used_kwh IS NOT NULL) AS milesWithEnergy
+      total(distance_mi) - total(distance_mi) FILTER (WHERE energy_used_kwh IS NULL) AS milesWithEnergy
     FROM drives WHERE ${COUNTED_IN_RANGE}`,
     [vin, from, to],
   );
@@ -71,11 +64,3 @@ export const readDrivesAround = (reader, vin, { from, to }) =>
       (SELECT min(started_at) FROM drives WHERE ${COUNTED} AND started_at >= ?) AS later`,
     [vin, from, vin, to],
   );
-
-export const readLatestDriveStart = async (reader, vin) =>
-  (
-    await reader.one(
-      `SELECT max(started_at) AS latest FROM drives WHERE ${COUNTED}`,
-      [vin],
-    )
-  ).latest;

@@ -63,7 +63,8 @@ test('gaps show first when nothing is left out, with their dates and their effec
   await openList();
   await see('200.0 mi with no drive');
   await see('Battery rose 35% with no session');
-  await see('Jun 21, 2026, 8:30 AM – Jun 28, 2026, 8:00 AM');
+  await see('From Jun 21, 2026, 8:30 AM');
+  await see('to Jun 28, 2026, 8:00 AM');
   await see(/savings are too high/);
 });
 

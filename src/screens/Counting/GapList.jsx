@@ -8,8 +8,13 @@ import { gapWords } from './wording';
 
 function GapRow({ gap }) {
   const { title, effect } = gapWords(gap, useUnits());
-  const dates = `${dateTime(gap.startedAt)} – ${dateTime(gap.endedAt)}`;
-  return <CountingRow kind={gap.kind} title={title} lines={[dates, effect]} />;
+  const dates = [
+    `From ${dateTime(gap.startedAt)}`,
+    `to ${dateTime(gap.endedAt)}`,
+  ];
+  return (
+    <CountingRow kind={gap.kind} title={title} lines={[...dates, effect]} />
+  );
 }
 
 export default function GapList({ vin, period }) {

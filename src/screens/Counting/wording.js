@@ -1,7 +1,7 @@
 import { REASON } from '@/config/counting';
 import * as show from '@/utils/format';
 
-export const KIND_ICONS = { drive: 'steering', session: 'ev-station' };
+export const KIND_ICONS = { drive: 'steering', session: 'power-plug-outline' };
 
 const STILL_COUNTS = 'so the same time would count twice.';
 

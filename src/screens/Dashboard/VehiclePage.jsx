@@ -8,19 +8,22 @@ import Prompt from './Prompt';
 import SavingsLine from './SavingsLine';
 import VehicleFigures from './VehicleFigures';
 
+// It gets the period that the report was read for, so the question is read after the figure.
+const Report = memo(({ vin, period, report }) => (
+  <>
+    <CostCard report={report} />
+    <SavingsLine report={report} />
+    <Prompt vin={vin} period={period} report={report} />
+  </>
+));
+
 function VehiclePage({ vin, period }) {
   const savings = useSavings(vin, period);
   const figures = useVehicleFigures(vin);
   return (
     <RefreshingColumn>
       <WhenRead read={savings}>
-        {report => (
-          <>
-            <CostCard report={report} />
-            <SavingsLine report={report} />
-            <Prompt vin={vin} period={period} report={report} />
-          </>
-        )}
+        {report => <Report vin={vin} period={savings.key[1]} report={report} />}
       </WhenRead>
       <WhenRead read={figures}>
         {data => <VehicleFigures figures={data} />}

@@ -44,11 +44,10 @@ test('a new phone gets every figure and edit, offline, and a later sync keeps th
   world.providers.requests.length = 0;
   await newPhone.restore(backup);
   expect([world.providers.requests, newPhone.secrets.keys]).toEqual([[], {}]);
-  await newPhone.secrets.set('fuelKey', FUEL_KEY);
   expect(await readFigures(newPhone.workspace())).toEqual(figures);
   expect(await lastBackupAt(newPhone)).toBe(NOW);
 
-  await newPhone.secrets.set('vehicleToken', TOKEN);
+  Object.assign(newPhone.secrets.keys, phone.secrets.keys);
   await newPhone.workspace().sync.requestReread();
   expect((await newPhone.workspace().sync.run()).outcome).toBe('ok');
   expect(await readFigures(newPhone.workspace())).toEqual(figures);

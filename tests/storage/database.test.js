@@ -39,7 +39,8 @@ test('a database of the first format opens whole', async () => {
     drives: 2,
     miles: 450,
     skipped: 1,
-    series: { region: 'STX', grade: 'premium' },
+    region: 'STX',
+    grade: 'premium',
   });
   expect(report.cars.map(car => [car.label, car.gasCents])).toEqual([
     ['Old van', 10500],

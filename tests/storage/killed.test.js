@@ -59,7 +59,6 @@ test('a restore that is killed at any step leaves the old data or the new, whole
   await source.workspace().sync.run();
   await makeEveryEdit(source.workspace(), car);
   copyFileSync(await source.saveBackup(), join(world.folder, 'backup'));
-  await source.secrets.clear();
   const restored = await readFigures(source.workspace());
   const old = await figuresAt(startFrom1_0());
 

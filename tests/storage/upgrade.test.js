@@ -20,12 +20,11 @@ const figuresOf1_0 = name =>
 async function upgraded(name) {
   const phone = world.newPhone();
   cpSync(join(RELEASE_1_0, name), phone.location, { recursive: true });
-  await phone.secrets.set('fuelKey', 'saved');
   await phone.launch();
   return phone;
 }
 
-async function asIn1_0(phone) {
+async function summaryOf(phone) {
   const { sessionsToReview, vehicles, ...figures } = await readFigures(
     phone.workspace(),
   );
@@ -51,7 +50,7 @@ async function expectFiguresOf1_0(phone, name) {
   for (const vehicle of expected.vehicles) {
     vehicle.miles = expect.closeTo(vehicle.miles, 6);
   }
-  expect(await asIn1_0(phone)).toMatchObject(expected);
+  expect(await summaryOf(phone)).toMatchObject(expected);
   expect(world.providers.requests).toEqual([]);
 }
 
@@ -64,7 +63,7 @@ test.each(['edits', 'half-synced', 'sample'])(
 
 test('no cost of 1.0’s changes when the upgrade happens in another time zone', async () => {
   setTimeZone('Asia/Tokyo');
-  const { vehicles } = await asIn1_0(await upgraded('edits'));
+  const { vehicles } = await summaryOf(await upgraded('edits'));
   expect(vehicles.map(vehicle => vehicle.sessions)).toEqual(
     figuresOf1_0('edits').vehicles.map(vehicle => vehicle.sessions),
   );
@@ -73,7 +72,6 @@ test('no cost of 1.0’s changes when the upgrade happens in another time zone',
 test('a database of 1.0’s restores with 1.0’s figures', async () => {
   const phone = world.newPhone();
   await phone.launch();
-  await phone.secrets.set('fuelKey', 'saved');
   await phone.restore(join(RELEASE_1_0, 'edits', OWN_FILE));
   await expectFiguresOf1_0(phone, 'edits');
 });
@@ -116,9 +114,8 @@ test('a merge that 1.0 flagged still shows what was typed', async () => {
 test('a database of the second format opens whole', async () => {
   const phone = world.newPhone();
   cpSync(join(FIXTURES, 'format-2.sqlite'), phone.ownPath);
-  await phone.secrets.set('fuelKey', 'saved');
   await phone.launch();
-  const figures = await asIn1_0(phone);
+  const figures = await summaryOf(phone);
   expect(figures).toMatchObject({
     settings: {
       units: 'km',

@@ -19,6 +19,8 @@ export function carToEdit(days = 20) {
   const at = day => daysAgo(day) + 18 * HOUR;
   const away = (id, day, fields) =>
     charge(at(day), 20, { id, ...AWAY, ...fields });
+  Object.assign(drives[0], { starting_odometer: 1000, ending_odometer: 1010 });
+  Object.assign(drives[1], { starting_odometer: 1050, ending_odometer: 1060 });
   return vehicle({
     drives: [
       ...drives,
@@ -33,6 +35,7 @@ export function carToEdit(days = 20) {
       away('refund', 7, { cost: -1.25 }),
       away('estimated', 8),
       away('unwanted', 9),
+      away('malformed', 11, { energy_added: 'some' }),
       away('merged', 10, { hours: 1 }),
       charge(at(10) + HOUR, 5, { id: 'merged-away', hours: 1, ...AWAY }),
     ],

@@ -3,7 +3,7 @@ import { readEditCounts } from '@/db/backup/contents';
 import { openDatabase } from '@/db/database';
 import { putSettings } from '@/db/settings';
 import { dayOf } from '@/engine/calendar';
-import { readCsv } from '../export/csv';
+import { readCsvPieces } from '../export/csv';
 import { handOver, writeMarkedText } from '../files/handOver';
 import { readContents } from './contents';
 import { stageRestore } from './stageRestore';
@@ -45,8 +45,8 @@ export function createTransferService({ shown, own, replaceWith, ...parts }) {
       fileName: `${kind}-${vin.replace(/\W/g, '').slice(-6)}-${dayOf(clock.now())}.csv`,
       mimeType: 'text/csv',
       async write({ path }) {
-        const csv = await readCsv(shown(), kind, [vin], choice);
-        await writeMarkedText(fileSystem, path, csv);
+        const pieces = await readCsvPieces(shown(), kind, [vin], choice);
+        await writeMarkedText(fileSystem, path, pieces);
       },
     });
 

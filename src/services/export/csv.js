@@ -4,6 +4,7 @@ import { DAY } from '@/config/constants';
 import { readStoredRange } from '@/db/history';
 import { readVehicles } from '@/db/vehicles';
 import { inOneZone, phoneZone } from '@/engine/calendar';
+import { mayUsePrices } from '../gas/gasPricing';
 import { readPeriod } from '../periodReads';
 import { LAYOUTS } from './layouts';
 
@@ -76,13 +77,18 @@ async function readLines(vehicles) {
   return lines;
 }
 
-/** The export of `kind`, charges or drives: what counts in a period, oldest first, under one header. */
-export async function readCsv({ db, clock, secrets }, kind, vins, choice) {
+/** The export of `kind`, charges or drives: what counts in a period, oldest first, under one header, in short pieces. */
+export async function readCsvPieces(
+  { db, clock, secrets },
+  kind,
+  vins,
+  choice,
+) {
   const layout = LAYOUTS[kind];
   const request = {
     choice,
     now: clock.now(),
-    hasFuelKey: await secrets.has('fuelKey'),
+    hasFuelKey: await mayUsePrices(secrets),
   };
   const header = [
     'vehicle',
@@ -99,5 +105,9 @@ export async function readCsv({ db, clock, secrets }, kind, vins, choice) {
     return readLines(vehicles);
   }
   const lines = await inOneZone(() => db.read(readAll));
-  return [BYTE_ORDER_MARK, asLines([header]), ...lines].join('');
+  return [asLines([header]), ...lines];
 }
+
+/** The same as one text. */
+export const readCsv = async (...request) =>
+  BYTE_ORDER_MARK + (await readCsvPieces(...request)).join('');

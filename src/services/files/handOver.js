@@ -28,14 +28,17 @@ export async function handOver(
   }
 }
 
-/** Writes text that starts with a byte-order mark. iOS may drop one from a string, so it goes as bytes. */
-export async function writeMarkedText(fileSystem, path, text) {
-  const rest = `${path}.rest`;
+/** Writes a byte-order mark and then text. iOS may drop a mark from a string, so it goes as bytes. */
+export async function writeMarkedText(fileSystem, path, pieces) {
+  const piecePath = `${path}.piece`;
+  let { size } = BYTE_ORDER_MARK;
   await fileSystem.writeFile(path, BYTE_ORDER_MARK.base64, 'base64');
-  await fileSystem.writeFile(rest, text.slice(1));
-  const copied = await fileSystem.concatFiles(rest, path);
-  // On iOS, joining files does not report a full disk.
-  if ((await fileSystem.stat(path)).size !== BYTE_ORDER_MARK.size + copied) {
+  // On a full disk, iOS's appendFile crashes, and its concatFiles says nothing.
+  for (const piece of pieces) {
+    await fileSystem.writeFile(piecePath, piece);
+    size += await fileSystem.concatFiles(piecePath, path);
+  }
+  if ((await fileSystem.stat(path)).size !== size) {
     throw new Error('The file was cut short.');
   }
 }

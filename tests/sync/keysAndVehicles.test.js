@@ -123,7 +123,10 @@ test('a write that was waiting its turn does not go ahead after cancellation', a
       return db.write(plan);
     },
   });
-  const owner = await world.owner({ wrapDb });
+  const owner = await world.owner({
+    wrapDb,
+    secrets: memorySecrets({ vehicleToken: TOKEN }),
+  });
   expect((await owner.sync.run()).outcome).toBe('cancelled');
   await stopped;
   expect((await owner.overview()).vehicles).toEqual([]);

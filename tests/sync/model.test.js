@@ -180,7 +180,9 @@ const PLAY = {
 
   async removeOverride({ owner, cars }, { pick }) {
     const all = cars.flatMap(car =>
-      [...car.overrides.keys()].map(id => ({ car, id })),
+      car.stored.charges
+        .filter(row => !row.reason && car.overrides.has(row.id))
+        .map(({ id }) => ({ car, id })),
     );
     if (all.length > 0) {
       const { car, id } = all[pick % all.length];

@@ -28,7 +28,7 @@ function retryAfterOf({ 'retry-after': value, date }) {
 }
 
 function describeFailure(provider, error) {
-  if (error.message.includes('maxContentLength')) {
+  if (/maxContentLength/.test(error.message)) {
     return tooLarge(provider);
   }
   if (axios.isCancel(error) || !error.response) {

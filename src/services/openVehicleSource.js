@@ -1,5 +1,7 @@
 import ProviderError from '@/api/ProviderError';
 import { TESSIE } from '@/api/vehicleSource';
+import { readSyncNotes } from '@/db/syncProgress';
+import { waitLeft } from './sync/providerGate';
 
 export async function requireToken(secrets) {
   const token = await secrets.get('vehicleToken');
@@ -14,5 +16,14 @@ export async function requireToken(secrets) {
   return token;
 }
 
-export const openVehicleSource = async ({ secrets, sources }, signal) =>
-  sources.vehicles(await requireToken(secrets), signal);
+/** For a request outside a sync, which also keeps to a wait that Tessie has asked for. */
+export async function openVehicleSource(
+  { db, secrets, sources, clock },
+  signal,
+) {
+  const wait = waitLeft((await db.read(readSyncNotes)).tessieWait, clock.now());
+  if (wait > 0) {
+    throw ProviderError.rateLimited(TESSIE, wait);
+  }
+  return sources.vehicles(await requireToken(secrets), signal);
+}

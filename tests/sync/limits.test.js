@@ -9,6 +9,7 @@ import {
   NOW,
   numberedVehicle,
   vehicle,
+  VIN,
 } from '../support/records';
 import {
   memorySecrets,
@@ -149,6 +150,9 @@ test('S14: a long Retry-After ends the sync at once, and is kept for the next, i
   const sent = tessieRequests().length;
   world.providers.intercept = () => null;
   expect((await later.sync.run()).problem.message).toMatch(/in 30 minutes/);
+  await expect(
+    later.routes.fetchPath(VIN, {}, new AbortController().signal),
+  ).rejects.toMatchObject({ kind: 'rate-limited' });
   expect(tessieRequests().length).toBeLessThanOrEqual(Math.max(sent, 4));
   later.clock.time = NOW + HOUR;
   expect((await later.sync.run()).outcome).toBe('ok');

@@ -25,6 +25,7 @@ function newCar(game, number) {
     ...numberedVehicle(number),
     lists: [new ChangingList('drives'), new ChangingList('charges')],
     selected: true,
+    lastTriedAt: 0,
     overrides,
     centsOf: ({ id, energy_added: kwh }) =>
       overrides.get(id) ?? Math.round(kwh * game.centsPerKwh),
@@ -81,7 +82,7 @@ function noteBirths({ cars, births, owner, turn }) {
 /** What a sync that went well for `car` had to read, by the rules for what is due. */
 function dueFor(game, car, list, way) {
   const { births, rereadTurn, owner } = game;
-  const recentFrom = ((car.stored.syncedThrough ?? 0) - 14 * DAY) / 1000;
+  const recentFrom = (car.lastTriedAt - 14 * DAY) / 1000;
   const isAll = way === 'reread' || (way === 'pull' && list.kind === 'charges');
   const isOverdue = ({ turn, time }) =>
     turn < rereadTurn || time <= owner.clock.time - 30 * DAY;
@@ -132,6 +133,9 @@ async function playSync(game, { way, fault, delays = [0] }) {
       });
     }
     car.stored = after;
+    if (car.selected) {
+      car.lastTriedAt = owner.clock.time;
+    }
   }
 }
 

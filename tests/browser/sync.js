@@ -3,7 +3,7 @@ import { DAY } from '@/config/constants';
 import { FUEL_KEY, TOKEN, tooManyRequests } from '../support/providerServer';
 import { charge, flatPrices, numberedVehicle } from '../support/records';
 
-export async function connectTwoCars({ phone, providers }) {
+async function connectTwoCars({ phone, providers }) {
   const now = Date.now();
   Object.assign(providers, {
     vehicles: [1, 2].map(number =>

@@ -58,7 +58,7 @@ export function createProviderGate({
   async function noteRateLimit(error) {
     const duration = Math.max(RATE_LIMIT_WAIT, error.retryAfter ?? 0);
     slowDown(duration);
-    if (duration > RATE_LIMIT_WAIT || waits === RATE_LIMIT_RETRIES) {
+    if (duration > RATE_LIMIT_WAIT || waits >= RATE_LIMIT_RETRIES) {
       end(ProviderError.rateLimited(provider, duration));
     }
     await keepWait(duration);
@@ -117,6 +117,20 @@ export function createProviderGate({
     }
   }
 
+  async function tryInPassing(request) {
+    checkOpen();
+    try {
+      const reply = await request();
+      waits = 0;
+      return reply;
+    } catch (error) {
+      if (isRateLimit(error)) {
+        slowDown(RATE_LIMIT_WAIT);
+      }
+      throw error;
+    }
+  }
+
   async function untilAnswered(request) {
     const answer = await inTurn(() => send(request));
     return answer ? answer.reply : untilAnswered(request);
@@ -150,15 +164,7 @@ export function createProviderGate({
 
     /** One try, whose failure gives null and counts against nothing. */
     askInPassing: request =>
-      inTurn(async () => {
-        checkOpen();
-        return request().catch(error => {
-          if (isRateLimit(error)) {
-            slowDown(RATE_LIMIT_WAIT);
-          }
-          throw error;
-        });
-      }).catch(error => {
+      inTurn(() => tryInPassing(request)).catch(error => {
         if (error instanceof ProviderError) {
           return null;
         }

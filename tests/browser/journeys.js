@@ -49,7 +49,7 @@ const sampleTour = (name, pageOptions) => ({
     const faults = new Set();
     await phone.trySample();
     await phone.page.reload();
-    await phone.see(/Savings against your 5 gas cars/);
+    await phone.see(/^Savings against Midsize sedan/);
     await tour(phone, {
       hasHistory: true,
       look: async () =>
@@ -79,12 +79,12 @@ export default [
       ];
       await phone.verify(`Bearer ${TOKEN} `, FUEL_KEY);
       await phone.chooseAllVehicles();
-      await phone.see('$15.88 to $46.50');
+      await phone.see('$26.81');
 
       providers.intercept = () => 'reset';
       await phone.page.reload();
       await phone.see(/^Offline, last synced at/);
-      await phone.see('$15.88 to $46.50');
+      await phone.see('$26.81');
       await phone.page
         .getByTestId('vehicle-pager')
         .evaluate(pager => pager.scrollBy(pager.clientWidth, 0));

@@ -3,6 +3,7 @@ import { launchChromium } from '../../scripts/chromium.mjs';
 import { servePreview } from '../../scripts/preview.mjs';
 import { openPhone } from '../support/browser';
 import { startProviders } from '../support/providerServer';
+import backup from './backup';
 import counting from './counting';
 import journeys from './journeys';
 import places from './places';
@@ -18,6 +19,7 @@ const JOURNEYS = [
   counting,
   routes,
   shell,
+  backup,
   privacy,
 ].flat();
 

@@ -8,11 +8,11 @@ const SECTIONS = {
   ],
   Privacy: [
     'The app collects nothing. It has no server, account or analytics.',
-    'Your drives, charges, positions, edits and settings are stored on this phone, and your keys in its keychain. None of it is backed up, so your edits do not move to a new phone.',
-    'Tessie sees your token and the dates that you sync or map. The EIA sees your key, fuel region and grade. When you open a map, Google sees the area shown and collects some device and usage data. Each sees your IP address.',
+    'Your drives, charges, positions, edits and settings are stored on this phone, and your keys in its keychain. None of it goes to a cloud backup. It leaves only in a backup or export that you save, or in Android’s phone-to-phone transfer, and never with your keys.',
+    'Tessie sees your token and the dates that you sync or map. The EIA sees your key, the fuel grade and dates, but no region. When you open a map, Google sees the area shown and collects some device and usage data. Your app store is contacted only about tips. Each sees your IP address.',
   ],
   Credits: [
-    'Pump prices: US Energy Information Administration, weekly retail gasoline prices. State outlines: US Census Bureau, through us-atlas. Typeface: Inter, under the SIL Open Font License.',
+    'Pump prices: US Energy Information Administration, weekly retail gasoline prices. State outlines: US Census Bureau, through us-atlas. Time zones: timezone-boundary-builder, from OpenStreetMap contributors’ data, through tz-lookup. Typeface: Inter, under the SIL Open Font License.',
   ],
 };
 

@@ -1,5 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { Provider } from 'react-redux';
 import * as connections from '@/db/connection';
+import { readsOutdated } from '@/store/slices/storageSlice';
 import * as format from '@/utils/format';
 import {
   charge,
@@ -167,3 +169,18 @@ test.each([
     await see(/^Charging cost/);
   },
 );
+
+test('a write during a read is not missed', async () => {
+  const watch = watchReads();
+  await phone.connect({ charges: [charge(daysAgo(1), 40)] });
+  await tab('Drives');
+  await watch.settled();
+  const { store } = screen.UNSAFE_getByType(Provider).props;
+  let outdatings = 3;
+  watch.selects = [];
+  watch.before = sql =>
+    LIST_PAGE.test(sql) && outdatings-- > 0 && store.dispatch(readsOutdated());
+  store.dispatch(readsOutdated());
+  await watch.settled();
+  expect(watch.count(LIST_PAGE)).toBe(4);
+});

@@ -1,4 +1,5 @@
 import { createSampleSources } from '@/api/local/sampleSources';
+import { failingAs } from '@/db/connection';
 import { putSettings, readSettings } from '@/db/settings';
 import StorageError from '@/db/StorageError';
 import { createTransferService } from './backup/transferService';
@@ -27,7 +28,7 @@ export function createAppService({
   let workspace = null;
 
   async function open(name, beforeCreate) {
-    await folder.finishReplacement(name);
+    await folder.finishReplacement(name).catch(failingAs('unreadable'));
     return openStoredData({
       ...folder.file(name),
       beforeCreate,
@@ -50,7 +51,7 @@ export function createAppService({
 
   async function launch() {
     await close();
-    await folder.clearTransit();
+    await folder.clearTransit().catch(failingAs('unreadable'));
     const { sampleSince } = await (await openOwn()).read(readSettings);
     const isSample = sampleSince !== null;
     if (!isSample) {

@@ -2,14 +2,17 @@ import { readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { sheets } from '../support/documentPickerMock';
 import { carToEdit, makeEveryEdit, readFigures } from '../support/everyEdit';
-import { FUEL_KEY, TOKEN } from '../support/providerServer';
+import { FILED, FUEL_KEY, TOKEN } from '../support/providerServer';
 import {
+  charge,
   dailyHistory,
   daysAgo,
+  drive,
   NOW,
   numberedVehicle,
   VIN,
 } from '../support/records';
+import { runReport } from '../support/reportCommand';
 import { OWN_FILE, setUpApps } from '../support/testApp';
 
 const world = setUpApps();
@@ -139,4 +142,43 @@ test('there are edits to lose only once the owner has made one', async () => {
   expect(await phone.transfers.hasEdits()).toBe(false);
   await phone.workspace().costEdits.setOverride({ vin: VIN, id: 'typed' }, 1);
   expect(await phone.transfers.hasEdits()).toBe(true);
+});
+
+test('the oddest records that a sync stores do not make a backup look damaged', async () => {
+  const nowhere = { latitude: 0, longitude: 0, starting_latitude: null };
+  car.drives.push(
+    drive(daysAgo(30), 1e7, { hours: 0, energy_used: -1e7, ...nowhere }),
+    drive(daysAgo(31), 0, { hours: 24 * 400, ending_longitude: -180 }),
+    drive(daysAgo(32), 5, {
+      [FILED]: { started_at: daysAgo(32) / 1000 },
+      started_at: null,
+    }),
+  );
+  car.charges.push(
+    charge(daysAgo(33), -1e7, { cost: -1e7, ...nowhere }),
+    charge(daysAgo(34), 1e7, { cost: 0.001, latitude: 90, longitude: 180 }),
+  );
+  await phone.workspace().sync.requestReread();
+  await phone.workspace().sync.run();
+  const figures = await readFigures(phone.workspace());
+  expect(figures.vehicles[0].report.skipped).toBe(2);
+  await phone.restore(await phone.saveBackup());
+  expect(await readFigures(phone.workspace())).toEqual(figures);
+});
+
+test('the report command reads a backup, and offline leaves it as it is', async () => {
+  await makeEveryEdit(phone.workspace(), car);
+  const { evCents } = await phone.workspace().reports.working(VIN, 'forever');
+  const backup = await phone.saveBackup();
+  const before = readFileSync(backup);
+  const { json } = await runReport(world, [
+    '--db',
+    backup,
+    '--offline',
+    '--json',
+    '--period',
+    'forever',
+  ]);
+  expect(json.vehicles[0].evCost).toBe(evCents / 100);
+  expect(readFileSync(backup).equals(before)).toBe(true);
 });

@@ -16,7 +16,7 @@ export default function BackupSuggestion() {
         'Save a backup': () => perform(transfers => transfers.saveBackup()),
       }}
     >
-      Your edits are only on this phone. A backup keeps them if you lose it.
+      Your edits are only on this phone.
     </Notice>
   ) : null;
 }

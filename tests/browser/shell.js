@@ -23,11 +23,10 @@ async function connect({ phone, providers }, vehicles) {
 async function scrollToEnd(page) {
   const list = page.getByTestId('grouped-list').filter({ visible: true });
   const end = list.last().getByText(LIST_END);
+  await list.last().hover();
   for (let still = 0, top = -1; still < 200;) {
-    const now = await list.last().evaluate(element => {
-      element.scrollTop += 600;
-      return element.scrollTop;
-    });
+    await page.mouse.wheel(0, 500);
+    const now = await list.last().evaluate(element => element.scrollTop);
     still = now === top ? still + 1 : 0;
     top = now;
     if (still > 5 && (await end.count()) > 0) {

@@ -67,7 +67,6 @@ async function readReport(reader, request) {
     region: regions[0],
     regions,
     grade: pricing.grade,
-    series: { region: regions[0], grade: pricing.grade },
     blocker: noGas ?? noSavings,
     months,
     miles,

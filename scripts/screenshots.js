@@ -4,44 +4,55 @@ import { servePreview } from './preview.mjs';
 
 const SETTLE_MS = 800;
 
-const SHOTS = [
-  {
-    name: 'dashboard',
-    colorScheme: 'light',
-    open: phone => phone.tap('Keep it'),
-  },
-  {
-    name: 'savings',
-    colorScheme: 'light',
-    async open(phone) {
-      await phone.tab('Savings');
-      await phone.page
-        .getByText('The same driving on gas')
-        .evaluate(heading => heading.scrollIntoView());
-    },
-  },
-  {
-    name: 'cost-chart',
-    colorScheme: 'dark',
-    open: phone => phone.tab('Savings'),
-  },
-  { name: 'charges', colorScheme: 'dark', open: phone => phone.tab('Charges') },
-];
-
 const preview = await servePreview({ port: 0 });
 const browser = await launchChromium();
-for (const { name, colorScheme, open } of SHOTS) {
+
+async function inSample(colorScheme, use) {
   const phone = await openPhone(browser, preview.url, {
     colorScheme,
     deviceScaleFactor: 1.5,
   });
   await phone.trySample();
-  await phone.tap('1Y');
-  await open(phone);
-  await phone.page.mouse.move(0, 0);
-  await phone.page.waitForTimeout(SETTLE_MS);
-  await phone.page.screenshot({ path: `docs/screenshots/${name}.png` });
+  await use(phone, async name => {
+    await phone.page.mouse.move(0, 0);
+    await phone.page.waitForTimeout(SETTLE_MS);
+    await phone.page.screenshot({ path: `docs/screenshots/${name}.png` });
+  });
   await phone.context.close();
 }
+
+await inSample('light', async (phone, shoot) => {
+  await phone.tap('1Y');
+  await shoot('dashboard');
+  await phone.tap('3M');
+  await phone.tap('Show Sample 3');
+  await shoot('question');
+  await phone.tap('Set price');
+  await phone.type('Dollars per kWh', '0.31343');
+  await phone.tap('Add a time window');
+  await phone.type('Window 1, Dollars per kWh', '0.12');
+  await phone.type('Window 1, From', '9am');
+  await phone.type('Window 1, To', '2pm');
+  await shoot('rate');
+  await phone.tap('Save rate');
+  await phone.tab('Charges');
+  await phone.tap('Places', 'tab');
+  await phone.tap(/^Home, /);
+  await shoot('place');
+  await phone.tap('Choose dates');
+  await shoot('dates');
+});
+
+await inSample('dark', async (phone, shoot) => {
+  await phone.tap('1Y');
+  await phone.tab('Savings');
+  await shoot('savings');
+  await phone.tab('Charges');
+  await shoot('charges');
+  await phone.tap('Places', 'tab');
+  await phone.tap(/Superchargers/);
+  await shoot('places');
+});
+
 await browser.close();
 await preview.close();

@@ -11,6 +11,7 @@ import privacy from './privacy';
 import routes from './routes';
 import savings from './savings';
 import shell from './shell';
+import sync from './sync';
 
 const JOURNEYS = [
   journeys,
@@ -19,6 +20,7 @@ const JOURNEYS = [
   counting,
   routes,
   shell,
+  sync,
   backup,
   privacy,
 ].flat();

@@ -21,6 +21,7 @@ export default function Toggles({ role, choices, isOn, onPress }) {
           onPress={() => onPress(value)}
           style={[
             styles.toggle,
+            choices.length > 6 && styles.sixToARow,
             isOn(value) ? on : { borderColor: colors.outlineVariant },
           ]}
         >
@@ -42,11 +43,12 @@ export default function Toggles({ role, choices, isOn, onPress }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
+  sixToARow: { flexBasis: '15%' },
   toggle: {
     flexGrow: 1,
-    minWidth: '15%',
+    minWidth: TOUCH_TARGET,
     minHeight: TOUCH_TARGET,
-    paddingHorizontal: 8,
+    paddingHorizontal: 6,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 1,

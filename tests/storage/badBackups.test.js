@@ -69,7 +69,13 @@ test.each([
   [
     'lacks its last byte',
     'damaged',
-    () => rewrite(bytes => bytes.subarray(0, -1)),
+    () => {
+      // SQLite's own check cannot see a cut in the middle of a long value.
+      alter(
+        "INSERT INTO drive_paths VALUES ('v', 'd', 1e12, 1e12, hex(zeroblob(9000)))",
+      );
+      rewrite(bytes => bytes.subarray(0, -1));
+    },
   ],
   [
     'has a blank page',

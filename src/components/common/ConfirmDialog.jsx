@@ -10,6 +10,7 @@ export default function ConfirmDialog({
   title,
   children,
   confirmLabel,
+  harmless = false,
   onConfirm,
   onCancel,
 }) {
@@ -29,7 +30,7 @@ export default function ConfirmDialog({
           </ActionButton>
           <ActionButton
             mode="text"
-            textColor={colors.error}
+            textColor={harmless ? colors.primary : colors.error}
             busy={busy}
             onPress={() => perform(onConfirm)}
           >

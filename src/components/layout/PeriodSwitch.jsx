@@ -4,6 +4,7 @@ import { SegmentedButtons, Text, useTheme } from 'react-native-paper';
 import DatesSheet from '@/components/calendar/DatesSheet';
 import IconAction from '@/components/common/IconAction';
 import { PERIODS } from '@/config/constants';
+import { TOUCH_TARGET } from '@/config/theme';
 import { usePeriodChoice } from '@/hooks/view/useView';
 import { dayRange } from '@/utils/format';
 import singleTap from '@/utils/singleTap';
@@ -40,6 +41,7 @@ export default function PeriodSwitch({ after }) {
           mode="outlined"
           iconColor={colors.onSurface}
           containerColor={dates && colors.secondaryContainer}
+          style={styles.calendar}
           onPress={() => setPicking(true)}
         />
         {after}
@@ -62,6 +64,12 @@ export default function PeriodSwitch({ after }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  // Its outline lies outside the 44 pt that can be tapped.
+  calendar: {
+    width: TOUCH_TARGET + 2,
+    height: TOUCH_TARGET + 2,
+    borderRadius: TOUCH_TARGET,
+  },
   segments: { flex: 1 },
   narrow: { minWidth: 48 },
   wide: { flexBasis: 24 },

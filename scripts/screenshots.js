@@ -7,13 +7,13 @@ const SETTLE_MS = 800;
 const preview = await servePreview({ port: 0 });
 const browser = await launchChromium();
 
-async function inSample(colorScheme, use) {
+async function inSample(colorScheme, visit) {
   const phone = await openPhone(browser, preview.url, {
     colorScheme,
     deviceScaleFactor: 1.5,
   });
   await phone.trySample();
-  await use(phone, async name => {
+  await visit(phone, async name => {
     await phone.page.mouse.move(0, 0);
     await phone.page.waitForTimeout(SETTLE_MS);
     await phone.page.screenshot({ path: `docs/screenshots/${name}.png` });

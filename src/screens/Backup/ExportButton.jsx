@@ -25,6 +25,7 @@ export default function ExportButton({ kind }) {
         <ConfirmDialog
           title="This period is incomplete"
           confirmLabel="Export anyway"
+          harmless
           onConfirm={accept}
           onCancel={dismiss}
         >
@@ -37,6 +38,7 @@ export default function ExportButton({ kind }) {
         <ConfirmDialog
           title="Not exported"
           confirmLabel="Try again"
+          harmless
           onConfirm={start}
           onCancel={dismiss}
         >

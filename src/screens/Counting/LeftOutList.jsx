@@ -60,6 +60,7 @@ export default function LeftOutList({ vin, period }) {
         <ConfirmDialog
           title={`Count this ${recordName(asked, units)}?`}
           confirmLabel="Yes, count it"
+          harmless
           onConfirm={confirm}
           onCancel={() => setAsked(null)}
         >

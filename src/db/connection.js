@@ -2,6 +2,7 @@ import StorageError from './StorageError';
 
 // op-sqlite's phone, Node and web builds differ. What suits all three: async
 // calls, one statement each, plain `?`, no booleans, reads that start with SELECT.
+// All run statements in the order sent, so reads need not wait for each other.
 
 const LONGEST_HOLD_MS = 12;
 const WRITTEN_TABLE = /^\s*(?:INSERT.*?INTO|UPDATE|DELETE FROM)\s+(\w+)/;
@@ -12,13 +13,18 @@ export const failingAs = kind => cause => {
 
 /** Reads and transactions on one of op-sqlite's connections. */
 export function wrapConnection(connection) {
-  let heldSince = Date.now();
+  let hold = null;
 
   // Statements that answer at once would chain into one long hold on the thread.
   async function execute(kind, sql, params = []) {
-    if (Math.abs(Date.now() - heldSince) > LONGEST_HOLD_MS) {
-      await new Promise(resolve => setTimeout(resolve, 0));
-      heldSince = Date.now();
+    hold ??= {
+      since: Date.now(),
+      ended: new Promise(resolve => setTimeout(resolve, 0)).then(() => {
+        hold = null;
+      }),
+    };
+    if (Math.abs(Date.now() - hold.since) > LONGEST_HOLD_MS) {
+      await hold.ended;
     }
     return connection.execute(sql, params).catch(failingAs(kind));
   }
@@ -32,9 +38,7 @@ export function wrapConnection(connection) {
     json: async (sql, params) => JSON.parse((await one(sql, params)).json),
   };
 
-  async function inTransaction(kind, begin, work) {
-    heldSince = Date.now();
-    await execute(kind, begin);
+  async function committing(kind, work) {
     try {
       const result = await work();
       await execute(kind, 'COMMIT');
@@ -77,10 +81,15 @@ export function wrapConnection(connection) {
   return {
     reader,
     run: statement => connection.execute(statement),
-    read: query => inTransaction('read', 'BEGIN', () => query(reader)),
+    read: query =>
+      committing('read', async () => {
+        const begun = execute('read', 'BEGIN');
+        return (await Promise.all([begun, query(reader)]))[1];
+      }),
     /** Resolves to the tables in which a row changed. */
     write: plan =>
-      inTransaction('write', 'BEGIN IMMEDIATE', async () => {
+      committing('write', async () => {
+        await execute('write', 'BEGIN IMMEDIATE');
         await hasChangedRows();
         return carryOut(plan, new Set());
       }),

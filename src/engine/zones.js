@@ -30,7 +30,8 @@ function createZone(timeZone) {
   // Intl is slow, so it is asked only for a block's ends and the change between them.
   function readBlock(index) {
     let [from, changesAt] = [index * BLOCK, (index + 1) * BLOCK];
-    const [before, after] = [askOffset(from), askOffset(changesAt)];
+    const before = blocks.get(index - 1)?.after ?? askOffset(from);
+    const after = askOffset(changesAt);
     while (before !== after && changesAt - from > STEP) {
       const middle = from + Math.floor((changesAt - from) / STEP / 2) * STEP;
       if (askOffset(middle) === before) {

@@ -6,6 +6,7 @@ import {
 import { readReviews } from '@/db/costReviews';
 import { readDrivePage } from '@/db/drives';
 import { readVehicles } from '@/db/vehicles';
+import { inOneZone } from '@/engine/calendar';
 import { totalOf } from '@/engine/cost/totals';
 import { monthSpans } from '@/engine/timeline';
 import { readDirectory, withPlaceNames } from './costs/placeNames';
@@ -48,8 +49,10 @@ async function readMonths(
   { vin, range, now, spans = monthSpans(range, now) },
   filter,
 ) {
-  const totals = await readTotalsInSpans(reader, vin, spans, filter);
-  const { isComplete, throughDay } = await readCoverage(reader, vin, now);
+  const [totals, { isComplete, throughDay }] = await Promise.all([
+    readTotalsInSpans(reader, vin, spans, filter),
+    readCoverage(reader, vin, now),
+  ]);
   return spans.map((span, index) => ({
     ...span,
     ...totals[index],
@@ -99,11 +102,13 @@ export function createListService({ db, clock }) {
   const inPeriod =
     read =>
     (vin, choice, ...rest) =>
-      db.read(async reader => {
-        const now = clock.now();
-        const { period } = await readPeriod(reader, vin, choice, now);
-        return read(reader, { vin, range: period.range, now }, ...rest);
-      });
+      db.read(reader =>
+        inOneZone(async () => {
+          const now = clock.now();
+          const { period } = await readPeriod(reader, vin, choice, now);
+          return read(reader, { vin, range: period.range, now }, ...rest);
+        }),
+      );
   return {
     period: (vin, choice) =>
       db.read(reader => readPeriod(reader, vin, choice, clock.now())),

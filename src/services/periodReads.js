@@ -36,8 +36,11 @@ export async function readCoverage(reader, vin, now = Infinity) {
 }
 
 export async function readPeriod(reader, vin, choice, now) {
-  const period = resolvePeriod(choice, now, await readStoredRange(reader, vin));
-  const coverage = await readCoverage(reader, vin, now);
+  const [stored, coverage] = await Promise.all([
+    readStoredRange(reader, vin),
+    readCoverage(reader, vin, now),
+  ]);
+  const period = resolvePeriod(choice, now, stored);
   return {
     period,
     complete: coverage.isComplete(reachOf(period)),

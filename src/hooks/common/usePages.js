@@ -17,10 +17,12 @@ export default function usePages(vin, period, readPage, key = []) {
   const { size } = grown;
 
   async function load(services, known) {
-    const { rows = [], ...coverage } =
-      known ?? (await services.lists.period(vin, period));
-    const page = { after: rows.at(-1), size: size - rows.length };
-    const all = [...rows, ...(await readPage(services, page))];
+    const rows = known?.rows ?? [];
+    const [coverage, more] = await Promise.all([
+      known ?? services.lists.period(vin, period),
+      readPage(services, { after: rows.at(-1), size: size - rows.length }),
+    ]);
+    const all = [...rows, ...more];
     return { ...coverage, rows: all, hasMore: all.length === size };
   }
 

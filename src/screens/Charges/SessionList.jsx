@@ -12,8 +12,8 @@ export default function SessionList({
   onOpen,
   ...listProps
 }) {
-  const monthsRead = useChargingMonths(vin, period, filter);
   const pages = useSessionPages(vin, period, filter);
+  const monthsRead = useChargingMonths(vin, period, filter);
   return (
     <WhenRead read={monthsRead}>
       {months => (

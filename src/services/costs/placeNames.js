@@ -3,7 +3,9 @@ import { createDirectory, nameOfPlace } from '@/engine/cost/directory';
 
 /** Every place of every vehicle, from all history, so that a place is the same in any period. */
 export const readDirectory = async reader =>
-  createDirectory(await readSpots(reader), await readPins(reader));
+  createDirectory(
+    ...(await Promise.all([readSpots(reader), readPins(reader)])),
+  );
 
 /** The names of `places`, in order. */
 export async function readNames(reader, places) {

@@ -18,19 +18,25 @@ export async function readTravels(reader, vin) {
   return { route: routeThrough(arrivals), outsideUs: abroad > inUs };
 }
 
-/** All that prices one vehicle's miles. Without a good key there are no `series`. */
-export async function readGasPricing(reader, { vin, now, hasFuelKey }) {
-  const { fuelRegion, fuelGrade, fuelKeyRefused } = await readSettings(reader);
-  const { route, outsideUs } =
-    fuelRegion === null
-      ? await readTravels(reader, vin)
-      : { route: stayingIn(fuelRegion), outsideUs: false };
-  const keyProblem = keyBlocker({ hasFuelKey, fuelKeyRefused });
+/** What decides which prices one vehicle's miles get. */
+export async function readGasTerms(reader, { vin, hasFuelKey }) {
+  const [{ fuelRegion, fuelGrade, fuelKeyRefused }, travels] =
+    await Promise.all([readSettings(reader), readTravels(reader, vin)]);
+  return {
+    ...(fuelRegion === null
+      ? travels
+      : { route: stayingIn(fuelRegion), outsideUs: false }),
+    grade: fuelGrade,
+    keyProblem: keyBlocker({ hasFuelKey, fuelKeyRefused }),
+  };
+}
+
+/** The series in use on those terms, by region. Without a good key there are none. */
+export async function readSeriesFor(reader, { route, grade, keyProblem }, now) {
   const regions = [...new Set(route.regions).add(US_AVERAGE)];
-  const series = keyProblem
+  return keyProblem
     ? {}
-    : seriesInUse(await readSeries(reader, fuelGrade, regions), weekOf(now));
-  return { grade: fuelGrade, route, outsideUs, keyProblem, series };
+    : seriesInUse(await readSeries(reader, grade, regions), weekOf(now));
 }
 
 /**
@@ -38,10 +44,11 @@ export async function readGasPricing(reader, { vin, now, hasFuelKey }) {
  * give it. `week` is its Monday, and `price` is null where they show no gas cost.
  */
 export async function readPumpPrices(reader, request) {
-  const { route, series } = await readGasPricing(reader, request);
+  const terms = await readGasTerms(reader, request);
+  const series = await readSeriesFor(reader, terms, request.now);
   return startedAt => {
     const week = weekOf(startedAt);
-    const region = regionOnRoute(route, startedAt);
+    const region = regionOnRoute(terms.route, startedAt);
     return { week: mondayOf(week), ...pumpPrice(series, week, region) };
   };
 }

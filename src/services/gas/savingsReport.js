@@ -20,11 +20,10 @@ import { priceMiles, weeklyRows } from '@/engine/gas/weeklyGas';
 import { monthSpans, priceSpans } from '@/engine/timeline';
 import { readShortfalls } from '../counting/shortfalls';
 import { readCoverage, readPeriod } from '../periodReads';
-import { readGasPricing } from './gasPricing';
+import { readGasTerms, readSeriesFor } from './gasPricing';
 
-async function readMonths(reader, { vin, now }, periodRead) {
+async function addCosts(reader, { vin, now }, periodRead, months) {
   const { period, complete, throughDay, syncedThrough } = periodRead;
-  const months = monthSpans(period.range, now);
   const edges = [period.range.from, ...months.map(month => month.to)];
   const costs = await readCostsInSpans(reader, vin, edges);
   const coverage = complete ? null : await readCoverage(reader, vin, now);
@@ -36,41 +35,46 @@ async function readMonths(reader, { vin, now }, periodRead) {
       (throughDay !== null && month.to > syncedThrough) ||
       (!complete && !coverage.isComplete(month));
   });
-  return months;
 }
 
 async function readReport(reader, request) {
   const { vin, choice, now } = request;
-  const periodRead = await readPeriod(reader, vin, choice, now);
+  const [periodRead, terms, cars] = await Promise.all([
+    readPeriod(reader, vin, choice, now),
+    readGasTerms(reader, request),
+    readCars(reader),
+  ]);
   const { period, complete } = periodRead;
   const { range } = period;
-  const pricing = await readGasPricing(reader, request);
-  const months = await readMonths(reader, request, periodRead);
-  const spans = priceSpans(range, months, pricing.route);
-  const millionths = await readMilesInSpans(reader, vin, spans.edges);
-  const priced = priceMiles(spans, millionths, pricing.series, months.length);
-  const cars = await readCars(reader);
+  const months = monthSpans(range, now);
+  const spans = priceSpans(range, months, terms.route);
+  const [millionths, series, shortfalls, state] = await Promise.all([
+    readMilesInSpans(reader, vin, spans.edges),
+    readSeriesFor(reader, terms, now),
+    readShortfalls(reader, vin, period),
+    period.openEnded && complete ? readVehicleState(reader, vin) : null,
+    addCosts(reader, request, periodRead, months),
+  ]);
+  const priced = priceMiles(spans, millionths, series, months.length);
 
   const { miles } = priced;
-  const lastRegion = regionOnRoute(pricing.route, range.to - 1);
+  const lastRegion = regionOnRoute(terms.route, range.to - 1);
   const regions = miles > 0 ? priced.regions : [lastRegion];
-  const hasPrices = priced.unpricedMiles === 0 && regions[0] in pricing.series;
-  const noGas = pricing.keyProblem ?? (hasPrices ? null : 'no-prices');
-  const noSavings = savingsBlocker({ complete, outsideUs: pricing.outsideUs });
+  const hasPrices = priced.unpricedMiles === 0 && regions[0] in series;
+  const noGas = terms.keyProblem ?? (hasPrices ? null : 'no-prices');
+  const noSavings = savingsBlocker({ complete, outsideUs: terms.outsideUs });
   const gas = noGas ? null : priced;
   const evCents = sum(months, month => month.evCents);
-  const { odometerMi = null } =
-    period.openEnded && complete ? await readVehicleState(reader, vin) : {};
   const savings = {
     ...periodRead,
-    ...(await readShortfalls(reader, vin, period)),
+    ...shortfalls,
     region: regions[0],
     regions,
-    grade: pricing.grade,
+    grade: terms.grade,
     blocker: noGas ?? noSavings,
     months,
     miles,
-    uncoveredOdometerMi: uncoveredOdometer(miles, odometerMi),
+    uncoveredOdometerMi: uncoveredOdometer(miles, state?.odometerMi ?? null),
     sessions: sum(months, month => month.sessions),
     evCents,
     estimatedCents: sum(months, month => month.estimatedCents),
@@ -81,7 +85,7 @@ async function readReport(reader, request) {
     cars: compareCars(cars, { months, miles, gas, comparable: !noSavings }),
     quotedSlot: quotedSlot(cars),
   };
-  const listWeeks = () => weeklyRows(spans, millionths, pricing.series);
+  const listWeeks = () => weeklyRows(spans, millionths, series);
   return { savings, listWeeks };
 }
 

@@ -32,3 +32,7 @@ body,
 * {
   scrollbar-width: none;
 }
+/* As on a phone, a hidden tab is not drawn. */
+[style*='z-index: -1'] {
+  content-visibility: hidden;
+}

@@ -1,8 +1,8 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Card, Icon, Text, useTheme } from 'react-native-paper';
+import { Icon, Text, useTheme } from 'react-native-paper';
 import Caption from '@/components/common/Caption';
+import Touchable from '@/components/common/Touchable';
 import { CORNER, GUTTER } from '@/config/theme';
-import singleTap from '@/utils/singleTap';
 
 const NARROWEST = 136;
 
@@ -10,35 +10,44 @@ const NARROWEST = 136;
 export default function FigureCard({ icon, label, value, note, onPress }) {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
+  const Body = onPress ? Touchable : View;
   return (
-    <View style={[styles.cell, { flexBasis: NARROWEST * fontScale }]}>
-      <Card
-        mode="outlined"
-        onPress={singleTap(onPress)}
-        style={[styles.card, { borderColor: colors.outlineVariant }]}
-      >
-        <View accessible={!onPress} style={styles.content}>
-          <View style={styles.label}>
-            <Icon source={icon} size={16} color={colors.secondary} />
-            <Caption style={styles.shrinks}>{label}</Caption>
-          </View>
-          <Text
-            variant="titleMedium"
-            style={[styles.value, { color: colors.primary }]}
-          >
-            {value}
-          </Text>
-          {Boolean(note) && <Caption>{note}</Caption>}
+    <View
+      style={[
+        styles.card,
+        {
+          flexBasis: NARROWEST * fontScale,
+          backgroundColor: colors.surface,
+          borderColor: colors.outlineVariant,
+        },
+      ]}
+    >
+      <Body accessible onPress={onPress} style={styles.content}>
+        <View style={styles.label}>
+          <Icon source={icon} size={16} color={colors.secondary} />
+          <Caption style={styles.shrinks}>{label}</Caption>
         </View>
-      </Card>
+        <Text
+          variant="titleMedium"
+          style={[styles.value, { color: colors.primary }]}
+        >
+          {value}
+        </Text>
+        {Boolean(note) && <Caption>{note}</Caption>}
+      </Body>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  cell: { flexGrow: 1, flexShrink: 1 },
-  card: { flexGrow: 1, borderRadius: CORNER },
-  content: { padding: GUTTER, gap: 2 },
+  card: {
+    flexGrow: 1,
+    flexShrink: 1,
+    borderWidth: 1,
+    borderRadius: CORNER,
+    overflow: 'hidden',
+  },
+  content: { flexGrow: 1, padding: GUTTER, gap: 2 },
   label: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   shrinks: { flexShrink: 1 },
   value: { fontSize: 18 },

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Card, useTheme } from 'react-native-paper';
+import { useTheme } from 'react-native-paper';
 import Heading from '@/components/common/Heading';
 import { CORNER, GAP, GUTTER } from '@/config/theme';
 
@@ -7,20 +7,21 @@ import { CORNER, GAP, GUTTER } from '@/config/theme';
 export default function Panel({ title, flush = false, children }) {
   const { colors } = useTheme();
   return (
-    <Card
-      mode="outlined"
-      style={[styles.card, { borderColor: colors.outlineVariant }]}
+    <View
+      style={[
+        styles.card,
+        flush ? styles.flush : styles.padded,
+        { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
+      ]}
     >
-      <View style={flush ? styles.flush : styles.padded}>
-        {title && <Heading style={flush && styles.flushTitle}>{title}</Heading>}
-        {children}
-      </View>
-    </Card>
+      {title && <Heading style={flush && styles.flushTitle}>{title}</Heading>}
+      {children}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: CORNER },
+  card: { borderRadius: CORNER, borderWidth: 1 },
   padded: { padding: GUTTER, gap: GAP },
   flush: { paddingVertical: 6 },
   flushTitle: { paddingHorizontal: GUTTER, paddingTop: 10, paddingBottom: 4 },

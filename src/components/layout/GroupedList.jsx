@@ -62,7 +62,8 @@ export default function GroupedList({
           }
           // Sticky headings are measured wrongly on the web, and the list then stops short.
           stickySectionHeadersEnabled={false}
-          initialNumToRender={10}
+          initialNumToRender={8}
+          maxToRenderPerBatch={5}
           windowSize={5}
           onEndReached={pages.loadMore}
           {...refresh}

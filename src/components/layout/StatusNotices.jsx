@@ -101,7 +101,11 @@ export default function StatusNotices() {
     toReview.length > 0 && {
       icon: 'flag-outline',
       actions: {
-        Review: () => navigation.navigate('Charges', { session: toReview[0] }),
+        Review: () =>
+          navigation.navigate('Tabs', {
+            screen: 'Charges',
+            params: { session: toReview[0] },
+          }),
       },
       children: `Tessie merged or split charging that you had edited: ${counted(toReview.length, 'session')} to check.`,
     },

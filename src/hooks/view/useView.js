@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import useShownSelector from '@/hooks/common/useShownSelector';
 import {
@@ -19,6 +20,9 @@ export function usePeriodChoice() {
   const dispatch = useDispatch();
   return {
     period: useShownSelector(state => state.view.period),
-    choosePeriod: chosen => dispatch(periodChosen(chosen)),
+    choosePeriod: useCallback(
+      chosen => dispatch(periodChosen(chosen)),
+      [dispatch],
+    ),
   };
 }

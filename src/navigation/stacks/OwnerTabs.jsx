@@ -2,8 +2,10 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { Icon, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Touchable from '@/components/common/Touchable';
+import TabFrame from '@/components/layout/TabFrame';
 import useTipSettling from '@/hooks/tips/useTipSettling';
 import useFollowToday from '@/hooks/view/useFollowToday';
+import ExportButton from '@/screens/Backup/ExportButton';
 import ChargeList from '@/screens/Charges/ChargeList';
 import Dashboard from '@/screens/Dashboard/Dashboard';
 import DriveList from '@/screens/Drives/DriveList';
@@ -13,22 +15,53 @@ import CostsAndSavings from '@/screens/Savings/CostsAndSavings';
 const Tabs = createBottomTabNavigator();
 const BAR_HEIGHT = 56;
 
-const tab = (name, component, icon) => ({
-  name,
-  component,
-  options: {
-    tabBarAccessibilityLabel: `${name} tab`,
-    tabBarIcon: ({ color }) => <Icon source={icon} color={color} size={24} />,
+const TABS = {
+  Dashboard: {
+    component: Dashboard,
+    icon: 'view-dashboard-outline',
+    title: 'Dashboard',
   },
-});
+  Savings: {
+    component: CostsAndSavings,
+    icon: 'chart-line',
+    title: 'Costs & Savings',
+  },
+  Routes: { component: GpsRoutes, icon: 'map-outline', title: 'GPS Routes' },
+  Drives: { component: DriveList, icon: 'steering', title: 'Drives' },
+  Charges: { component: ChargeList, icon: 'ev-station', title: 'Charges' },
+};
 
-const TABS = [
-  tab('Dashboard', Dashboard, 'view-dashboard-outline'),
-  tab('Savings', CostsAndSavings, 'chart-line'),
-  tab('Routes', GpsRoutes, 'map-outline'),
-  tab('Drives', DriveList, 'steering'),
-  tab('Charges', ChargeList, 'ev-station'),
-];
+const SCREENS = Object.entries(TABS).map(([name, { component, icon }]) => (
+  <Tabs.Screen
+    key={name}
+    name={name}
+    component={component}
+    options={{
+      tabBarAccessibilityLabel: `${name} tab`,
+      tabBarIcon: ({ color }) => <Icon source={icon} color={color} size={24} />,
+    }}
+  />
+));
+
+function framed({ state, children }) {
+  const { name } = state.routes[state.index];
+  // Both stay mounted, so an export that fails after a change of tab still says so.
+  const exports = (
+    <>
+      <ExportButton kind="drives" isOffered={name === 'Drives'} />
+      <ExportButton kind="charges" isOffered={name === 'Charges'} />
+    </>
+  );
+  return (
+    <TabFrame
+      title={TABS[name].title}
+      hasPeriod={name !== 'Routes'}
+      action={exports}
+    >
+      {children}
+    </TabFrame>
+  );
+}
 
 // The bar is often what lies under a sheet's last button.
 const tabButton = ({ onPress, style, children, role, ...props }) => (
@@ -51,6 +84,7 @@ export default function OwnerTabs() {
   return (
     <Tabs.Navigator
       backBehavior="history"
+      layout={framed}
       screenOptions={{
         headerShown: false,
         // The Google map must not exist until the Routes tab is opened.
@@ -62,9 +96,7 @@ export default function OwnerTabs() {
         tabBarStyle: { height: BAR_HEIGHT + bottom },
       }}
     >
-      {TABS.map(screen => (
-        <Tabs.Screen key={screen.name} {...screen} />
-      ))}
+      {SCREENS}
     </Tabs.Navigator>
   );
 }

@@ -5,7 +5,7 @@ import { usePeriodChoice, useVehicleChoice } from '@/hooks/view/useView';
 import { date } from '@/utils/format';
 
 /** Exports the shown vehicle and period. `kind` is charges or drives. */
-export default function ExportButton({ kind }) {
+export default function ExportButton({ kind, isOffered }) {
   const { vehicle } = useVehicleChoice();
   const { period } = usePeriodChoice();
   const { start, accept, dismiss, busy, shortfall, failure } = useExport(
@@ -15,12 +15,14 @@ export default function ExportButton({ kind }) {
   );
   return (
     <>
-      <IconAction
-        icon="tray-arrow-down"
-        label={`Export ${kind}`}
-        loading={busy}
-        onPress={start}
-      />
+      {isOffered && (
+        <IconAction
+          icon="tray-arrow-down"
+          label={`Export ${kind}`}
+          loading={busy}
+          onPress={start}
+        />
+      )}
       {shortfall && (
         <ConfirmDialog
           title="This period is incomplete"

@@ -1,8 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import TabPage from '@/components/layout/TabPage';
 import { GUTTER } from '@/config/theme';
 import { usePeriodChoice, useVehicleChoice } from '@/hooks/view/useView';
-import ExportButton from '@/screens/Backup/ExportButton';
 import PlaceList from '@/screens/Places/PlaceList';
 import EstimatedSessions from './EstimatedSessions';
 import SessionList from './SessionList';
@@ -27,7 +25,7 @@ export default function ChargeList({ navigation, route }) {
     });
   const Shown = VIEWS[view];
   return (
-    <TabPage title="Charges" action={<ExportButton kind="charges" />}>
+    <>
       <View accessibilityRole="tablist" style={styles.tabs}>
         <ViewTab
           label="Sessions"
@@ -49,7 +47,7 @@ export default function ChargeList({ navigation, route }) {
       {session && (
         <SessionSheet sessionKey={session} onClose={() => open(undefined)} />
       )}
-    </TabPage>
+    </>
   );
 }
 

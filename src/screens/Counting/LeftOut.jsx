@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SegmentedButtons } from 'react-native-paper';
 import Caption from '@/components/common/Caption';
+import Segments from '@/components/common/Segments';
 import WhenRead from '@/components/common/WhenRead';
 import StackPage from '@/components/layout/StackPage';
 import { GAP, GUTTER } from '@/config/theme';
@@ -12,16 +12,17 @@ import GapList from './GapList';
 import LeftOutList from './LeftOutList';
 
 // Either list can run to thousands of rows, so neither is put below the other.
-const LISTS = {
-  records: { label: 'Left out', List: LeftOutList },
-  gaps: { label: 'Gaps', List: GapList },
-};
+const LISTS = { records: LeftOutList, gaps: GapList };
+const CHOICES = [
+  ['records', 'Left out'],
+  ['gaps', 'Gaps'],
+];
 
 function Lists({ vehicle, choice, shortfalls }) {
   const { period, leftOut, unloggedMiles, unloggedCharges } = shortfalls;
   const hasOnlyGaps = leftOut === 0 && unloggedMiles + unloggedCharges > 0;
   const [shown, setShown] = useState(hasOnlyGaps ? 'gaps' : 'records');
-  const { List } = LISTS[shown];
+  const List = LISTS[shown];
   const summary =
     shown === 'gaps'
       ? 'Tessie logged nothing for these, and they are never filled in.'
@@ -29,16 +30,7 @@ function Lists({ vehicle, choice, shortfalls }) {
   return (
     <>
       <View style={styles.top}>
-        <SegmentedButtons
-          value={shown}
-          onValueChange={setShown}
-          buttons={Object.entries(LISTS).map(([value, { label }]) => ({
-            value,
-            label,
-            accessibilityLabel: label,
-            labelStyle: styles.label,
-          }))}
-        />
+        <Segments choices={CHOICES} chosen={shown} onChoose={setShown} />
         <Caption variant="bodyMedium">
           {vehicle.displayName}, {periodTitle(period)}. {summary}
         </Caption>
@@ -64,6 +56,4 @@ export default function LeftOut() {
 
 const styles = StyleSheet.create({
   top: { gap: GAP, paddingHorizontal: GUTTER, paddingBottom: GAP },
-  // Brings a segment up to a 44 pt target.
-  label: { paddingVertical: 3 },
 });

@@ -1,18 +1,24 @@
-import { useDeferredValue, useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import PagerView from 'react-native-pager-view';
-import TabPage from '@/components/layout/TabPage';
 import { usePeriodChoice, useVehicleChoice } from '@/hooks/view/useView';
 import VehiclePage from './VehiclePage';
+
+// The page on show reads and draws before those on either side.
+const HEAD_START_MS = 200;
 
 function VehiclePager() {
   const { vehicles, vehicle, chooseVehicle } = useVehicleChoice();
   const { period } = usePeriodChoice();
-  // The page on show reads and draws before those on either side.
-  const periodBeside = useDeferredValue(period, null);
+  const [periodBeside, setPeriodBeside] = useState(null);
   const pager = useRef(null);
   const position = vehicles.indexOf(vehicle);
   const periodAt = index => [period, periodBeside][Math.abs(index - position)];
+
+  useEffect(() => {
+    const timer = setTimeout(() => setPeriodBeside(period), HEAD_START_MS);
+    return () => clearTimeout(timer);
+  }, [period]);
 
   useEffect(() => {
     pager.current.setPageWithoutAnimation(position);
@@ -46,11 +52,7 @@ function VehiclePager() {
 
 export default function Dashboard() {
   const { vehicles } = useVehicleChoice();
-  return (
-    <TabPage title="Dashboard">
-      <VehiclePager key={vehicles.map(vehicle => vehicle.vin).join()} />
-    </TabPage>
-  );
+  return <VehiclePager key={vehicles.map(vehicle => vehicle.vin).join()} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,15 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import Heading from '@/components/common/Heading';
 import GroupedList from '@/components/layout/GroupedList';
-import TabPage from '@/components/layout/TabPage';
 import { dayOf } from '@/engine/calendar';
 import useDrivePages from '@/hooks/drives/useDrivePages';
 import { usePeriodChoice, useVehicleChoice } from '@/hooks/view/useView';
-import ExportButton from '@/screens/Backup/ExportButton';
 import { weekdayDate } from '@/utils/format';
 import DriveRow from './DriveRow';
 
-function Drives() {
+export default function DriveList() {
   const { vin } = useVehicleChoice().vehicle;
   const { period } = usePeriodChoice();
   const navigation = useNavigation();
@@ -32,13 +30,5 @@ function Drives() {
       emptyIcon="steering"
       emptyTitle="No drives in this period"
     />
-  );
-}
-
-export default function DriveList() {
-  return (
-    <TabPage title="Drives" action={<ExportButton kind="drives" />}>
-      <Drives />
-    </TabPage>
   );
 }

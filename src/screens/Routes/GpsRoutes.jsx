@@ -1,7 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import WhenRead from '@/components/common/WhenRead';
 import RefreshingColumn from '@/components/layout/RefreshingColumn';
-import TabPage from '@/components/layout/TabPage';
 import { useDayOfDrives, useDots } from '@/hooks/routes/useRoutes';
 import { useVehicleChoice } from '@/hooks/view/useView';
 import ChargingPlaces from './ChargingPlaces';
@@ -57,13 +56,11 @@ function VehicleRoutes({ vin, choice, onChoose }) {
 export default function GpsRoutes({ navigation, route }) {
   const { vin } = useVehicleChoice().vehicle;
   return (
-    <TabPage title="GPS Routes" hasPeriod={false}>
-      <VehicleRoutes
-        key={vin}
-        vin={vin}
-        choice={route.params?.vin === vin ? route.params : LATEST_DAY}
-        onChoose={(day, driveId) => navigation.setParams({ vin, day, driveId })}
-      />
-    </TabPage>
+    <VehicleRoutes
+      key={vin}
+      vin={vin}
+      choice={route.params?.vin === vin ? route.params : LATEST_DAY}
+      onChoose={(day, driveId) => navigation.setParams({ vin, day, driveId })}
+    />
   );
 }

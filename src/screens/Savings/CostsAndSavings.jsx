@@ -7,7 +7,6 @@ import MonthChart from '@/components/charts/MonthChart';
 import ListRow from '@/components/common/ListRow';
 import WhenRead from '@/components/common/WhenRead';
 import RefreshingColumn from '@/components/layout/RefreshingColumn';
-import TabPage from '@/components/layout/TabPage';
 import { useSavings } from '@/hooks/savings/useReports';
 import { usePeriodChoice, useVehicleChoice } from '@/hooks/view/useView';
 import { regionNames } from '@/utils/savingsWords';
@@ -85,10 +84,8 @@ function VehicleSavings() {
 
 export default function CostsAndSavings() {
   return (
-    <TabPage title="Costs & Savings">
-      <RefreshingColumn>
-        <VehicleSavings />
-      </RefreshingColumn>
-    </TabPage>
+    <RefreshingColumn>
+      <VehicleSavings />
+    </RefreshingColumn>
   );
 }

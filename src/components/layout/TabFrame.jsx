@@ -11,30 +11,26 @@ import StatusNotices from './StatusNotices';
 import TitleBar from './TitleBar';
 import VehicleSwitch from './VehicleSwitch';
 
-// These two are memoised, so a screen that redraws for a new period leaves them alone.
-const Top = memo(({ title }) => {
+// Memoised, so a change of tab redraws only the title.
+const TitleActions = memo(() => {
   const navigation = useNavigation();
   return (
     <>
-      <TitleBar
-        title={title}
-        after={
-          <>
-            <LastSynced />
-            <IconAction
-              icon="cog-outline"
-              label="Settings"
-              onPress={() => navigation.navigate('Settings')}
-            />
-          </>
-        }
+      <LastSynced />
+      <IconAction
+        icon="cog-outline"
+        label="Settings"
+        onPress={() => navigation.navigate('Settings')}
       />
-      <View style={styles.control}>
-        <VehicleSwitch />
-      </View>
     </>
   );
 });
+
+const Vehicles = memo(() => (
+  <View style={styles.control}>
+    <VehicleSwitch />
+  </View>
+));
 
 const Notices = memo(() => {
   const { failure, retry } = useOverviewFailure();
@@ -60,16 +56,18 @@ const Notices = memo(() => {
   );
 });
 
-/** Notices go below the switches, so they never move one. `action` sits beside the period. */
-export default function TabPage({ title, hasPeriod = true, action, children }) {
+/**
+ * What all tabs share, drawn once above them. Notices go below the switches, so
+ * they never move one. `action` sits beside the period.
+ */
+export default function TabFrame({ title, hasPeriod, action, children }) {
   return (
     <View style={styles.page}>
-      <Top title={title} />
-      {hasPeriod && (
-        <View style={styles.control}>
-          <PeriodSwitch after={action} />
-        </View>
-      )}
+      <TitleBar title={title} after={<TitleActions />} />
+      <Vehicles />
+      <View style={hasPeriod ? styles.control : styles.hidden}>
+        <PeriodSwitch after={action} />
+      </View>
       <Notices />
       <View style={styles.body}>{children}</View>
     </View>
@@ -79,6 +77,7 @@ export default function TabPage({ title, hasPeriod = true, action, children }) {
 const styles = StyleSheet.create({
   page: { flex: 1 },
   control: { paddingHorizontal: GUTTER, paddingBottom: 6 },
+  hidden: { display: 'none' },
   // With a long notice and large text, the figures still keep their share of the screen.
   notices: { flexGrow: 0, maxHeight: '28%' },
   noticesContent: { paddingHorizontal: GUTTER, gap: 8 },

@@ -1,5 +1,5 @@
 /** SQL for the fields of each list in `json_each(?)`, in order. */
-export const jsonFields = count =>
+const jsonFields = count =>
   Array.from({ length: count }, (_, index) => `value ->> ${index}`);
 
 /**

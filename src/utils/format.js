@@ -85,7 +85,7 @@ export const periodTitle = ({ name }) =>
 
 export const monthTitle = ({ month, partial, from, through }) =>
   partial
-    ? `${monthName(month)} (partial: ${onClock(from).date()}–${onClock(through - 1).date()})`
+    ? `${monthName(month)} (partial:\u00a0${onClock(from).date()}–${onClock(through - 1).date()})`
     : monthName(month);
 
 export const seriesName = ({ region, grade }) =>

@@ -26,7 +26,7 @@ function numberProblem(typed, { lowest, highest, decimals }) {
 }
 
 /** Takes text and gives a number. A refusal names the cause, then the range. */
-export const typedNumber = (limits, advice) =>
+const typedNumber = (limits, advice) =>
   yup
     .mixed()
     .transform(
@@ -85,7 +85,7 @@ export const overrideSchema = yup.object({
 
 export const priceSchema = yup.object({ usdPerKwh: kwhPrice });
 
-export const typedLabel = yup
+const typedLabel = yup
   .string()
   .transform(plainText)
   .max(

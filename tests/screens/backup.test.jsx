@@ -66,6 +66,17 @@ test('a backup is suggested once there is an edit, and never again after “No t
   expect(screen.queryByText(SUGGESTION)).toBeNull();
 });
 
+test('the Dashboard asks nothing while a notice is above it', async () => {
+  await connect();
+  await typeACost();
+  await see(SUGGESTION);
+  phone.setConnected(false);
+  await see(/^Offline/);
+  expect(screen.queryByText(SUGGESTION)).toBeNull();
+  phone.setConnected(true);
+  await see(SUGGESTION);
+});
+
 test('a save that fails says so, and one that works shows in Settings', async () => {
   await connect();
   await typeACost();

@@ -310,8 +310,8 @@ test.each([
 });
 
 test.each([
-  [0, 'June 2026 (partial: 28–30)'],
-  [3620, 'July 2016 (partial: 30–31)'],
+  [0, 'June 2026 (partial:\u00a028–30)'],
+  [3620, 'July 2016 (partial:\u00a030–31)'],
 ])(
   'touching a chart that reaches %d days further back gives its first month',
   async (days, title) => {

@@ -3,7 +3,7 @@ import { DAY, HOUR } from '@/config/constants';
 
 export const VIN = '7SAYGDEE0PF000001';
 export const NOW = Date.parse('2026-06-30T08:00:00-07:00');
-export const ADDRESS =
+const ADDRESS =
   '1 Example Street, San Francisco, California 94103, United States';
 export const HOME = { latitude: 37.77494, longitude: -122.4194 };
 export const AWAY = { latitude: 38.2494, longitude: -122.04 };

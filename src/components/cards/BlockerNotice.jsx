@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Caption from '@/components/common/Caption';
 import Notice from '@/components/common/Notice';
 import { BLOCKER_REASONS } from '@/config/wording';
+import useStatusNotice from '@/hooks/sync/useStatusNotice';
 import { useRetryActions, useSyncStatus } from '@/hooks/sync/useSync';
 
 const ICON = 'gas-station-outline';
@@ -17,6 +18,7 @@ export default function BlockerNotice({ blocker }) {
   const navigation = useNavigation();
   const { fuelProblem, problem, running, isConnected } = useSyncStatus();
   const retry = useRetryActions();
+  const quiet = Boolean(useStatusNotice());
   const syncIsExplained = running || !isConnected || Boolean(problem);
 
   if (blocker in IN_BRIEF) {
@@ -40,6 +42,7 @@ export default function BlockerNotice({ blocker }) {
     return (
       <Notice
         icon={ICON}
+        quiet={quiet}
         actions={actions[blocker]}
         detail={blocker === 'no-prices' && fuelProblem?.message}
       >
@@ -48,7 +51,12 @@ export default function BlockerNotice({ blocker }) {
     );
   }
   return fuelProblem && !syncIsExplained ? (
-    <Notice icon={ICON} actions={retry} detail={fuelProblem.message}>
+    <Notice
+      icon={ICON}
+      quiet={quiet}
+      actions={retry}
+      detail={fuelProblem.message}
+    >
       Using stored pump prices.
     </Notice>
   ) : null;

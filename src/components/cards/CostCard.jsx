@@ -44,7 +44,7 @@ export default function CostCard({ report }) {
         <Text variant="bodySmall" style={muted}>
           {[dateRange(report.period.range), coverageNote(report)]
             .filter(Boolean)
-            .join(', ')}
+            .join('\n')}
         </Text>
       </View>
       {report.estimatedCents > 0 && (

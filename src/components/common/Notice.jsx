@@ -4,18 +4,26 @@ import { CORNER, GAP, TOUCH_TARGET } from '@/config/theme';
 import ActionButton from './ActionButton';
 import Caption from './Caption';
 
-/** `actions` maps each button's label to what it does. */
+function tintAndInk(colors, { alert, quiet }) {
+  if (alert) {
+    return [colors.errorContainer, colors.onErrorContainer];
+  }
+  return quiet
+    ? ['transparent', colors.onSurfaceVariant]
+    : [colors.notice, colors.onNotice];
+}
+
+/** `actions` maps each button's label to what it does. A `quiet` one has no colour, so as not to compete with another. */
 export default function Notice({
   icon,
   alert = false,
+  quiet = false,
   children,
   detail,
   actions = {},
 }) {
   const { colors } = useTheme();
-  const [tint, ink] = alert
-    ? [colors.errorContainer, colors.onErrorContainer]
-    : [colors.notice, colors.onNotice];
+  const [tint, ink] = tintAndInk(colors, { alert, quiet });
   return (
     <View
       accessibilityLiveRegion="polite"
@@ -24,7 +32,10 @@ export default function Notice({
       <View style={styles.message}>
         <Icon source={icon} size={20} color={ink} />
         <View style={styles.words}>
-          <Text variant="bodyMedium" style={{ color: ink }}>
+          <Text
+            variant={quiet ? 'bodySmall' : 'bodyMedium'}
+            style={{ color: ink }}
+          >
             {children}
           </Text>
           {Boolean(detail) && (

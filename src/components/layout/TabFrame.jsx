@@ -4,10 +4,9 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import IconAction from '@/components/common/IconAction';
 import Notice from '@/components/common/Notice';
 import { GUTTER } from '@/config/theme';
-import { useOverviewFailure } from '@/hooks/storage/useOverview';
+import useStatusNotice from '@/hooks/sync/useStatusNotice';
 import LastSynced from './LastSynced';
 import PeriodSwitch from './PeriodSwitch';
-import StatusNotices from './StatusNotices';
 import TitleBar from './TitleBar';
 import VehicleSwitch from './VehicleSwitch';
 
@@ -32,33 +31,22 @@ const Vehicles = memo(() => (
   </View>
 ));
 
-const Notices = memo(() => {
-  const { failure, retry } = useOverviewFailure();
-  return (
+const Status = memo(() => {
+  const notice = useStatusNotice();
+  return notice ? (
     <ScrollView
-      style={styles.notices}
-      contentContainerStyle={styles.noticesContent}
+      style={styles.status}
+      contentContainerStyle={styles.statusContent}
       bounces={false}
     >
-      {failure ? (
-        <Notice
-          alert
-          icon="database-alert-outline"
-          actions={{ Retry: retry }}
-          detail={failure}
-        >
-          What is shown may be out of date.
-        </Notice>
-      ) : (
-        <StatusNotices />
-      )}
+      <Notice {...notice} />
     </ScrollView>
-  );
+  ) : null;
 });
 
 /**
- * What all tabs share, drawn once above them. Notices go below the switches, so
- * they never move one. `action` sits beside the period.
+ * What all tabs share, drawn once above them. A notice goes below the switches,
+ * so it never moves one. `action` sits beside the period.
  */
 export default function TabFrame({ title, hasPeriod, action, children }) {
   return (
@@ -68,7 +56,7 @@ export default function TabFrame({ title, hasPeriod, action, children }) {
       <View style={hasPeriod ? styles.control : styles.hidden}>
         <PeriodSwitch after={action} />
       </View>
-      <Notices />
+      <Status />
       <View style={styles.body}>{children}</View>
     </View>
   );
@@ -79,7 +67,7 @@ const styles = StyleSheet.create({
   control: { paddingHorizontal: GUTTER, paddingBottom: 6 },
   hidden: { display: 'none' },
   // With a long notice and large text, the figures still keep their share of the screen.
-  notices: { flexGrow: 0, maxHeight: '28%' },
-  noticesContent: { paddingHorizontal: GUTTER, gap: 8 },
+  status: { flexGrow: 0, maxHeight: '28%' },
+  statusContent: { paddingHorizontal: GUTTER },
   body: { flex: 1, paddingTop: 4 },
 });

@@ -13,8 +13,7 @@ function squaredDistance(a, b) {
 
 const SAME_PLACE_SQUARED = SAME_PLACE_DEGREES ** 2;
 
-export const isSamePlace = (a, b) =>
-  squaredDistance(a, b) <= SAME_PLACE_SQUARED;
+const isSamePlace = (a, b) => squaredDistance(a, b) <= SAME_PLACE_SQUARED;
 
 /** The nearest pinned place of the session's kind within 50 m, or null. */
 export function nearestPin(session, pins) {

@@ -7,6 +7,7 @@ import { isWorthAsking } from '@/engine/cost/priceQuestion';
 import useIsBackupDue from '@/hooks/backup/useIsBackupDue';
 import { usePriceQuestion } from '@/hooks/charges/usePlaces';
 import { useSettings } from '@/hooks/storage/useOverview';
+import useStatusNotice from '@/hooks/sync/useStatusNotice';
 import BackupSuggestion from '@/screens/Backup/BackupSuggestion';
 import RateSheet from '@/screens/Places/RateSheet';
 import PriceQuestion from './PriceQuestion';
@@ -24,6 +25,7 @@ export default function Prompt({ vin, period, report }) {
   const { data: question, error } = usePriceQuestion(vin, period, mayAsk);
   const [answeredAt, setAnsweredAt] = useState(null);
   const isBackupDue = useIsBackupDue();
+  const hasNoticeAbove = Boolean(useStatusNotice());
   const { blocker } = report;
 
   function choose() {
@@ -37,7 +39,7 @@ export default function Prompt({ vin, period, report }) {
     return isBackupDue && <BackupSuggestion />;
   }
 
-  const chosen = choose();
+  const chosen = !hasNoticeAbove && choose();
   return (
     <>
       <FailureText>{error}</FailureText>

@@ -106,15 +106,14 @@ export default function DayPanel({ vin, drivesOfDay, driveId, onChoose }) {
         </View>
       )}
       {problem && (
-        <View style={styles.problem}>
-          <Notice
-            icon="map-marker-path"
-            detail="A dashed line joins a drive’s ends instead."
-            actions={retry && { Retry: retry }}
-          >
-            {problem}
-          </Notice>
-        </View>
+        <Notice
+          quiet
+          icon="map-marker-path"
+          detail="A dashed line joins a drive’s ends instead."
+          actions={retry && { Retry: retry }}
+        >
+          {problem}
+        </Notice>
       )}
     </Panel>
   );
@@ -123,5 +122,4 @@ export default function DayPanel({ vin, drivesOfDay, driveId, onChoose }) {
 const styles = StyleSheet.create({
   summary: { textAlign: 'center', paddingHorizontal: GUTTER, paddingBottom: 4 },
   actions: { paddingHorizontal: GUTTER },
-  problem: { paddingHorizontal: GUTTER, paddingVertical: 8 },
 });

@@ -95,8 +95,8 @@ export default function VehiclePicker({ navigation }) {
       {vehicles.length > 0 && (
         <>
           <Caption variant="bodyMedium">
-            {vins.length} of {MAX_VEHICLES} chosen. One that you untick later
-            keeps its history.
+            {vins.length} chosen, of up to {MAX_VEHICLES}. One that you untick
+            later keeps its history.
           </Caption>
           <Panel>
             {vehicles.map(vehicle => (

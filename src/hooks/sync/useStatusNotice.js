@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import Notice from '@/components/common/Notice';
 import { BLOCKER_REASONS, TOKEN_REFUSED } from '@/config/wording';
 import {
   useSessionsToReview,
   useHasKey,
+  useOverviewFailure,
   useSettings,
 } from '@/hooks/storage/useOverview';
-import { useRetryActions, useSyncStatus } from '@/hooks/sync/useSync';
 import { useVehicleChoice } from '@/hooks/view/useView';
 import { counted, dateTime, monthName, time } from '@/utils/format';
+import { useRetryActions, useSyncStatus } from './useSync';
 
 const limiting = (provider, until) => ({
   icon: 'timer-sand',
@@ -71,8 +71,9 @@ function useTessieNotice(openKeys) {
   };
 }
 
-/** The most pressing thing that every tab has to say about the sync, the keys and the chosen vehicle. */
-export default function StatusNotices() {
+/** A Notice's props for the most pressing thing that every tab has to say, if there is one. */
+export default function useStatusNotice() {
+  const { failure, retry } = useOverviewFailure();
   const navigation = useNavigation();
   const { fuelKeyRefused } = useSettings();
   const hasKey = useHasKey();
@@ -84,7 +85,14 @@ export default function StatusNotices() {
   );
   const openKeys = () => navigation.navigate('Keys');
 
-  const notice = [
+  return [
+    failure && {
+      alert: true,
+      icon: 'database-alert-outline',
+      actions: { Retry: retry },
+      detail: failure,
+      children: 'What is shown may be out of date.',
+    },
     useTessieNotice(openKeys),
     fuelWaitingUntil && limiting('The EIA', fuelWaitingUntil),
     loadingBackTo && {
@@ -115,5 +123,4 @@ export default function StatusNotices() {
       children: 'Tessie no longer lists this vehicle. Its history is kept.',
     },
   ].find(Boolean);
-  return notice ? <Notice {...notice} /> : null;
 }

@@ -1,6 +1,6 @@
-/** SQL for the fields of each list in `json_each(?)`, in order. */
-const jsonFields = count =>
-  Array.from({ length: count }, (_, index) => `value ->> ${index}`);
+// Each row is parsed once, not once for each field. The OFFSET keeps SQLite from undoing that.
+const JSON_ROWS =
+  '(SELECT jsonb(value) AS fields FROM json_each(?) LIMIT -1 OFFSET 0)';
 
 /**
  * One statement for any number of records. `columns` maps each column to a
@@ -12,7 +12,7 @@ export function upsertRows({ table, key, columns, shared = {} }, records) {
   const names = [...Object.keys(shared), ...Object.keys(columns)];
   const values = [
     ...Object.keys(shared).map(() => '?'),
-    ...jsonFields(fields.length),
+    ...fields.map((_, index) => `fields ->> ${index}`),
   ];
   const changing = names.filter(name => !key.includes(name));
   const incoming = changing.map(name => `excluded.${name}`);
@@ -20,7 +20,7 @@ export function upsertRows({ table, key, columns, shared = {} }, records) {
     records.map(record => fields.map(field => record[field])),
   );
   return [
-    `INSERT INTO ${table} (${names}) SELECT ${values} FROM json_each(?) WHERE true
+    `INSERT INTO ${table} (${names}) SELECT ${values} FROM ${JSON_ROWS} WHERE true
     ON CONFLICT (${key}) DO UPDATE SET (${changing}) = (${incoming})
     WHERE (${changing}) IS NOT (${incoming})`,
     records.length > 0 ? [[...Object.values(shared), rows]] : [],

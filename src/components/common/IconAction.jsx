@@ -1,23 +1,32 @@
-import { StyleSheet } from 'react-native';
-import { IconButton } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { Icon, useTheme } from 'react-native-paper';
 import { TOUCH_TARGET } from '@/config/theme';
-import singleTap from '@/utils/singleTap';
+import Touchable from './Touchable';
 
-/** With `repeats`, quick taps in a run all count. */
+/** A round button. With `repeats`, quick taps in a run all count. With no `onPress` it is disabled. */
 export default function IconAction({
+  icon,
   label,
   repeats = false,
+  loading = false,
   onPress,
   style,
-  ...props
 }) {
+  const { colors } = useTheme();
+  const color = onPress ? colors.onSurfaceVariant : colors.onSurfaceDisabled;
   return (
-    <IconButton
+    <Touchable
       accessibilityLabel={label}
+      repeatsAs={repeats && label}
+      onPress={onPress}
       style={[styles.button, style]}
-      onPress={singleTap(onPress, repeats && label)}
-      {...props}
-    />
+    >
+      {loading ? (
+        <ActivityIndicator color={color} />
+      ) : (
+        <Icon source={icon} size={24} color={color} />
+      )}
+    </Touchable>
   );
 }
 
@@ -26,6 +35,7 @@ const styles = StyleSheet.create({
     width: TOUCH_TARGET,
     height: TOUCH_TARGET,
     borderRadius: TOUCH_TARGET / 2,
-    margin: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
   },
 });

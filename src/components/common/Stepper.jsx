@@ -15,7 +15,6 @@ export default function Stepper({
         repeats
         icon={`${arrows}-left`}
         label={`Earlier ${noun}`}
-        disabled={!onEarlier}
         onPress={onEarlier}
       />
       <View style={styles.middle}>{children}</View>
@@ -23,7 +22,6 @@ export default function Stepper({
         repeats
         icon={`${arrows}-right`}
         label={`Later ${noun}`}
-        disabled={!onLater}
         onPress={onLater}
       />
     </View>

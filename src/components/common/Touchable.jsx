@@ -5,6 +5,7 @@ import singleTap from '@/utils/singleTap';
 /** Whatever can be tapped and is not a button of Paper's. It is tinted while pressed. */
 export default function Touchable({
   accessibilityRole = 'button',
+  repeatsAs,
   onPress,
   style,
   ...props
@@ -14,7 +15,7 @@ export default function Touchable({
     <Pressable
       accessibilityRole={accessibilityRole}
       disabled={!onPress}
-      onPress={singleTap(onPress)}
+      onPress={singleTap(onPress, repeatsAs)}
       style={({ pressed }) => [
         style,
         pressed && { backgroundColor: colors.pressed },

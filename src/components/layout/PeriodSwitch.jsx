@@ -5,7 +5,6 @@ import DatesSheet from '@/components/calendar/DatesSheet';
 import IconAction from '@/components/common/IconAction';
 import Segments from '@/components/common/Segments';
 import { PERIODS } from '@/config/constants';
-import { TOUCH_TARGET } from '@/config/theme';
 import { usePeriodChoice } from '@/hooks/view/useView';
 import { dayRange } from '@/utils/format';
 
@@ -28,10 +27,11 @@ export default function PeriodSwitch({ after }) {
         <IconAction
           icon="calendar-range"
           label="Choose dates"
-          mode="outlined"
-          iconColor={colors.onSurface}
-          containerColor={dates && colors.secondaryContainer}
-          style={styles.calendar}
+          style={[
+            styles.calendar,
+            { borderColor: colors.outline },
+            dates && { backgroundColor: colors.primaryContainer },
+          ]}
           onPress={() => setPicking(true)}
         />
         {after}
@@ -54,12 +54,7 @@ export default function PeriodSwitch({ after }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  // Its outline lies outside the 44 pt that can be tapped.
-  calendar: {
-    width: TOUCH_TARGET + 2,
-    height: TOUCH_TARGET + 2,
-    borderRadius: TOUCH_TARGET,
-  },
+  calendar: { borderWidth: 1 },
   segments: { flex: 1 },
   dates: { textAlign: 'center', paddingTop: 6 },
 });

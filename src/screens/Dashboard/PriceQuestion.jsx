@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import Notice from '@/components/common/Notice';
 import useAction from '@/hooks/common/useAction';
 import useSettingsEdits from '@/hooks/settings/useSettingsEdits';
@@ -10,7 +11,7 @@ const QUESTIONS = {
   default: () => 'What do you pay for electricity?',
 };
 
-export default function PriceQuestion({ question, onAnswerAt }) {
+function PriceQuestion({ question, onAnswerAt }) {
   const { subject, place, estimatedCents } = question;
   const navigation = useNavigation();
   const { update } = useSettingsEdits();
@@ -36,3 +37,5 @@ export default function PriceQuestion({ question, onAnswerAt }) {
     </Notice>
   );
 }
+
+export default memo(PriceQuestion);

@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import FigureCard from '@/components/cards/FigureCard';
 import { GAP } from '@/config/theme';
@@ -61,7 +61,7 @@ function SinceLastCharge({ figures, units }) {
   );
 }
 
-function VehicleFigures({ figures }) {
+export default function VehicleFigures({ figures }) {
   const units = useUnits();
   const {
     odometerMi,
@@ -101,9 +101,6 @@ function VehicleFigures({ figures }) {
     </View>
   );
 }
-
-// None of these depends on the period.
-export default memo(VehicleFigures);
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },

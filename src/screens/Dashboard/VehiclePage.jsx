@@ -17,17 +17,26 @@ const Report = memo(({ vin, period, report }) => (
   </>
 ));
 
-function VehiclePage({ vin, period }) {
+function PeriodFigures({ vin, period }) {
   const savings = useSavings(vin, period);
-  const figures = useVehicleFigures(vin);
+  return (
+    <WhenRead read={savings}>
+      {report => <Report vin={vin} period={savings.key[1]} report={report} />}
+    </WhenRead>
+  );
+}
+
+const StandingFigures = memo(({ vin }) => (
+  <WhenRead read={useVehicleFigures(vin)}>
+    {figures => <VehicleFigures figures={figures} />}
+  </WhenRead>
+));
+
+function VehiclePage({ vin, period }) {
   return (
     <RefreshingColumn>
-      <WhenRead read={savings}>
-        {report => <Report vin={vin} period={savings.key[1]} report={report} />}
-      </WhenRead>
-      <WhenRead read={figures}>
-        {data => <VehicleFigures figures={data} />}
-      </WhenRead>
+      <PeriodFigures vin={vin} period={period} />
+      <StandingFigures vin={vin} />
     </RefreshingColumn>
   );
 }

@@ -180,8 +180,7 @@ export default function RouteMap({
         <IconAction
           icon="ev-station"
           label="Show all charging dots"
-          containerColor={colors.surface}
-          style={styles.corner}
+          style={[styles.corner, { backgroundColor: colors.surface }]}
           onPress={() => map.current.animateToRegion(regionAround(dots))}
         />
       )}

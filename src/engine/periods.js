@@ -28,3 +28,7 @@ export function resolvePeriod(choice, now, stored) {
 
 /** All that a period means, including what has not been read or could not be. */
 export const reachOf = period => (period.openEnded ? ALL_TIME : period.range);
+
+/** The same for a PeriodChoice, which takes no knowledge of what is stored. */
+export const reachOfChoice = (choice, now) =>
+  reachOf(resolvePeriod(choice, now, { first: null }));

@@ -8,6 +8,7 @@ import { readDrivePage } from '@/db/drives';
 import { readVehicles } from '@/db/vehicles';
 import { inOneZone } from '@/engine/calendar';
 import { totalOf } from '@/engine/cost/totals';
+import { reachOfChoice } from '@/engine/periods';
 import { monthSpans } from '@/engine/timeline';
 import { readDirectory, withPlaceNames } from './costs/placeNames';
 import { costOf, readPricing } from './costs/pricing';
@@ -35,12 +36,16 @@ async function readNamedPage(
   page,
   { placeId, estimated } = {},
 ) {
+  if (placeId === undefined) {
+    const [sessions, directory] = await Promise.all([
+      readSessionPage(reader, vin, range, page, { estimated }),
+      readDirectory(reader),
+    ]);
+    return withPlaceNames(reader, sessions, directory);
+  }
   const directory = await readDirectory(reader);
-  const place = placeId !== undefined && (directory.find(placeId) ?? NOWHERE);
-  const sessions = await readSessionPage(reader, vin, range, page, {
-    place,
-    estimated,
-  });
+  const place = directory.find(placeId) ?? NOWHERE;
+  const sessions = await readSessionPage(reader, vin, range, page, { place });
   return withPlaceNames(reader, sessions, directory);
 }
 
@@ -109,13 +114,23 @@ export function createListService({ db, clock }) {
           return read(reader, { vin, range: period.range, now }, ...rest);
         }),
       );
+  const inReach =
+    read =>
+    (vin, choice, ...rest) =>
+      db.read(reader =>
+        read(
+          reader,
+          { vin, range: reachOfChoice(choice, clock.now()) },
+          ...rest,
+        ),
+      );
   return {
     period: (vin, choice) =>
       db.read(reader => readPeriod(reader, vin, choice, clock.now())),
-    drivePage: inPeriod((reader, { vin, range }, page) =>
+    drivePage: inReach((reader, { vin, range }, page) =>
       readDrivePage(reader, vin, range, page),
     ),
-    sessionPage: inPeriod(readNamedPage),
+    sessionPage: inReach(readNamedPage),
     months: inPeriod(readMonths),
     monthsAtPlace: inPeriod(readMonthsAtPlace),
     session: key => db.read(reader => readSessionDetails(reader, key)),

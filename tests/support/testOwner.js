@@ -80,7 +80,7 @@ export const keyOf = record => ({ vin: VIN, id: String(record.id) });
 export const carNamed = (report, label) =>
   report.cars.find(car => car.label === label);
 
-/** Gives a test file its providers, a scratch folder for each test, and owners that close themselves. */
+/** Gives each test its providers, a scratch folder, and owners that close themselves. */
 export function setUpWorld() {
   const owners = [];
   const world = {
@@ -97,18 +97,17 @@ export function setUpWorld() {
       return owner;
     },
   };
-  beforeAll(async () => {
+  beforeEach(async () => {
+    // New servers, or a request that the last test aborted could count in this one.
     world.providers = await startProviders();
-  });
-  beforeEach(() => {
     setTimeZone('America/Los_Angeles');
     world.providers.reset({ prices: flatPrices(3.5) });
     world.folder = mkdtempSync(join(tmpdir(), 'ev-cost-tracker-'));
   });
   afterEach(async () => {
     await Promise.all(owners.splice(0).map(owner => owner.close()));
+    world.providers.close();
     rmSync(world.folder, { recursive: true });
   });
-  afterAll(() => world.providers.close());
   return world;
 }

@@ -19,6 +19,19 @@ test("no other program can write between a plan's reads and its commands", async
   await db.close();
 });
 
+test("nor between a read's statements", async () => {
+  const db = await openDatabase({ name: 'data', location: world.folder });
+  const other = new Sqlite(join(world.folder, 'data'), { timeout: 0 });
+  const intrude = () => other.exec('DELETE FROM comparison_cars');
+  await db.read(async reader => {
+    await readSettings(reader);
+    expect(intrude).toThrow('database is locked');
+  });
+  expect(intrude).not.toThrow();
+  other.close();
+  await db.close();
+});
+
 test('a later plan sees earlier commands, a failure undoes them all, and only real changes are announced', async () => {
   const onWrite = jest.fn();
   const db = await openDatabase({

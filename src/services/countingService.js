@@ -6,11 +6,10 @@ import {
 } from '@/db/counting';
 import { readGapPage } from '@/db/shortfalls';
 import { rangeTouchedBy } from '@/engine/counting/spans';
-import { reachOf } from '@/engine/periods';
 import { ExpectedError } from '@/utils/failures';
 import { recount } from './counting/recount';
 import { readHoles, readShortfalls } from './counting/shortfalls';
-import { readPeriod } from './periodReads';
+import { inReach, readPeriod } from './periodReads';
 
 /** A plan that makes a record count or not, unless it already is so. */
 const planIfNeeded = (kind, key, counts, command) => async reader => {
@@ -25,29 +24,17 @@ const planIfNeeded = (kind, key, counts, command) => async reader => {
 
 /** What is left out and what was never logged. `kind` is 'drive' or 'session'. */
 export function createCountingService({ db, clock }) {
-  const inPeriod = read => (vin, choice, page) =>
-    db.read(async reader => {
-      const { period } = await readPeriod(reader, vin, choice, clock.now());
-      return read(reader, vin, period, page);
-    });
   return {
-    shortfalls: inPeriod(async (reader, vin, period) => ({
-      period,
-      ...(await readShortfalls(reader, vin, period)),
-    })),
+    shortfalls: (vin, choice) =>
+      db.read(async reader => {
+        const { period } = await readPeriod(reader, vin, choice, clock.now());
+        return { period, ...(await readShortfalls(reader, vin, period)) };
+      }),
 
-    leftOutPage: inPeriod((reader, vin, period, page) =>
-      readLeftOutPage(reader, vin, reachOf(period), page),
-    ),
+    leftOutPage: inReach({ db, clock }, readLeftOutPage),
 
-    gapPage: inPeriod(async (reader, vin, period, page) =>
-      readGapPage(
-        reader,
-        vin,
-        reachOf(period),
-        await readHoles(reader, vin),
-        page,
-      ),
+    gapPage: inReach({ db, clock }, async (reader, vin, range, page) =>
+      readGapPage(reader, vin, range, await readHoles(reader, vin), page),
     ),
 
     leaveOut: (kind, key) =>

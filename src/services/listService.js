@@ -8,11 +8,10 @@ import { readDrivePage } from '@/db/drives';
 import { readVehicles } from '@/db/vehicles';
 import { inOneZone } from '@/engine/calendar';
 import { totalOf } from '@/engine/cost/totals';
-import { reachOfChoice } from '@/engine/periods';
 import { monthSpans } from '@/engine/timeline';
 import { readDirectory, withPlaceNames } from './costs/placeNames';
 import { costOf, readPricing } from './costs/pricing';
-import { readCoverage, readPeriod } from './periodReads';
+import { inReach, readCoverage, readPeriod } from './periodReads';
 
 const NOWHERE = { spots: [], pinId: null };
 
@@ -32,7 +31,8 @@ async function readSessionDetails(reader, key) {
 
 async function readNamedPage(
   reader,
-  { vin, range },
+  vin,
+  range,
   page,
   { placeId, estimated } = {},
 ) {
@@ -114,23 +114,11 @@ export function createListService({ db, clock }) {
           return read(reader, { vin, range: period.range, now }, ...rest);
         }),
       );
-  const inReach =
-    read =>
-    (vin, choice, ...rest) =>
-      db.read(reader =>
-        read(
-          reader,
-          { vin, range: reachOfChoice(choice, clock.now()) },
-          ...rest,
-        ),
-      );
   return {
     period: (vin, choice) =>
       db.read(reader => readPeriod(reader, vin, choice, clock.now())),
-    drivePage: inReach((reader, { vin, range }, page) =>
-      readDrivePage(reader, vin, range, page),
-    ),
-    sessionPage: inReach(readNamedPage),
+    drivePage: inReach({ db, clock }, readDrivePage),
+    sessionPage: inReach({ db, clock }, readNamedPage),
     months: inPeriod(readMonths),
     monthsAtPlace: inPeriod(readMonthsAtPlace),
     session: key => db.read(reader => readSessionDetails(reader, key)),

@@ -1,7 +1,7 @@
 import { readStoredRange } from '@/db/history';
 import { readStretches } from '@/db/syncProgress';
 import { dayOf, startOfDay } from '@/engine/calendar';
-import { reachOf, resolvePeriod } from '@/engine/periods';
+import { reachOf, reachOfChoice, resolvePeriod } from '@/engine/periods';
 import {
   afterClockWentBack,
   holesIn,
@@ -48,3 +48,11 @@ export async function readPeriod(reader, vin, choice, now) {
     throughDay: coverage.throughDay(reachOf(period)),
   };
 }
+
+/** Makes `read(reader, vin, range, …)` a service call, `(vin, choice, …)`, over all that the choice reaches. */
+export const inReach =
+  ({ db, clock }, read) =>
+  (vin, choice, ...rest) =>
+    db.read(reader =>
+      read(reader, vin, reachOfChoice(choice, clock.now()), ...rest),
+    );

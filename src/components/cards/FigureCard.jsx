@@ -2,7 +2,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon, Text, useTheme } from 'react-native-paper';
 import Caption from '@/components/common/Caption';
 import Touchable from '@/components/common/Touchable';
-import { CORNER, GUTTER } from '@/config/theme';
+import { GUTTER } from '@/config/theme';
+import Card from './Card';
 
 const NARROWEST = 136;
 
@@ -12,16 +13,7 @@ export default function FigureCard({ icon, label, value, note, onPress }) {
   const { fontScale } = useWindowDimensions();
   const Body = onPress ? Touchable : View;
   return (
-    <View
-      style={[
-        styles.card,
-        {
-          flexBasis: NARROWEST * fontScale,
-          backgroundColor: colors.surface,
-          borderColor: colors.outlineVariant,
-        },
-      ]}
-    >
+    <Card style={[styles.card, { flexBasis: NARROWEST * fontScale }]}>
       <Body accessible onPress={onPress} style={styles.content}>
         <View style={styles.label}>
           <Icon source={icon} size={16} color={colors.secondary} />
@@ -35,18 +27,12 @@ export default function FigureCard({ icon, label, value, note, onPress }) {
         </Text>
         {Boolean(note) && <Caption>{note}</Caption>}
       </Body>
-    </View>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexGrow: 1,
-    flexShrink: 1,
-    borderWidth: 1,
-    borderRadius: CORNER,
-    overflow: 'hidden',
-  },
+  card: { flexGrow: 1, flexShrink: 1, overflow: 'hidden' },
   content: { flexGrow: 1, padding: GUTTER, gap: 2 },
   label: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   shrinks: { flexShrink: 1 },

@@ -1,27 +1,19 @@
-import { StyleSheet, View } from 'react-native';
-import { useTheme } from 'react-native-paper';
+import { StyleSheet } from 'react-native';
 import Heading from '@/components/common/Heading';
-import { CORNER, GAP, GUTTER } from '@/config/theme';
+import { GAP, GUTTER } from '@/config/theme';
+import Card from './Card';
 
-/** The app's card. `flush` is for rows that bring their own padding. */
+/** A card with an optional heading. `flush` is for rows that bring their own padding. */
 export default function Panel({ title, flush = false, children }) {
-  const { colors } = useTheme();
   return (
-    <View
-      style={[
-        styles.card,
-        flush ? styles.flush : styles.padded,
-        { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
-      ]}
-    >
+    <Card style={flush ? styles.flush : styles.padded}>
       {title && <Heading style={flush && styles.flushTitle}>{title}</Heading>}
       {children}
-    </View>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: CORNER, borderWidth: 1 },
   padded: { padding: GUTTER, gap: GAP },
   flush: { paddingVertical: 6 },
   flushTitle: { paddingHorizontal: GUTTER, paddingTop: 10, paddingBottom: 4 },

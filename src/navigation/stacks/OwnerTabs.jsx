@@ -46,7 +46,7 @@ const SCREENS = Object.entries(TABS).map(([name, { component, icon }]) => (
 function framed({ state, children }) {
   const { name } = state.routes[state.index];
   // Both stay mounted, so an export that fails after a change of tab still says so.
-  const exports = (
+  const exportButtons = (
     <>
       <ExportButton kind="drives" isOffered={name === 'Drives'} />
       <ExportButton kind="charges" isOffered={name === 'Charges'} />
@@ -56,7 +56,7 @@ function framed({ state, children }) {
     <TabFrame
       title={TABS[name].title}
       hasPeriod={name !== 'Routes'}
-      action={exports}
+      action={exportButtons}
     >
       {children}
     </TabFrame>

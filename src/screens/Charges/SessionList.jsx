@@ -12,6 +12,7 @@ export default function SessionList({
   onOpen,
   ...listProps
 }) {
+  // Reads answer in order, so with the months last the list is drawn once.
   const pages = useSessionPages(vin, period, filter);
   const monthsRead = useChargingMonths(vin, period, filter);
   return (

@@ -28,11 +28,11 @@ await inSample('light', async (phone, shoot) => {
   await phone.tap('Show Sample 3');
   await shoot('question');
   await phone.tap('Set price');
-  await phone.type('Dollars per kWh', '0.31343');
-  await phone.tap('Add a time window');
-  await phone.type('Window 1, Dollars per kWh', '0.12');
-  await phone.type('Window 1, From', '9am');
-  await phone.type('Window 1, To', '2pm');
+  await phone.typeTwoPriceRate('0.31343', {
+    price: '0.12',
+    from: '9am',
+    to: '2pm',
+  });
   await shoot('rate');
   await phone.tap('Save rate');
   await phone.tab('Charges');

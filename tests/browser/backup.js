@@ -48,11 +48,11 @@ async function editCharges(phone) {
   await phone.tap('Places', 'tab');
   await phone.tap(/^Home, 1 session/);
   await phone.tap('Set a rate');
-  await phone.type('Dollars per kWh', '0.40');
-  await phone.tap('Add a time window');
-  await phone.type('Window 1, Dollars per kWh', '0.10');
-  await phone.type('Window 1, From', '11pm');
-  await phone.type('Window 1, To', '7am');
+  await phone.typeTwoPriceRate('0.40', {
+    price: '0.10',
+    from: '11pm',
+    to: '7am',
+  });
   await phone.see(/^Reprices 1 session/);
   await phone.tap('Save rate');
   await fillIn(phone, 'Name this place', 'Name', AWKWARD_NAME);

@@ -42,11 +42,11 @@ export default [
       await phone.chooseAllVehicles();
       await phone.see('What do you pay at Home?');
       await phone.tap('Set price');
-      await phone.type('Dollars per kWh', '0.40');
-      await phone.tap('Add a time window');
-      await phone.type('Window 1, Dollars per kWh', '0.10');
-      await phone.type('Window 1, From', '11pm');
-      await phone.type('Window 1, To', '7am');
+      await phone.typeTwoPriceRate('0.40', {
+        price: '0.10',
+        from: '11pm',
+        to: '7am',
+      });
       await phone.see('Reprices 3 sessions: $16.20 before, $30.00 after.');
       await phone.page.getByRole('button', { name: 'Save rate' }).dblclick();
 

@@ -44,6 +44,13 @@ export async function openPhone(browser, url, options = {}) {
       await phone.type('EIA key', fuelKey);
       await phone.tap('Verify');
     },
+    async typeTwoPriceRate(price, cheaper) {
+      await phone.type('Dollars per kWh', price);
+      await phone.tap('Add a time window');
+      await phone.type('Window 1, Dollars per kWh', cheaper.price);
+      await phone.type('Window 1, From', cheaper.from);
+      await phone.type('Window 1, To', cheaper.to);
+    },
     async chooseAllVehicles() {
       await phone.see('Choose vehicles');
       for (const box of await page.getByRole('checkbox').all()) {

@@ -12,14 +12,14 @@ const REACT = ['react', 'react-native*', 'react-redux', '@react-navigation/*'];
 const GUARDED = {
   axios: 'src/api/httpClient.js',
   '@op-engineering/op-sqlite': 'src/db/database.js',
-  'react-native-keychain': 'src/services/keychain.js',
+  'react-native-keychain': 'src/services/phone/keychain.js',
   '@react-native-community/netinfo': 'src/hooks/sync/useSyncTriggers.js',
   'react-native-maps': 'src/screens/Routes/RouteMap.jsx',
   'react-native-modal': 'src/components/layout/Sheet.jsx',
-  'react-native-inappbrowser-reborn': 'src/utils/openPage.js',
+  'react-native-inappbrowser-reborn': 'src/screens/Setup/openPage.js',
   'react-native-calendars': 'src/components/calendar/MonthGrid.jsx',
-  '@react-native-documents/picker': 'src/services/files/documents.js',
-  'react-native-file-access': 'src/services/files/fileSystem.js',
+  '@react-native-documents/picker': 'src/services/phone/documents.js',
+  'react-native-file-access': 'src/services/phone/fileSystem.js',
 };
 
 // The folders of src/ that each may import, besides itself.

@@ -6,7 +6,7 @@ import { Provider } from 'react-redux';
 import { darkTheme, lightTheme } from '@/config/theme';
 import { AppServiceContext } from '@/hooks/common/useServices';
 import Root from '@/navigation/Root';
-import { createPhoneParts } from '@/services/phoneParts';
+import { createPhoneParts } from '@/services/phone';
 import { createAppStore } from '@/store/store';
 
 /** `hasMapsKey` comes from the native build. `parts` stands in for any of the phone's. */

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import { PERIODS } from '@/config/constants';
-import { windowSchema } from '@/utils/rateSchema';
-import { priceSchema, settingsSchema } from '@/utils/schemas';
+import { windowSchema } from '@/utils/input/rateSchema';
+import { priceSchema, settingsSchema } from '@/utils/input/schemas';
 
 // Each reader takes a flag's text, and gives its value or throws the cause.
 

@@ -1,11 +1,11 @@
 import { basename, dirname } from 'node:path';
 import { createHttpSources } from '@/api/httpSources';
 import { TOKEN_REFUSED } from '@/config/wording';
-import { systemClock } from '@/services/clock';
-import { readCsv } from '@/services/export/csv';
-import { openStoredData } from '@/services/upgrade';
-import { createWorkspace } from '@/services/workspace';
-import { coverageNote } from '@/utils/coverageNote';
+import { systemClock } from '@/services/phone/clock';
+import { readCsv } from '@/services/export';
+import { openStoredData } from '@/services/app/upgrade';
+import { createWorkspace } from '@/services/app/workspace';
+import { coverageNote } from '@/utils/wording/shortfalls';
 import { readOptions, USAGE } from './options';
 import { asJson, asText, printable } from './print';
 

@@ -3,7 +3,7 @@ import { parseArgs } from 'node:util';
 import { safeOrigin } from '@/api/origins.mjs';
 import { MAX_RATE_WINDOWS } from '@/config/constants';
 import { PROVIDER_ORIGINS } from '@/config/providers';
-import { keysSchema } from '@/utils/schemas';
+import { keysSchema } from '@/utils/input/schemas';
 import * as read from './flagValues';
 
 export const USAGE = `TESSIE_TOKEN=… EIA_KEY=… npm run -s report -- --db FILE

@@ -1,6 +1,6 @@
 import { max } from 'd3-array';
 import { BLOCKER_REASONS } from '@/config/wording';
-import * as show from '@/utils/format';
+import * as show from '@/utils/wording/format';
 
 const usd = cents => (cents === null ? null : cents / 100);
 const rounded = (value, decimals) =>

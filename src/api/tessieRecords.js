@@ -67,7 +67,7 @@ function toSession(raw, id, startedAt, endedAt) {
     endPct: percent(raw.ending_battery),
     odometerMi: odometer(raw.odometer),
     isSupercharger: raw.is_supercharger === true,
-    isFastCharger: raw.is_fast_charger === true,
+    isFastCharger: raw.is_fast_charger === true || raw.is_supercharger === true,
     savedLocation: nameOf(raw.saved_location),
     town: townOf(raw.location),
     sourceCost: cost,

@@ -42,7 +42,7 @@
  * @property {?number} endPct
  * @property {?number} odometerMi
  * @property {boolean} isSupercharger
- * @property {boolean} isFastCharger
+ * @property {boolean} isFastCharger Every Supercharger is one.
  * @property {?string} savedLocation The owner's label for the place in Tessie.
  * @property {?string} town
  * @property {?number} sourceCost Dollars, as sent.

@@ -33,7 +33,7 @@ export const asSqlText = text => `'${text.replaceAll("'", "''")}'`;
  * `write` is handed a plan: a function that reads what it needs and returns
  * commands, `[sql, rows of parameters]`, and further plans, which see what the
  * commands before them wrote. All of it, reads included, is one transaction.
- * `onWrite` then learns the tables that changed.
+ * `onWrite` then learns the tables that changed, and the `writer`: owner or sync.
  * `beforeCreate` runs when there is no data yet, or it has just been erased.
  */
 export async function openDatabase({ onWrite, beforeCreate, ...file }) {
@@ -43,11 +43,11 @@ export async function openDatabase({ onWrite, beforeCreate, ...file }) {
   const inTurn = pLimit(1);
   return {
     read: query => inTurn(() => connection.read(query)),
-    write: plan =>
+    write: (plan, writer = 'owner') =>
       inTurn(async () => {
         const changedTables = await connection.write(plan);
         if (changedTables.length > 0) {
-          onWrite?.(changedTables);
+          onWrite?.(changedTables, writer);
         }
       }),
     /** Writes the data, without free pages, to a new file. */

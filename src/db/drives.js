@@ -64,3 +64,25 @@ export const readDrivesAround = (reader, vin, { from, to }) =>
       (SELECT min(started_at) FROM drives WHERE ${COUNTED} AND started_at >= ?) AS later`,
     [vin, from, vin, to],
   );
+
+/** A range's drives with their odometer readings, in no order. */
+export const readDriveLog = (reader, vin, { from, to }) =>
+  reader.all(
+    `SELECT started_at AS startedAt, ended_at AS endedAt, start_odometer_mi AS startOdometerMi,
+      end_odometer_mi AS endOdometerMi, distance_mi AS distanceMi, energy_used_kwh AS energyUsedKwh
+    FROM drives WHERE ${COUNTED_IN_RANGE}`,
+    [vin, from, to],
+  );
+
+/** When each of a vehicle's drives starts, oldest first. */
+export const readDriveStarts = (reader, vin) =>
+  reader.json(
+    `SELECT json_group_array(started_at) AS json
+    FROM (SELECT started_at FROM drives WHERE ${COUNTED} ORDER BY started_at)`,
+    [vin],
+  );
+
+export const putDrivePath = (vin, drive, polyline) => [
+  'INSERT OR REPLACE INTO drive_paths (vin, drive_id, started_at, ended_at, polyline) VALUES (?, ?, ?, ?, ?)',
+  [[vin, drive.id, drive.startedAt, drive.endedAt, polyline]],
+];

@@ -68,7 +68,7 @@ export const readTotalsBySpot = (reader, vin, { from, to }) =>
     `SELECT json_group_array(json_array(spot, pin_id, sessions, kwh, cents, estimated, fast)) AS json
     FROM (SELECT spot, pin_id, count(*) AS sessions, total(wall_kwh) AS kwh, sum(cost_cents) AS cents,
         sum(cost_cents * (cost_origin = 'estimated')) AS estimated,
-        sum(cost_cents * (cost_origin = 'estimated' AND (is_supercharger OR is_fast_charger))) AS fast
+        sum(cost_cents * (cost_origin = 'estimated' AND is_fast_charger)) AS fast
       FROM charge_sessions WHERE ${COUNTED_IN_RANGE} GROUP BY spot, pin_id)`,
     [vin, from, to],
   );
@@ -77,5 +77,5 @@ export const readTotalsBySpot = (reader, vin, { from, to }) =>
 export const readFastSpots = reader =>
   reader.json(
     `SELECT json_group_array(DISTINCT spot) AS json FROM charge_sessions
-    WHERE is_supercharger OR is_fast_charger`,
+    WHERE is_fast_charger`,
   );

@@ -30,7 +30,7 @@ export const putBlock = (vin, block, located) =>
       table: 'region_blocks',
       key: ['vin', 'block'],
       shared: { vin, block },
-      columns: { arrivals: 'arrivals', in_us: 'inUs', abroad: 'abroad' },
+      columns: { crossings: 'crossings', in_us: 'inUs', abroad: 'abroad' },
     },
     [located],
   );
@@ -42,11 +42,11 @@ export const readChargedVins = reader =>
     'SELECT json_group_array(DISTINCT vin) AS json FROM charge_sessions',
   );
 
-/** A vehicle's blocks as one: all its `arrivals`, and its sessions `inUs` and `abroad`. */
+/** A vehicle's blocks as one: all its `crossings`, and its sessions `inUs` and `abroad`. */
 export const readWhereabouts = (reader, vin) =>
   reader.json(
-    `SELECT '{"inUs":' || total(in_us) || ',"abroad":' || total(abroad) || ',"arrivals":['
-      || ifnull(group_concat(nullif(trim(arrivals, '[]'), '')), '') || ']}' AS json
+    `SELECT '{"inUs":' || total(in_us) || ',"abroad":' || total(abroad) || ',"crossings":['
+      || ifnull(group_concat(nullif(trim(crossings, '[]'), '')), '') || ']}' AS json
     FROM (SELECT * FROM region_blocks WHERE vin = ? ORDER BY block)`,
     [vin],
   );

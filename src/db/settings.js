@@ -23,3 +23,9 @@ function asRecord([key, value]) {
 
 export const putSettings = changes =>
   upsertRows(SETTINGS, Object.entries(changes).map(asRecord));
+
+/** A tip's receipt is written with the setting that says whether one is unsettled. */
+export const putTipPurchase = (productId, purchasedAt) => [
+  'INSERT INTO tip_purchases (product_id, purchased_at) VALUES (?, ?)',
+  [[productId, purchasedAt]],
+];

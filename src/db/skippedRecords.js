@@ -3,9 +3,9 @@
 const IN_JSON = 'IN (SELECT value FROM json_each(?))';
 const OF_KIND = 'vin = ? AND kind = ?';
 
-const putSkipped = (vin, kind, window, malformed) => {
-  // One with no start of its own is put in the middle of the window that held it.
-  const middle = Math.round((window.from + window.to) / 2);
+const putSkipped = (vin, kind, chunk, malformed) => {
+  // One with no start of its own is put in the middle of the chunk that held it.
+  const middle = Math.round((chunk.from + chunk.to) / 2);
   const rows = malformed.map(({ key, startedAt, endedAt }) => [
     key,
     startedAt,
@@ -25,16 +25,16 @@ const putSkipped = (vin, kind, window, malformed) => {
             middle,
             JSON.stringify(rows),
             middle,
-            window.from,
-            window.to,
+            chunk.from,
+            chunk.to,
           ],
         ]
       : [],
   ];
 };
 
-/** Makes a whole reply's malformed records the only ones of their kind in its window. */
-export const replaceSkipped = (vin, kind, window, { records, malformed }) => [
+/** Makes a whole reply's malformed records the only ones of their kind in its chunk. */
+export const replaceSkipped = (vin, kind, chunk, { records, malformed }) => [
   [
     `DELETE FROM skipped_records INDEXED BY skipped_records_by_date
     WHERE ${OF_KIND} AND dated_at > ? AND dated_at < ? AND dated_at + duration < ? AND key NOT ${IN_JSON}`,
@@ -42,9 +42,9 @@ export const replaceSkipped = (vin, kind, window, { records, malformed }) => [
       [
         vin,
         kind,
-        window.from,
-        window.to,
-        window.to,
+        chunk.from,
+        chunk.to,
+        chunk.to,
         JSON.stringify(malformed.map(record => record.key)),
       ],
     ],
@@ -53,5 +53,5 @@ export const replaceSkipped = (vin, kind, window, { records, malformed }) => [
     `DELETE FROM skipped_records WHERE ${OF_KIND} AND key ${IN_JSON}`,
     [[vin, kind, JSON.stringify(records.map(record => record.id))]],
   ],
-  putSkipped(vin, kind, window, malformed),
+  putSkipped(vin, kind, chunk, malformed),
 ];

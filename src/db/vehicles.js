@@ -18,7 +18,7 @@ export async function readVehicles(reader) {
   const rows = await reader.all(
     `SELECT vin, display_name AS displayName, model, year, selected, in_account AS inAccount,
       is_driver AS isDriver, added_at AS addedAt,
-      (SELECT max(ends_at) FROM read_stretches WHERE vin = vehicles.vin) AS syncedThrough
+      vin IN (SELECT vin FROM read_stretches) AS hasHistory
     FROM vehicles ORDER BY rowid`,
   );
   return rows.map(row => ({
@@ -26,7 +26,7 @@ export async function readVehicles(reader) {
     selected: Boolean(row.selected),
     inAccount: Boolean(row.inAccount),
     isDriver: Boolean(row.isDriver),
-    hasHistory: row.syncedThrough !== null,
+    hasHistory: Boolean(row.hasHistory),
   }));
 }
 

@@ -18,13 +18,13 @@ export function monthSpans(range, now) {
 
 /**
  * Months cut at each Monday and each change of region, so that a span has one
- * month and one pump price. `route` is a Route, see gas/regions.js. The spans
+ * month and one pump price. `itinerary` is an Itinerary, see gas/regions.js. The spans
  * lie between `edges`, and the other lists hold one value for each span.
  */
-export function priceSpans(range, months, route) {
+export function priceSpans(range, months, itinerary) {
   const firstWeek = weekOf(range.from);
   const mondays = weekEnds(firstWeek, range.to);
-  const { ends } = route;
+  const { ends } = itinerary;
   const [edges, monthIndexes, weeks, regions] = [[range.from], [], [], []];
   let [from, count, week, leg] = [range.from, 0, 0, 0];
   for (let month = 0; month < months.length; month++) {
@@ -35,7 +35,7 @@ export function priceSpans(range, months, route) {
       }
       monthIndexes[count] = month;
       weeks[count] = firstWeek + week;
-      regions[count] = route.regions[leg];
+      regions[count] = itinerary.regions[leg];
       from = ends[leg] < monthEnd ? ends[leg] : monthEnd;
       if (mondays[week] <= from) {
         from = mondays[week++];

@@ -28,8 +28,8 @@ export function createChangePacer(reload) {
   }
 
   return {
-    written(tables) {
-      if (!syncing || !tables.some(isBookkeeping)) {
+    written(tables, writer) {
+      if (writer !== 'sync') {
         show();
         return;
       }

@@ -1,5 +1,5 @@
 import { configureStore } from '@reduxjs/toolkit';
-import { createAppService } from '@/services/appService';
+import { createAppService } from '@/services/app';
 import { createChangePacer } from './changePacer';
 import storage, {
   refreshOverview,
@@ -14,8 +14,10 @@ export function createAppStore(parts, build) {
   const app = createAppService({
     ...parts,
     // A change with no tables is the keychain's.
-    onChange: tables =>
-      tables ? pacer.written(tables) : store.dispatch(refreshOverview()),
+    onChange: (tables, writer) =>
+      tables
+        ? pacer.written(tables, writer)
+        : store.dispatch(refreshOverview()),
     onSyncStatus(status) {
       store.dispatch(syncStatusChanged(status));
       pacer.setSyncing(store.getState().sync.running);

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { DAY } from '@/config/constants';
 import { lastDays } from '@/engine/periods';
-import { monthName } from '@/utils/format';
+import { monthName } from '@/utils/wording/format';
 import { FUEL_KEY, TOKEN } from '../support/providerServer';
 import {
   charge,

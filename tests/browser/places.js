@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { HOUR } from '@/config/constants';
 import { addDays, dayOf, monthOf, startOfDay } from '@/engine/calendar';
-import { monthName } from '@/utils/format';
+import { monthName } from '@/utils/wording/format';
 import { FUEL_KEY, TOKEN } from '../support/providerServer';
 import {
   AWAY,

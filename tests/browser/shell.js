@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { DAY, HOUR } from '@/config/constants';
-import { DOUBLE_TAP_MS } from '@/utils/singleTap';
+import { DOUBLE_TAP_MS } from '@/components/common/singleTap';
 import { FUEL_KEY, TOKEN } from '../support/providerServer';
 import {
   charge,

@@ -13,7 +13,7 @@ const reasonsOf = async (owner, choice = 'forever') =>
   );
 const milesOf = async owner => (await owner.report()).miles;
 
-test('L1: a session that is deleted at Tessie leaves the totals until it comes back', async () => {
+test('a session that is deleted at Tessie leaves the totals until it comes back', async () => {
   const charges = [3, 400, 3].map((cost, index) =>
     charge(daysAgo(5 - index), 20, { cost }),
   );
@@ -32,7 +32,7 @@ test.each([
   ['all but the last year', one => one.started_at * 1000 > daysAgo(365)],
   ['the last month', one => one.started_at * 1000 < daysAgo(30)],
   ['everything', () => false],
-])('L2: nothing changes when Tessie forgets %s', async (_name, isKept) => {
+])('nothing changes when Tessie forgets %s', async (_name, isKept) => {
   const owner = await world.synced(dailyHistory(800));
   const before = await owner.report();
   world.car.drives = world.car.drives.filter(isKept);
@@ -42,7 +42,7 @@ test.each([
   expect(await owner.report()).toEqual(before);
 });
 
-test('L2: an empty reply in the middle of the history deletes nothing', async () => {
+test('an empty reply in the middle of the history deletes nothing', async () => {
   const owner = await world.synced(dailyHistory(800));
   const before = await owner.report();
   world.providers.intercept = ({ query }) =>
@@ -52,7 +52,7 @@ test('L2: an empty reply in the middle of the history deletes nothing', async ()
   expect(await owner.report()).toEqual(before);
 });
 
-test('L3: a repeated import counts once, whichever of the two is then deleted', async () => {
+test('a repeated import counts once, whichever of the two is then deleted', async () => {
   const history = dailyHistory(200);
   const owner = await world.synced(history);
   const { miles, evCents, sessions } = await owner.report();
@@ -70,7 +70,7 @@ test('L3: a repeated import counts once, whichever of the two is then deleted', 
   }
 });
 
-describe('L4: a drive comes back together with its halves', () => {
+describe('a drive comes back together with its halves', () => {
   const whole = drive(daysAgo(2), 25, { hours: 1 });
   const halves = [
     drive(daysAgo(2), 10, { hours: 0.4 }),
@@ -93,7 +93,7 @@ describe('L4: a drive comes back together with its halves', () => {
   });
 });
 
-test('L5: an impossible drive is listed, covers nothing, and counts once it is corrected', async () => {
+test('an impossible drive is listed, covers nothing, and counts once it is corrected', async () => {
   const bogus = drive(daysAgo(2), 45000, { hours: 0.25 });
   const owner = await world.synced({
     drives: [bogus, drive(daysAgo(2), 3, { hours: 0.1 })],

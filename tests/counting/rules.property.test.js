@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { readCharges, readDrives } from '@/api/tessieRecords';
 import { REASON } from '@/config/counting';
-import { createCountingService } from '@/services/countingService';
+import { createCountingService } from '@/services/counting';
 import { recountAll } from '@/services/counting/recount';
-import { planWindow } from '@/services/sync/planWindow';
-import { openStoredData } from '@/services/upgrade';
+import { planChunk } from '@/services/sync/planChunk';
+import { openStoredData } from '@/services/app/upgrade';
 import { naiveGaps, naiveReasons } from './naiveCounting';
 
 // Small steps, so that a few records cross their edges.
@@ -90,8 +90,8 @@ function asTessie(kind, { day, hour, hours, amount, ...fields }) {
   return { ...fields, started_at, ended_at, [KINDS[kind].amount]: amount };
 }
 
-/** Windows that overlap by 4 days, in the order of `edges`. */
-function windowsFor(edges) {
+/** Chunks that overlap by 4 days, in the order of `edges`. */
+function chunksFor(edges) {
   const after = edge => Math.min(60, ...edges.filter(other => other > edge));
   return [...edges, -10].map(edge => ({
     from: START + edge * DAY,
@@ -146,7 +146,7 @@ async function playSync(game, step) {
   }
   const shown = { drive: [], session: [] };
   let held;
-  for (const { from, to } of windowsFor(step.edges)) {
+  for (const { from, to } of chunksFor(step.edges)) {
     const [drives, charges] = Object.entries(car).map(([kind, list]) => {
       const reply = list.served.filter(
         one => one[step.testedEnd] >= from && one[step.testedEnd] <= to,
@@ -154,10 +154,10 @@ async function playSync(game, step) {
       noteReply(list, { from, to }, reply, shown[kind]);
       return KINDS[kind].read(reply);
     });
-    const window = { from: from * 1000, to: to * 1000 };
+    const chunk = { from: from * 1000, to: to * 1000 };
     const store = async reader => {
-      const fetched = { window, drives, charges, held };
-      const planned = await planWindow(reader, step.vin, fetched);
+      const fetched = { chunk, drives, charges, held };
+      const planned = await planChunk(reader, step.vin, fetched);
       held = planned.held;
       return planned.commands;
     };
@@ -223,7 +223,7 @@ const FORGET_VERDICTS = [
 ].map(sql => [sql, [[]]]);
 
 test(
-  'after every window and choice, and after a rebuild, what is stored equals the rules applied to every pair',
+  'after every chunk and choice, and after a rebuild, what is stored equals the rules applied to every pair',
   () =>
     fc.assert(
       fc.asyncProperty(anySteps, async steps => {

@@ -13,7 +13,7 @@ const monthsOf = report =>
       .join(' '),
   );
 
-test('D1: any two days are both included', async () => {
+test('any two days are both included', async () => {
   const starts = ['11-11T23:59', '11-12T00:00', '12-11T23:59', '12-12T00:00'];
   const charges = starts.map((start, index) =>
     charge(`2025-${start}-08:00`, 10, { hours: 0.01, cost: 2 ** index }),

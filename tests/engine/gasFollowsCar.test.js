@@ -1,6 +1,6 @@
 import { DAY, HOUR } from '@/config/constants';
-import { readPumpPrices } from '@/services/gas/gasPricing';
-import { relocateAll } from '@/services/sessionChanges';
+import { readPumpPrices } from '@/services/reports/gasPricing';
+import { relocateAll } from '@/services/reports/regionBlocks';
 import {
   AUSTIN,
   LOS_ANGELES,
@@ -42,7 +42,7 @@ async function syncedPair(first, second) {
   return Promise.all(cars.map(car => owner.report('forever', car.vin)));
 }
 
-test('R1: each drive of a week takes the region where the car last charged', async () => {
+test('each drive of a week takes the region where the car last charged', async () => {
   const owner = await world.synced(roadTrip(), { prices });
   const report = await owner.report();
   expect(suvGas(report)).toBe(8000);
@@ -53,20 +53,20 @@ test('R1: each drive of a week takes the region where the car last charged', asy
   expect(await owner.reports.regionNow(VIN)).toBe('STX');
 });
 
-test('R2: each car has its own region', async () => {
+test('each car has its own region', async () => {
   const reports = await syncedPair(LOS_ANGELES, AUSTIN);
   expect(reports.map(suvGas)).toEqual([5000, 3000]);
   expect(reports.map(report => report.region)).toEqual(['SCA', 'STX']);
 });
 
-test('R3: a charge abroad does not change the region', async () => {
+test('a charge abroad does not change the region', async () => {
   const history = roadTrip();
   history.charges.push(charge(june(18), 40, MONTERREY));
   const report = await (await world.synced(history, { prices })).report();
   expect([suvGas(report), report.blocker]).toEqual([8000, null]);
 });
 
-test('R4: years in California keep their gas after a move to Texas', async () => {
+test('years in California keep their gas after a move to Texas', async () => {
   const MONTH = 30 * DAY;
   const monthly = (first, count, place) => {
     const starts = Array.from(

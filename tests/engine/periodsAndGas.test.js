@@ -1,4 +1,4 @@
-import { distance, duration, efficiency } from '@/utils/format';
+import { distance, duration, efficiency } from '@/utils/wording/format';
 import { TOKEN } from '../support/providerServer';
 import { charge, daysAgo, drive, flatPrices, VIN } from '../support/records';
 import { carNamed, memorySecrets, setUpWorld } from '../support/testOwner';
@@ -7,7 +7,7 @@ const world = setUpWorld();
 
 const suvGas = async owner => carNamed(await owner.report(), 'SUV').gasCents;
 
-test('G1: 15,000 mi at $2.60 costs what the US DOE says', async () => {
+test('15,000 mi at $2.60 costs what the US DOE says', async () => {
   const owner = await world.synced(
     { drives: [drive(daysAgo(5), 15000, { hours: 80 })] },
     { prices: flatPrices(2.6) },
@@ -26,7 +26,7 @@ test('G1: 15,000 mi at $2.60 costs what the US DOE says', async () => {
   ]);
 });
 
-test('G2: a week with no price takes the nearest earlier one', async () => {
+test('a week with no price takes the nearest earlier one', async () => {
   const weeks = [
     ['2024-06-24', 2.967],
     ['2024-07-01', 2.999],
@@ -51,7 +51,7 @@ test('with no earlier price, the nearest later one is used', async () => {
   ).toBe(3000);
 });
 
-test("G3: a drive's week follows its local day", async () => {
+test("a drive's week follows its local day", async () => {
   const prices = () => [
     ['2026-03-02', 3],
     ['2026-03-09', 4],
@@ -65,7 +65,7 @@ test("G3: a drive's week follows its local day", async () => {
   expect(await suvGas(owner)).toBe(4000);
 });
 
-test('G4: a session belongs to the month in which it starts; empty months are zero', async () => {
+test('a session belongs to the month in which it starts; empty months are zero', async () => {
   const owner = await world.synced({
     charges: [charge('2026-02-01T05:30Z', 40, { hours: 8 })],
   });
@@ -82,14 +82,14 @@ test('G4: a session belongs to the month in which it starts; empty months are ze
   ]);
 });
 
-test('G5: a duration comes from timestamps, across a clock change', async () => {
+test('a duration comes from timestamps, across a clock change', async () => {
   const owner = await world.synced({
     charges: [charge('2025-11-02T07:30Z', 40, { hours: 3 })],
   });
   expect(duration((await owner.sessions())[0])).toBe('3 h');
 });
 
-test('G6: 3M is today and the 90 days before it, and 1Y the 364 before it', async () => {
+test('3M is today and the 90 days before it, and 1Y the 364 before it', async () => {
   const starts = [
     '2026-04-01T00:00',
     '2026-03-31T23:59',
@@ -105,7 +105,7 @@ test('G6: 3M is today and the 90 days before it, and 1Y the 364 before it', asyn
   expect(reports.map(report => report.sessions)).toEqual([1, 3, 4]);
 });
 
-test('G7: kilometres change what is shown and no dollar total', async () => {
+test('kilometres change what is shown and no dollar total', async () => {
   const owner = await world.synced({
     drives: [drive(daysAgo(1), 300, { energy_used: 75 })],
   });
@@ -118,7 +118,7 @@ test('G7: kilometres change what is shown and no dollar total', async () => {
   expect(await suvGas(owner)).toBe(3500);
 });
 
-test('G8: miles that no drive logged are shown and not priced', async () => {
+test('miles that no drive logged are shown and not priced', async () => {
   const between = (days, start, end) =>
     drive(daysAgo(days), end - start, {
       starting_odometer: start,

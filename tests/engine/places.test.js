@@ -1,6 +1,6 @@
 import { townOf } from '@/api/address';
 import { HOUR } from '@/config/constants';
-import { rateSchema } from '@/utils/rateSchema';
+import { rateSchema } from '@/utils/input/rateSchema';
 import {
   AWAY,
   charge,
@@ -29,7 +29,7 @@ const placesOf = async owner =>
   );
 const SUPERCHARGER = { is_supercharger: true };
 
-test('P1: sessions 32 m on either side of the busiest spot are one place, and take its rate', async () => {
+test('sessions 32 m on either side of the busiest spot are one place, and take its rate', async () => {
   const charges = daily(
     10,
     {},
@@ -44,7 +44,7 @@ test('P1: sessions 32 m on either side of the busiest spot are one place, and ta
   expect(await placesOf(owner)).toEqual([['San Francisco', 5, 50, 500]]);
 });
 
-test('P2: a rate leaves the Supercharger next door alone', async () => {
+test('a rate leaves the Supercharger next door alone', async () => {
   const nextDoor = { ...SUPERCHARGER, ...metresFromHome(20) };
   const charges = daily(40, {}, { ...nextDoor, cost: 14 }, nextDoor);
   const owner = await world.synced({ charges });
@@ -56,7 +56,7 @@ test('P2: a rate leaves the Supercharger next door alone', async () => {
   ]);
 });
 
-test("P3: a driver's Supercharging at 0 is estimated, at the fast-charging price once there is one", async () => {
+test("a driver's Supercharging at 0 is estimated, at the fast-charging price once there is one", async () => {
   const charges = daily(40, SUPERCHARGER, { is_fast_charger: true }, {});
   const owner = await world.synced({ charges });
   expect((await costsOf(owner))[0]).toBe('0 source');

@@ -19,7 +19,7 @@ const costsOf = async (owner, vin) =>
 const setRate = (owner, session, usdPerKwh, firstDay = null) =>
   owner.setRate(session, { usdPerKwh, firstDay });
 
-test('C1: with no cost, energy added takes the default price and is estimated', async () => {
+test('with no cost, energy added takes the default price and is estimated', async () => {
   const owner = await world.synced({
     charges: [charge(daysAgo(1), 40, { energy_used: 44, cost: null })],
   });
@@ -30,7 +30,7 @@ test('C1: with no cost, energy added takes the default price and is estimated', 
   });
 });
 
-test('C2: a place rate prices the energy from the wall', async () => {
+test('a place rate prices the energy from the wall', async () => {
   const session = charge(daysAgo(1), 40, { energy_used: 44 });
   const owner = await world.synced({ charges: [session] });
   await setRate(owner, session, 0.15);
@@ -46,7 +46,7 @@ test('C2: a place rate prices the energy from the wall', async () => {
   });
 });
 
-test("C3: the owner's 0 and a Supercharger's 0 are costs; Tessie's 0 at home is not", async () => {
+test("the owner's 0 and a Supercharger's 0 are costs; Tessie's 0 at home is not", async () => {
   const charges = [
     charge(daysAgo(3), 40, { cost: 14 }),
     charge(daysAgo(2), 40, { is_supercharger: true }),
@@ -62,7 +62,7 @@ test("C3: the owner's 0 and a Supercharger's 0 are costs; Tessie's 0 at home is 
   expect((await owner.report()).freeSessions).toBe(1);
 });
 
-test('C4: half a cent rounds up, in decimal terms', async () => {
+test('half a cent rounds up, in decimal terms', async () => {
   const owner = await world.synced({
     charges: [charge(daysAgo(2), 6.7), charge(daysAgo(1), 1, { cost: 1.005 })],
   });
@@ -72,14 +72,14 @@ test('C4: half a cent rounds up, in decimal terms', async () => {
   ]);
 });
 
-test('C5: a rate keeps six decimals', async () => {
+test('a rate keeps six decimals', async () => {
   const session = charge(daysAgo(1), 1000);
   const owner = await world.synced({ charges: [session] });
   await setRate(owner, session, 0.144625);
   expect((await owner.report()).evCents).toBe(14463);
 });
 
-test('C6: a later rate takes over from its first day', async () => {
+test('a later rate takes over from its first day', async () => {
   const charges = [
     charge('2026-01-31T23:30-08:00', 100, { hours: 0.4 }),
     charge('2026-02-01T00:00-08:00', 100),
@@ -93,14 +93,14 @@ test('C6: a later rate takes over from its first day', async () => {
   expect((await owner.report()).evCents).toBe(3000);
 });
 
-test('C7: negative energy counts as none', async () => {
+test('negative energy counts as none', async () => {
   const owner = await world.synced({
     charges: [charge(daysAgo(2), 40), charge(daysAgo(1), -12)],
   });
   expect((await owner.report()).evCents).toBe(600);
 });
 
-test('C8: an override survives a sync and a re-read, everywhere', async () => {
+test('an override survives a sync and a re-read, everywhere', async () => {
   const session = charge(daysAgo(1), 40, { cost: 14 });
   const owner = await world.synced({ charges: [session] });
   await owner.costEdits.setOverride(keyOf(session), 9);

@@ -3,8 +3,8 @@ import {
   keysSchema,
   overrideSchema,
   priceSchema,
-} from '@/utils/schemas';
-import { readTypedTime } from '@/utils/typedTime';
+} from '@/utils/input/schemas';
+import { readTypedTime } from '@/utils/input/typedTime';
 
 const cost = usd => overrideSchema.validateSync({ usd }).usd;
 const price = usdPerKwh => priceSchema.validateSync({ usdPerKwh }).usdPerKwh;
@@ -29,7 +29,7 @@ test.each([
   ['９．５０', 9.5],
   ['\uFEFF0', 0],
   ['+4.500', 4.5],
-])('C9: the cost %j is %d', (typed, value) => {
+])('the cost %j is %d', (typed, value) => {
   expect(cost(typed)).toBe(value);
 });
 
@@ -42,11 +42,11 @@ test.each([
   ['2', 2],
   ['$0.31343', 0.31343],
   ['31.3435¢', 0.313435],
-])('C9: the price %j is %d', (typed, value) => {
+])('the price %j is %d', (typed, value) => {
   expect(price(typed)).toBe(value);
 });
 
-test('C9: MPG takes a decimal comma and its unit', () => {
+test('MPG takes a decimal comma and its unit', () => {
   expect(['32,5 MPG', '1', '150'].map(mpg)).toEqual([32.5, 1, 150]);
 });
 
@@ -66,12 +66,9 @@ test.each([
   ['0.1234567', price, /more than 6 decimal places/],
   ['0', mpg, /0 is too low.*1 to 150/],
   ['151', mpg, /151 is too high.*1 to 150/],
-])(
-  'C10: %j is refused, with the cause and the range',
-  (typed, read, message) => {
-    expect(() => read(typed)).toThrow(message);
-  },
-);
+])('%j is refused, with the cause and the range', (typed, read, message) => {
+  expect(() => read(typed)).toThrow(message);
+});
 
 test.each([
   'abc123',

@@ -7,7 +7,7 @@ const world = setUpWorld();
 
 const figuresOf = owner => owner.reports.vehicleFigures(VIN);
 
-test('E1: efficiency is a ratio of totals, over drives with an energy figure', async () => {
+test('efficiency is a ratio of totals, over drives with an energy figure', async () => {
   const drives = [
     [1, 0.6],
     [99, 24.4],
@@ -50,7 +50,7 @@ test.each([
   },
 );
 
-test("E2: battery health falls back to readings at 50% or more, until Tessie's figure comes", async () => {
+test("battery health falls back to readings at 50% or more, until Tessie's figure comes", async () => {
   const owner = await world.synced({
     last_state: stateOf({ range: 240, level: 80 }),
   });
@@ -73,7 +73,7 @@ test("E2: battery health falls back to readings at 50% or more, until Tessie's f
   });
 });
 
-test('E3: a wandering parked position is one dot, and no position is none', async () => {
+test('a wandering parked position is one dot, and no position is none', async () => {
   const positions = [
     [37.77494, -122.4194],
     [37.77496, -122.4194],

@@ -180,7 +180,7 @@ describe('privacy on Android', () => {
   });
 
   test("gives a new phone the database's folder and nothing else", () => {
-    const [, location] = readCode('src/services/phoneParts.js').match(
+    const [, location] = readCode('src/services/phone/index.js').match(
       /location: '(\w+)'/,
     );
     // op-sqlite puts a relative location under Android's database folder.

@@ -9,7 +9,7 @@ import {
   vehicle,
 } from '../support/records';
 import { runReport } from '../support/reportCommand';
-import { dropsAfter, isHistory, windowOf } from '../support/syncChecks';
+import { dropsAfter, isHistory, chunkOf } from '../support/syncChecks';
 import { setUpWorld } from '../support/testOwner';
 
 const world = setUpWorld();
@@ -35,7 +35,7 @@ beforeEach(() => {
   world.providers.vehicles = [world.car];
 });
 
-test('after two years away, a sync that drops after one window leaves 1Y incomplete, and the next gets further', async () => {
+test('after two years away, a sync that drops after one chunk leaves 1Y incomplete, and the next gets further', async () => {
   await report('1Y', at(daysAgo(730)));
   const miles = [];
   for (let sync = 0; sync < 2; sync++) {
@@ -56,10 +56,10 @@ test('after two years away, a sync that drops after one window leaves 1Y incompl
 test.each([
   ['a cap of 500', { cap: 500 }],
   [
-    'a 504 for long windows',
+    'a 504 for long chunks',
     {
       intercept: request =>
-        windowOf(request).to - windowOf(request).from > 120 * DAY && 504,
+        chunkOf(request).to - chunkOf(request).from > 120 * DAY && 504,
     },
   ],
   [

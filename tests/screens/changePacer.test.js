@@ -16,7 +16,7 @@ afterEach(() => jest.useRealTimers());
 
 test("a slow sync's bookkeeping waits for its end", () => {
   for (let car = 0; car < 5; car++) {
-    pacer.written(BOOKKEEPING);
+    pacer.written(BOOKKEEPING, 'sync');
     jest.advanceTimersByTime(5000);
     pacer.setSyncing(true);
   }
@@ -27,24 +27,24 @@ test("a slow sync's bookkeeping waits for its end", () => {
 });
 
 test("a first sync's records show at once, then once a second, and never later than that", () => {
-  pacer.written(RECORDS);
+  pacer.written(RECORDS, 'sync');
   expect(reload).toHaveBeenCalledTimes(1);
   for (let write = 0; write < 30; write++) {
-    pacer.written(RECORDS);
+    pacer.written(RECORDS, 'sync');
     jest.advanceTimersByTime(100);
   }
   expect(reload).toHaveBeenCalledTimes(4);
-  pacer.written(RECORDS);
+  pacer.written(RECORDS, 'sync');
   jest.advanceTimersByTime(60000);
   expect(reload).toHaveBeenCalledTimes(5);
 });
 
 test("the owner's edit shows at once, in a sync or after it", () => {
-  pacer.written(RECORDS);
-  pacer.written(['cost_overrides', 'charge_sessions']);
+  pacer.written(RECORDS, 'sync');
+  pacer.written(RECORDS, 'owner');
   expect(reload).toHaveBeenCalledTimes(2);
   pacer.setSyncing(false);
-  pacer.written(['vehicles']);
+  pacer.written(['vehicles'], 'owner');
   expect(reload).toHaveBeenCalledTimes(4);
   expect(jest.getTimerCount()).toBe(0);
 });

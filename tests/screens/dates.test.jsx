@@ -21,7 +21,7 @@ const returnToForeground = () =>
       listener('active'),
   );
 
-test('D1: any two days, tapped in either order, drive every tab and stay in view', async () => {
+test('any two days, tapped in either order, drive every tab and stay in view', async () => {
   await phone.connect({
     charges: sessionsAt(
       '2025-11-11T23:59-08:00',

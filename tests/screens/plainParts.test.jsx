@@ -13,7 +13,7 @@ import { see, setUpPhone, syncNow, tab, tap } from '../support/testPhone';
 
 const phone = setUpPhone();
 
-test('E1: the Dashboard shows efficiency as a ratio of totals, in either unit', async () => {
+test('the Dashboard shows efficiency as a ratio of totals, in either unit', async () => {
   const drives = [
     [1, 0.6],
     [99, 24.4],
@@ -37,7 +37,7 @@ test('E1: the Dashboard shows efficiency as a ratio of totals, in either unit', 
   }
 });
 
-test('E2: the Dashboard labels the battery health fallback', async () => {
+test('the Dashboard labels the battery health fallback', async () => {
   await phone.connect({ last_state: stateOf({ range: 240, level: 80 }) });
   for (const [range, level] of [
     [17, 5],

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
 import * as connections from '@/db/connection';
 import { readsOutdated } from '@/store/slices/storageSlice';
-import * as format from '@/utils/format';
+import * as format from '@/utils/wording/format';
 import {
   charge,
   dailyHistory,

@@ -198,7 +198,7 @@ test('with no Maps key there is a message, and the calendar offers only days wit
   expect(screen.queryByTestId('map')).toBeNull();
 });
 
-test("E3: three wandering positions are one named dot, whose list opens a session; Android's back closes it", async () => {
+test("three wandering positions are one named dot, whose list opens a session; Android's back closes it", async () => {
   const positions = [
     [37.77494, -122.4194],
     [37.77496, -122.4194],

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { createHttpSources } from '@/api/httpSources';
 import { DAY, MINUTE, SECOND } from '@/config/constants';
-import { systemClock } from '@/services/clock';
+import { systemClock } from '@/services/phone/clock';
 import { announceAppState } from '../support/appState';
 import { FUEL_KEY, TOKEN, tooManyRequests } from '../support/providerServer';
 import {
@@ -12,7 +12,7 @@ import {
   numberedVehicle,
   vehicle,
 } from '../support/records';
-import { isHistory, windowOf } from '../support/syncChecks';
+import { isHistory, chunkOf } from '../support/syncChecks';
 import {
   gone,
   see,
@@ -81,8 +81,7 @@ test('a car that is ticked again offline shows its own last-synced time', async 
 test('after a first sync is cut, whatever rests on unread history says so', async () => {
   phone.providers.vehicles = [numberedVehicle(2, history())];
   phone.providers.intercept = request =>
-    (request.path.includes('000002/') ||
-      windowOf(request).from < daysAgo(94)) &&
+    (request.path.includes('000002/') || chunkOf(request).from < daysAgo(94)) &&
     'reset';
   await phone.connect({
     drives: [drive(daysAgo(1), 300), drive(daysAgo(200), 300)],

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { DAY, HOUR, MINUTE } from '@/config/constants';
-import { systemClock } from '@/services/clock';
+import { systemClock } from '@/services/phone/clock';
 import { announceAppState } from '../support/appState';
 import { charge, daysAgo, drive } from '../support/records';
 import {

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { createBillingTipStore } from '@/api/billingTipStore';
-import { createPhoneTipStore } from '@/services/phoneTipStore';
+import { createPhoneTipStore } from '@/services/phone/tipStore';
 import { createBillingStandIn } from '../support/billingStandIn';
 import { see, setUpPhone, syncEnds, tap } from '../support/testPhone';
 

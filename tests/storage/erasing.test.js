@@ -51,7 +51,7 @@ test('the file never holds a key or an address, and after deletion no VIN or coo
   expectNothingLeft();
 });
 
-test('S7: deleting during a sync stops it, and nothing is written afterwards', async () => {
+test('deleting during a sync stops it, and nothing is written afterwards', async () => {
   await connect();
   let erased;
   world.providers.intercept = async ({ query }) => {

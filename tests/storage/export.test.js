@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { basename } from 'node:path';
 import { sum } from 'd3-array';
 import Papa from 'papaparse';
-import { readCsv } from '@/services/export/csv';
+import { readCsv } from '@/services/export';
 import { sheets } from '../support/documentPickerMock';
 import { AWKWARD_NAME, carToEdit, makeEveryEdit } from '../support/everyEdit';
 import { FileSystem } from '../support/fileAccessMock';

@@ -49,6 +49,6 @@ test('a later plan sees earlier commands, a failure undoes them all, and only re
   expect((await db.read(readSettings)).units).toBe('mi');
   await db.write(() => [toKilometres]);
   await db.write(() => [toKilometres]);
-  expect(onWrite.mock.calls).toEqual([[['settings']]]);
+  expect(onWrite.mock.calls).toEqual([[['settings'], 'owner']]);
   await db.close();
 });

@@ -1,4 +1,4 @@
-import { DOUBLE_TAP_MS } from '@/utils/singleTap';
+import { DOUBLE_TAP_MS } from '@/components/common/singleTap';
 
 const PHONE = { width: 390, height: 844 };
 

@@ -5,8 +5,8 @@ import { spawnSync } from 'node:child_process';
 import { cpSync } from 'node:fs';
 import { join } from 'node:path';
 import { Database } from '@op-engineering/op-sqlite';
-import { systemClock } from '@/services/clock';
-import { createAppService } from '@/services/appService';
+import { systemClock } from '@/services/phone/clock';
+import { createAppService } from '@/services/app';
 import { FileSystem } from './fileAccessMock';
 import { NOW } from './records';
 

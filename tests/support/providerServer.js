@@ -10,7 +10,7 @@ export const FUEL_KEY = 'eiakeyMARK4c1d77e2b0';
 /** Where Tessie files a record whose own times are broken. JSON leaves symbols out. */
 export const FILED = Symbol('filed');
 
-// Tessie does not say which end of a record its window tests.
+// Tessie does not say which end of a record its chunk tests.
 const TESTED_ENDS = {
   start: ['started_at'],
   end: ['ended_at'],
@@ -20,7 +20,7 @@ const TESTED_ENDS = {
 
 /** The records that Tessie picks for a query, by the habits of `world`. */
 export function listRecords(world, records, query) {
-  const { order, windowTests, inclusive, cap } = world;
+  const { order, chunkTests, inclusive, cap } = world;
   const [from, to] = [Number(query.from), Number(query.to)];
   const timeOf = (record, end) =>
     (record[FILED] ?? record)[end] ?? record.started_at;
@@ -29,7 +29,7 @@ export function listRecords(world, records, query) {
   const direction = order === 'oldest' ? 1 : -1;
   return records
     .filter(record =>
-      TESTED_ENDS[windowTests].every(end => inside(timeOf(record, end))),
+      TESTED_ENDS[chunkTests].every(end => inside(timeOf(record, end))),
     )
     .sort(
       (a, b) => direction * (timeOf(a, 'started_at') - timeOf(b, 'started_at')),
@@ -138,7 +138,7 @@ const defaults = () => ({
   vehicles: [],
   prices: () => [],
   order: 'newest',
-  windowTests: 'start',
+  chunkTests: 'start',
   inclusive: true,
   cap: Infinity,
   fuelPageCap: 5000,

@@ -2,14 +2,14 @@ import { VIN } from './records';
 
 export const isHistory = ({ path }) => /\/(drives|charges)$/.test(path);
 
-/** The window that a request asks for, in ms. */
-export const windowOf = ({ query }) => ({
+/** The chunk that a request asks for, in ms. */
+export const chunkOf = ({ query }) => ({
   from: query.from * 1000,
   to: query.to * 1000,
 });
 
 export const holds = (request, instant) =>
-  windowOf(request).from <= instant && instant <= windowOf(request).to;
+  chunkOf(request).from <= instant && instant <= chunkOf(request).to;
 
 /** Answers the first `count` requests for history. After them the connection is dead. */
 export function dropsAfter(count) {

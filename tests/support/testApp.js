@@ -1,8 +1,8 @@
 import { mkdirSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { createHttpSources } from '@/api/httpSources';
-import { createAppService } from '@/services/appService';
-import { systemDocuments } from '@/services/files/documents';
+import { createAppService } from '@/services/app';
+import { systemDocuments } from '@/services/phone/documents';
 import { sheets } from './documentPickerMock';
 import { FileSystem } from './fileAccessMock';
 import { FUEL_KEY, TOKEN } from './providerServer';

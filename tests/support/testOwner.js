@@ -3,9 +3,9 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createHttpSources } from '@/api/httpSources';
 import { RATE_LIMIT_WAIT } from '@/config/syncLimits';
-import { systemClock } from '@/services/clock';
-import { openStoredData } from '@/services/upgrade';
-import { createWorkspace } from '@/services/workspace';
+import { systemClock } from '@/services/phone/clock';
+import { openStoredData } from '@/services/app/upgrade';
+import { createWorkspace } from '@/services/app/workspace';
 import { FUEL_KEY, startProviders, TOKEN } from './providerServer';
 import { flatPrices, NOW, vehicle, VIN } from './records';
 

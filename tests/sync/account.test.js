@@ -41,7 +41,7 @@ function listingAfter(count, listReply, historyReply) {
 }
 
 test.each([403, 404, 429, 500, 'reset', 'hang'])(
-  'S13: the reply %p from /battery_health leaves the sync ok',
+  'the reply %p from /battery_health leaves the sync ok',
   async reply => {
     world.providers.intercept = ({ path }) =>
       path === '/battery_health' && reply;

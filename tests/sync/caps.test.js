@@ -28,12 +28,12 @@ describe.each([
   ['newest', 'start'],
   ['oldest', 'end'],
   ['newest', 'both'],
-])('S12: sorted %s first and tested on %s', (order, windowTests) => {
+])('sorted %s first and tested on %s', (order, chunkTests) => {
   test.each([100, 250, 500, 1500])(
     'a cap of %d changes no total',
     async cap => {
-      Object.assign(world.providers, { cap, order, windowTests });
-      world.providers.inclusive = windowTests === 'start';
+      Object.assign(world.providers, { cap, order, chunkTests });
+      world.providers.inclusive = chunkTests === 'start';
       const history = unevenHistory();
       await expectAllStored(await world.synced(history), history);
     },
@@ -53,7 +53,7 @@ describe('a cap that appears after the first sync', () => {
     await expectAllStored(owner, world.car);
   });
 
-  test('is found by a longer sync if it is not, which reads its first window again', async () => {
+  test('is found by a longer sync if it is not, which reads its first chunk again', async () => {
     const owner = await syncedAt(100);
     world.providers.cap = 128;
     owner.clock.time = NOW;
@@ -71,9 +71,9 @@ test('an everyday sync of a busy car needs no check for a cap', async () => {
 });
 
 test.each([50, 1000])(
-  'S15: a server that ignores the window gives the right totals for %d days, in tens of requests',
+  'a server that ignores the chunk gives the right totals for %d days, in tens of requests',
   async days => {
-    world.providers.windowTests = 'nothing';
+    world.providers.chunkTests = 'nothing';
     const history = dailyHistory(days);
     const owner = await world.synced(history);
     await expectAllStored(owner, history);

@@ -18,7 +18,7 @@ const world = setUpWorld();
 const lastSyncOf = async owner =>
   (await owner.overview()).vehicles[0].syncedThrough;
 
-test('S1: a session with no end waits for a later sync', async () => {
+test('a session with no end waits for a later sync', async () => {
   const session = charge(daysAgo(1), 10, { id: 7, ended_at: null });
   const owner = await world.synced({ charges: [session] });
   expect(await owner.report()).toMatchObject({ sessions: 0, skipped: 0 });
@@ -27,7 +27,7 @@ test('S1: a session with no end waits for a later sync', async () => {
   expect(await owner.report()).toMatchObject({ sessions: 1, evCents: 600 });
 });
 
-test('S2: a late Supercharger bill arrives with an ordinary sync', async () => {
+test('a late Supercharger bill arrives with an ordinary sync', async () => {
   const owner = await world.synced({
     charges: [charge(daysAgo(5), 50, { is_supercharger: true })],
   });
@@ -48,7 +48,7 @@ test('an old record that changes arrives with the re-read after 30 days', async 
   expect((await owner.report()).evCents).toBe(100);
 });
 
-test('S3: a merged session counts once, and again when it is unmerged', async () => {
+test('a merged session counts once, and again when it is unmerged', async () => {
   const parts = [charge(daysAgo(2), 10), charge(daysAgo(2) + 2 * HOUR, 15)];
   const owner = await world.synced({ charges: parts });
   world.car.charges = [charge(daysAgo(2), 25, { id: parts[0].id, hours: 4 })];
@@ -68,8 +68,8 @@ test('a forgotten record is kept when its neighbour only touches it', async () =
   expect((await owner.report()).miles).toBe(30);
 });
 
-test("a merge across the edge of an ordinary sync's window is not doubled", async () => {
-  world.providers.windowTests = 'end';
+test("a merge across the edge of an ordinary sync's chunk is not doubled", async () => {
+  world.providers.chunkTests = 'end';
   const parts = [
     charge(daysAgo(14) - 3 * HOUR, 10),
     charge(daysAgo(14) + HOUR, 15),
@@ -82,7 +82,7 @@ test("a merge across the edge of an ordinary sync's window is not doubled", asyn
   expect(await owner.report()).toMatchObject({ sessions: 1, evCents: 375 });
 });
 
-test('S4: nothing is lost when the service starts to return empty lists', async () => {
+test('nothing is lost when the service starts to return empty lists', async () => {
   const owner = await world.synced(dailyHistory(200));
   const before = await owner.report();
   Object.assign(world.car, { drives: [], charges: [] });
@@ -95,7 +95,7 @@ test('S4: nothing is lost when the service starts to return empty lists', async 
   ]);
 });
 
-test('S5: after a stop before any write, the next sync ends as a clean one does', async () => {
+test('after a stop before any write, the next sync ends as a clean one does', async () => {
   let writes = 0;
   let stopAt = Infinity;
   const wrapDb = db => ({
@@ -139,7 +139,7 @@ test.each([
   [403, 'unauthorized'],
   [429, 'rate-limited'],
 ])(
-  'S6: the reply %j ends as %s, with data, keys and last-synced time unchanged',
+  'the reply %j ends as %s, with data, keys and last-synced time unchanged',
   async (reply, outcome) => {
     const owner = await world.synced(dailyHistory(20));
     const before = await owner.report();

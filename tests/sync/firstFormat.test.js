@@ -36,7 +36,7 @@ test.each([
     [true, true, true],
   ],
   [
-    'a first sync cut after one window',
+    'a first sync cut after one chunk',
     [daysAgo(93), daysAgo(93), NOW, daysAgo(14)],
     [[after(93), NOW]],
     [true, false, false],
@@ -54,7 +54,7 @@ test.each([
     [true, true, true],
   ],
   [
-    'two years away and then one window',
+    'two years away and then one chunk',
     [0, daysAgo(93), NOW, daysAgo(744)],
     [
       [0, daysAgo(730)],

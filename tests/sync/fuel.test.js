@@ -141,7 +141,7 @@ describe('an old price that is wrong', () => {
   test.each([
     ['corrected', 3.6, 3600],
     ['withdrawn', null, 3500],
-  ])('R5: and %s is right after the next re-read', async (_, price, cents) => {
+  ])('and %s is right after the next re-read', async (_, price, cents) => {
     const owner = await misinformed();
     world.providers.prices = withThatWeekAt(price);
     await owner.reread();

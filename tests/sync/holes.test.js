@@ -19,14 +19,14 @@ import {
   expectAllStored,
   holds,
   isHistory,
-  windowOf,
+  chunkOf,
 } from '../support/syncChecks';
 import { carNamed, setUpWorld, testClock } from '../support/testOwner';
 
 const world = setUpWorld();
 
 const tessieRequests = () => world.providers.requestsTo('tessie');
-const lengthOf = request => windowOf(request).to - windowOf(request).from;
+const lengthOf = request => chunkOf(request).to - chunkOf(request).from;
 const fleet = (cars, days) =>
   Array.from({ length: cars }, (_, index) =>
     numberedVehicle(index + 1, dailyHistory(days)),
@@ -41,7 +41,7 @@ async function firstSync(vehicles, intercept, timeouts) {
 }
 
 test.each([0, MINUTE, DAY])(
-  'S8: after 200 days away, syncs %d ms apart that each get one window get further each time',
+  'after 200 days away, syncs %d ms apart that each get one chunk get further each time',
   async pause => {
     const owner = await world.synced(dailyHistory(700), {
       clock: testClock(daysAgo(200)),
@@ -69,7 +69,7 @@ test.each([0, MINUTE, DAY])(
   },
 );
 
-test('S9: a car that is ticked again offline keeps its own last good read', async () => {
+test('a car that is ticked again offline keeps its own last good read', async () => {
   const { owner } = await firstSync(fleet(2, 100), () => null);
   const [first, second] = world.providers.vehicles.map(car => car.vin);
   await owner.vehicles.select([second]);
@@ -97,7 +97,7 @@ test.each([
   [120, 200],
   [20, 1500],
 ])(
-  'S10: with a 504 for any window over %d days, one sync completes the history',
+  'with a 504 for any chunk over %d days, one sync completes the history',
   async (days, mostRequests) => {
     const car = vehicle(dailyHistory(1100));
     const { owner, result } = await firstSync(
@@ -110,7 +110,7 @@ test.each([
   },
 );
 
-test('S10: at 10 kB/s with 5 s of latency, one sync completes the history', async () => {
+test('at 10 kB/s with 5 s of latency, one sync completes the history', async () => {
   const car = vehicle(dailyHistory(1100));
   let timeouts = 0;
   // As if four replies always shared the link.
@@ -137,10 +137,10 @@ test('S10: at 10 kB/s with 5 s of latency, one sync completes the history', asyn
   expect(timeouts).toBeLessThan(8);
 });
 
-describe('S11: a 500 for any window that holds one day', () => {
+describe('a 500 for any chunk that holds one day', () => {
   const failing = (first, last) => request =>
-    windowOf(request).from <= daysAgo(last) &&
-    windowOf(request).to >= daysAgo(first) &&
+    chunkOf(request).from <= daysAgo(last) &&
+    chunkOf(request).to >= daysAgo(first) &&
     500;
   const unstoredDays = async (owner, { vin, charges }) => {
     const ids = new Set((await owner.sessions(vin)).map(({ id }) => id));
@@ -224,7 +224,7 @@ test('a server that starts to fail everything part of the way ends the sync soon
   expect(tessieRequests().length).toBeLessThan(20 + 20);
 });
 
-test('a car whose every window fails is given up within a few requests', async () => {
+test('a car whose every chunk fails is given up within a few requests', async () => {
   await firstSync(fleet(1, 1000), request => isHistory(request) && 500);
   expect(tessieRequests().length).toBeLessThanOrEqual(15);
 });
@@ -246,7 +246,7 @@ test('an unfinished record keeps its stretch due until it ends', async () => {
 });
 
 describe('a wrong clock', () => {
-  test('S15: at 1970 it is named, and nothing is asked or claimed', async () => {
+  test('at 1970 it is named, and nothing is asked or claimed', async () => {
     const car = vehicle(dailyHistory(1000));
     world.providers.vehicles = [car];
     const owner = await world.owner({ clock: testClock(5 * DAY) });

@@ -1,6 +1,6 @@
 import { createLocalSources } from '@/api/local/localSources';
 import { HOUR, MINUTE, SECOND } from '@/config/constants';
-import { systemClock } from '@/services/clock';
+import { systemClock } from '@/services/phone/clock';
 import { createProviderGate } from '@/services/sync/providerGate';
 import { tooManyRequests } from '../support/providerServer';
 import {
@@ -134,7 +134,7 @@ test('4 requests go side by side, and 1 after a 429, whose tries are counted afr
   expect(new Set(together.slice(4))).toEqual(new Set([1]));
 });
 
-test('S14: a long Retry-After ends the sync at once, and is kept for the next, in a new process too', async () => {
+test('a long Retry-After ends the sync at once, and is kept for the next, in a new process too', async () => {
   const file = { name: 'limited.sqlite', location: world.folder };
   const owner = await fiveCars({ file });
   world.providers.intercept = () => tooManyRequests(3600);

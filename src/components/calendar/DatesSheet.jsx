@@ -6,7 +6,7 @@ import { GUTTER } from '@/config/theme';
 import useFirstDay from '@/hooks/view/useFirstDay';
 import useToday from '@/hooks/view/useToday';
 import { useVehicleChoice } from '@/hooks/view/useView';
-import { dayRange } from '@/utils/format';
+import { dayRange } from '@/utils/wording/format';
 import MonthGrid from './MonthGrid';
 import { namedDates } from './namedDates';
 

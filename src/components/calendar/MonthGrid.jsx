@@ -10,7 +10,7 @@ import Stepper from '@/components/common/Stepper';
 import Touchable from '@/components/common/Touchable';
 import { CORNER, GUTTER, TOUCH_TARGET } from '@/config/theme';
 import { addDays, monthOf } from '@/engine/calendar';
-import { monthName, weekdayDate } from '@/utils/format';
+import { monthName, weekdayDate } from '@/utils/wording/format';
 import { nearestMonth } from './nearestMonth';
 
 const WEEKDAYS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];

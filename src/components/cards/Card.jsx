@@ -1,22 +1,21 @@
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from 'react-native-paper';
+import { Card as PaperCard, useTheme } from 'react-native-paper';
 import { CORNER } from '@/config/theme';
 
-export default function Card({ style, children }) {
+export default function Card({ style, contentStyle, children }) {
   const { colors } = useTheme();
   return (
-    <View
-      style={[
-        styles.card,
-        { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
-        style,
-      ]}
+    <PaperCard
+      mode="outlined"
+      style={[styles.card, { borderColor: colors.outlineVariant }, style]}
+      contentStyle={styles.content}
     >
-      {children}
-    </View>
+      <View style={[styles.content, contentStyle]}>{children}</View>
+    </PaperCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: CORNER, borderWidth: 1 },
+  card: { borderRadius: CORNER },
+  content: { flexGrow: 1, borderRadius: CORNER, overflow: 'hidden' },
 });

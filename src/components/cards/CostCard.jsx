@@ -4,14 +4,14 @@ import { Icon, Text, useTheme } from 'react-native-paper';
 import Touchable from '@/components/common/Touchable';
 import { CORNER, GUTTER, TOUCH_TARGET } from '@/config/theme';
 import { useUnits } from '@/hooks/storage/useOverview';
-import { coverageNote } from '@/utils/coverageNote';
+import { coverageNote } from '@/utils/wording/shortfalls';
 import {
   costPerDistance,
   dateRange,
   distance,
   dollars,
   periodTitle,
-} from '@/utils/format';
+} from '@/utils/wording/format';
 
 export default function CostCard({ report }) {
   const { colors } = useTheme();

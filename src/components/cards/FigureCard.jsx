@@ -32,7 +32,7 @@ export default function FigureCard({ icon, label, value, note, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, flexShrink: 1, overflow: 'hidden' },
+  card: { flexGrow: 1, flexShrink: 1 },
   content: { flexGrow: 1, padding: GUTTER, gap: 2 },
   label: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   shrinks: { flexShrink: 1 },

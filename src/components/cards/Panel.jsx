@@ -6,7 +6,7 @@ import Card from './Card';
 /** A card with an optional heading. `flush` is for rows that bring their own padding. */
 export default function Panel({ title, flush = false, children }) {
   return (
-    <Card style={flush ? styles.flush : styles.padded}>
+    <Card contentStyle={flush ? styles.flush : styles.padded}>
       {title && <Heading style={flush && styles.flushTitle}>{title}</Heading>}
       {children}
     </Card>

@@ -5,7 +5,12 @@ import Caption from '@/components/common/Caption';
 import Dollars from '@/components/common/Dollars';
 import FailSafe from '@/components/common/FailSafe';
 import Stepper from '@/components/common/Stepper';
-import { dollars, monthName, monthTitle, shortMonth } from '@/utils/format';
+import {
+  dollars,
+  monthName,
+  monthTitle,
+  shortMonth,
+} from '@/utils/wording/format';
 import ChartCanvas from './ChartCanvas';
 import { AXIS_WIDTH, chartGeometry, PLOT_HEIGHT } from './chartGeometry';
 

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Button } from 'react-native-paper';
 import { CORNER, TOUCH_TARGET } from '@/config/theme';
-import singleTap from '@/utils/singleTap';
+import singleTap from './singleTap';
 
 export default function ActionButton({
   mode = 'contained',

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Dialog, Portal, Text, useTheme } from 'react-native-paper';
 import useAction from '@/hooks/common/useAction';
-import singleTap from '@/utils/singleTap';
+import singleTap from './singleTap';
 import ActionButton from './ActionButton';
 import FailureText from './FailureText';
 

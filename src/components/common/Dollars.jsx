@@ -1,5 +1,5 @@
 import { Text, useTheme } from 'react-native-paper';
-import { dollars } from '@/utils/format';
+import { dollars } from '@/utils/wording/format';
 
 /** An amount: red and signed when negative, and a dash when there is none. */
 export default function Dollars({ cents, variant = 'titleSmall', style }) {

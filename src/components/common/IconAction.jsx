@@ -1,7 +1,7 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
-import { Icon, useTheme } from 'react-native-paper';
+import { StyleSheet } from 'react-native';
+import { IconButton } from 'react-native-paper';
 import { TOUCH_TARGET } from '@/config/theme';
-import Touchable from './Touchable';
+import singleTap from './singleTap';
 
 /** A round button. With `repeats`, quick taps in a run all count. With no `onPress` it is disabled. */
 export default function IconAction({
@@ -12,21 +12,15 @@ export default function IconAction({
   onPress,
   style,
 }) {
-  const { colors } = useTheme();
-  const color = onPress ? colors.onSurfaceVariant : colors.onSurfaceDisabled;
   return (
-    <Touchable
+    <IconButton
+      icon={icon}
       accessibilityLabel={label}
-      repeatsAs={repeats && label}
-      onPress={onPress}
+      loading={loading}
+      disabled={!onPress}
+      onPress={singleTap(onPress, repeats && label)}
       style={[styles.button, style]}
-    >
-      {loading ? (
-        <ActivityIndicator color={color} />
-      ) : (
-        <Icon source={icon} size={24} color={color} />
-      )}
-    </Touchable>
+    />
   );
 }
 
@@ -35,7 +29,6 @@ const styles = StyleSheet.create({
     width: TOUCH_TARGET,
     height: TOUCH_TARGET,
     borderRadius: TOUCH_TARGET / 2,
-    alignItems: 'center',
-    justifyContent: 'center',
+    margin: 0,
   },
 });

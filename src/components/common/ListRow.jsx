@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, useTheme } from 'react-native-paper';
 import { CORNER, GAP, GUTTER } from '@/config/theme';
-import { unbroken } from '@/utils/format';
+import { unbroken } from '@/utils/wording/format';
 import Caption from './Caption';
 import Touchable from './Touchable';
 

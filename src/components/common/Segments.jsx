@@ -1,65 +1,35 @@
-import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Text, useTheme } from 'react-native-paper';
-import { CORNER, TOUCH_TARGET } from '@/config/theme';
-import Touchable from './Touchable';
+import { StyleSheet } from 'react-native';
+import { SegmentedButtons } from 'react-native-paper';
+import { TOUCH_TARGET } from '@/config/theme';
+import singleTap from './singleTap';
 
-const Segment = memo(({ value, label, isFirst, isChosen, onChoose }) => {
-  const { colors } = useTheme();
-  return (
-    <Touchable
-      accessibilityLabel={label}
-      aria-selected={isChosen}
-      onPress={() => onChoose(value)}
-      style={[
-        styles.segment,
-        !isFirst && [styles.divided, { borderColor: colors.outline }],
-        isChosen && { backgroundColor: colors.primaryContainer },
-      ]}
-    >
-      <Text
-        variant="labelLarge"
-        maxFontSizeMultiplier={1.15}
-        style={isChosen && { color: colors.onPrimaryContainer }}
-      >
-        {label}
-      </Text>
-    </Touchable>
-  );
-});
+// Only a button's own `onPress` is handed the touch, which tells a double tap.
+const handledByEachButton = () => {};
 
-/** `choices` are `[value, label]`. Paper's SegmentedButtons copy the whole theme at each press. */
+/** `choices` are `[value, label]`. */
 export default function Segments({ choices, chosen, onChoose, style }) {
-  const { colors } = useTheme();
+  const buttons = choices.map(([value, label]) => ({
+    value,
+    label,
+    accessibilityLabel: label,
+    labelMaxFontSizeMultiplier: 1.15,
+    labelStyle: styles.label,
+    // A longer label gets more room, so that all fit beside two buttons at 320 pt.
+    style: [styles.segment, { flex: Math.sqrt(label.length) }],
+    onPress: singleTap(() => onChoose(value)),
+  }));
   return (
-    <View style={[styles.row, { borderColor: colors.outline }, style]}>
-      {choices.map(([value, label], index) => (
-        <Segment
-          key={value}
-          value={value}
-          label={label}
-          isFirst={index === 0}
-          isChosen={value === chosen}
-          onChoose={onChoose}
-        />
-      ))}
-    </View>
+    <SegmentedButtons
+      value={chosen}
+      buttons={buttons}
+      onValueChange={handledByEachButton}
+      style={style}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    borderWidth: 1,
-    borderRadius: 2 * CORNER,
-    overflow: 'hidden',
-  },
-  segment: {
-    flexGrow: 1,
-    minWidth: TOUCH_TARGET,
-    minHeight: TOUCH_TARGET,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  divided: { borderLeftWidth: 1 },
+  segment: { minWidth: TOUCH_TARGET },
+  // The padding brings a segment up to a 44 pt target.
+  label: { paddingVertical: 3, marginHorizontal: -12, maxWidth: 200 },
 });

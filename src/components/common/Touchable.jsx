@@ -1,6 +1,6 @@
 import { Pressable } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import singleTap from '@/utils/singleTap';
+import singleTap from './singleTap';
 
 /** Whatever can be tapped and is not a button of Paper's. It is tinted while pressed. */
 export default function Touchable({

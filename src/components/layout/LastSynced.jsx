@@ -7,7 +7,7 @@ import { dayOf } from '@/engine/calendar';
 import useServices from '@/hooks/common/useServices';
 import { useSyncNow, useSyncStatus } from '@/hooks/sync/useSync';
 import { useVehicleChoice } from '@/hooks/view/useView';
-import { date, shortDateTime } from '@/utils/format';
+import { date, shortDateTime } from '@/utils/wording/format';
 
 const yearOf = instant => dayOf(instant).slice(0, 4);
 

@@ -4,7 +4,7 @@ import EmptyState from '@/components/common/EmptyState';
 import Spinner from '@/components/common/Spinner';
 import { GUTTER } from '@/config/theme';
 import { useSyncStatus } from '@/hooks/sync/useSync';
-import { date } from '@/utils/format';
+import { date } from '@/utils/wording/format';
 
 const PULL = 'Pull down to sync.';
 

@@ -6,7 +6,7 @@ import IconAction from '@/components/common/IconAction';
 import Segments from '@/components/common/Segments';
 import { PERIODS } from '@/config/constants';
 import { usePeriodChoice } from '@/hooks/view/useView';
-import { dayRange } from '@/utils/format';
+import { dayRange } from '@/utils/wording/format';
 
 const CHOICES = Object.entries(PERIODS).map(([key, { label }]) => [key, label]);
 

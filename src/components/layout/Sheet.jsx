@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Heading from '@/components/common/Heading';
 import IconAction from '@/components/common/IconAction';
 import { GUTTER } from '@/config/theme';
-import singleTap from '@/utils/singleTap';
+import singleTap from '@/components/common/singleTap';
 import ScrollingColumn from './ScrollingColumn';
 
 /** Open for as long as it is drawn. With `hasForm`, a stray tap outside does not lose what was typed. */

@@ -5,7 +5,7 @@ import Caption from '@/components/common/Caption';
 import Touchable from '@/components/common/Touchable';
 import { CORNER, TOUCH_TARGET } from '@/config/theme';
 import { useVehicleChoice } from '@/hooks/view/useView';
-import { distinctNames } from '@/utils/vehicleNames';
+import { distinctNames } from '@/utils/wording/vehicleNames';
 
 export default function VehicleSwitch() {
   const { colors } = useTheme();

@@ -49,7 +49,7 @@ export function sessionCost(session, pin, pricing) {
     return { origin: 'source', cents: toCents(session.sourceCost) };
   }
   const addedKwh = Math.max(session.energyAddedKwh, 0);
-  return pricing.fastShares && (session.isSupercharger || session.isFastCharger)
+  return pricing.fastShares && session.isFastCharger
     ? {
         ...metered('estimated', addedKwh, pricing.fastShares),
         isFastPrice: true,

@@ -6,7 +6,7 @@ import { stateAt } from './states';
  * The regions that price one vehicle's drives, in order. A drive takes the
  * first region that ends after it starts, and the last one never ends.
  *
- * @typedef {{ regions: string[], ends: number[] }} Route
+ * @typedef {{ regions: string[], ends: number[] }} Itinerary
  */
 
 const REGIONS_BY_STATE = new Map(
@@ -26,22 +26,22 @@ const coarse = degrees => Math.round(degrees * 1000) / 1000;
 
 /**
  * Of sessions given as [startedAt, lat, lon], oldest first: how many are in the
- * US and abroad, and the `arrivals`, a flat list of the start and region of the
+ * US and abroad, and the `crossings`, a flat list of the start and region of the
  * first one in the US and of each that changes the region.
  */
 export function locateSessions(sessions) {
   const known = new Map();
-  const located = { arrivals: [], inUs: 0, abroad: 0 };
+  const located = { crossings: [], inUs: 0, abroad: 0 };
   for (const [startedAt, exactLat, exactLon] of sessions) {
     const [lat, lon] = [coarse(exactLat), coarse(exactLon)];
-    const spot = `${lat},${lon}`;
-    if (!known.has(spot)) {
-      known.set(spot, regionAt({ lat, lon }));
+    const position = `${lat},${lon}`;
+    if (!known.has(position)) {
+      known.set(position, regionAt({ lat, lon }));
     }
-    const region = known.get(spot);
+    const region = known.get(position);
     located[region === null ? 'abroad' : 'inUs']++;
-    if (region !== null && region !== located.arrivals.at(-1)) {
-      located.arrivals.push(startedAt, region);
+    if (region !== null && region !== located.crossings.at(-1)) {
+      located.crossings.push(startedAt, region);
     }
   }
   return located;
@@ -49,21 +49,21 @@ export function locateSessions(sessions) {
 
 export const stayingIn = region => ({ regions: [region], ends: [Infinity] });
 
-/** The Route through `arrivals`. One at the very instant of a drive is not before it. */
-export function routeThrough(arrivals) {
-  let current = arrivals[1] ?? US_AVERAGE;
+/** The Itinerary through `crossings`. One at the very instant of a drive is not before it. */
+export function itineraryThrough(crossings) {
+  let current = crossings[1] ?? US_AVERAGE;
   const regions = [current];
   const ends = [];
-  for (let index = 2; index < arrivals.length; index += 2) {
-    if (arrivals[index + 1] !== current) {
-      current = arrivals[index + 1];
+  for (let index = 2; index < crossings.length; index += 2) {
+    if (crossings[index + 1] !== current) {
+      current = crossings[index + 1];
       regions.push(current);
-      ends.push(arrivals[index] + 1);
+      ends.push(crossings[index] + 1);
     }
   }
   ends.push(Infinity);
   return { regions, ends };
 }
 
-export const regionOnRoute = ({ regions, ends }, instant) =>
+export const regionAtTime = ({ regions, ends }, instant) =>
   regions[bisectRight(ends, instant)];

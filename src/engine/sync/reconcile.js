@@ -27,7 +27,7 @@ export const widenHeld = (held, reply) => ({
 });
 
 /**
- * Holds a window's whole reply against the stored records in or from it. One
+ * Holds a chunk's whole reply against the stored records in or from it. One
  * that came back unfinished or malformed stays as it is stored.
  *
  * - `absences`: stored records, each with an `absence` that it did not have.
@@ -36,7 +36,7 @@ export const widenHeld = (held, reply) => ({
  * - `moves`: those of them whose times changed, with the `others` that now
  *   cover time which they have given up.
  */
-export function reconcile({ stored, reply, window }) {
+export function reconcile({ stored, reply, chunk }) {
   const unmatched = new Map(stored.map(record => [record.id, record]));
   const added = [];
   const kept = [];
@@ -57,8 +57,8 @@ export function reconcile({ stored, reply, window }) {
     if (reply.withheldIds.has(id) || malformedStarts.has(startedAt)) {
       return absence === ABSENCE.missing ? ABSENCE.none : absence;
     }
-    // Which end of a record Tessie holds against the window is not known.
-    if (startedAt <= window.from || endedAt >= window.to || !reply.count) {
+    // Which end of a record Tessie holds against the chunk is not known.
+    if (startedAt <= chunk.from || endedAt >= chunk.to || !reply.count) {
       return absence;
     }
     return overlapping(record).length > 0

@@ -1,13 +1,13 @@
 import { DAY, SECOND } from '@/config/constants';
 import {
   FIRST_MODEL_S,
-  FIRST_WINDOW,
-  LONGEST_WINDOW,
+  FIRST_CHUNK,
+  LONGEST_CHUNK,
   MAX_RECORD_LIMIT,
   RECORD_LIMIT,
-  SHORTEST_WINDOW,
-  TARGET_WINDOW_RECORDS,
-  WINDOW_OVERLAP,
+  SHORTEST_CHUNK,
+  TARGET_CHUNK_RECORDS,
+  CHUNK_OVERLAP,
 } from '@/config/syncLimits';
 import { united, without } from './stretches';
 
@@ -15,9 +15,9 @@ const QUICK_GROWTH = 3;
 const WARY_GROWTH = 1.25;
 
 // Only the longest replies need a check for a cap, so one walk makes its early ones longer.
-const EARLY_TARGET = 1.1 * TARGET_WINDOW_RECORDS;
+const EARLY_TARGET = 1.1 * TARGET_CHUNK_RECORDS;
 
-// How much to pass over after each failure of a shortest window in a row. One
+// How much to pass over after each failure of a shortest chunk in a row. One
 // bad day fails three of them. After the last, the rest of the range is left.
 const SKIPS = [0, 0, 0, 32 * DAY, 256 * DAY];
 
@@ -26,8 +26,8 @@ export const expectedStart = modelYear =>
   modelYear === null ? FIRST_MODEL_S : Date.UTC(modelYear - 1, 6, 1);
 
 /**
- * Cuts the `wanted` ranges of one vehicle into windows, newest first, and
- * learns from how each batch went. A window is `{ from, to, limit }` to ask
+ * Cuts the `wanted` ranges of one vehicle into chunks, newest first, and
+ * learns from how each batch went. A chunk is `{ from, to, limit }` to ask
  * for, and the `stretch` that a whole reply proves to have been read. It is
  * wider than that stretch, since Tessie may test either end of a record.
  */
@@ -35,7 +35,7 @@ export function createWalk({
   wanted,
   now,
   historyStart,
-  firstLength = FIRST_WINDOW,
+  firstLength = FIRST_CHUNK,
   leadWith = null,
   aimsHigh = false,
 }) {
@@ -46,7 +46,7 @@ export function createWalk({
   let batches = 0;
   let isFailing = false;
   let holesInARow = 0;
-  // Once records thin out, a window that reaches past the first of these asks
+  // Once records thin out, a chunk that reaches past the first of these asks
   // for all the rest. Each time that fails, one is dropped.
   let restBefore = [...new Set([historyStart, FIRST_MODEL_S])];
   let isQuiet = true;
@@ -54,7 +54,7 @@ export function createWalk({
   let hasAskedForEverything = false;
 
   function take(range) {
-    const to = Math.min(range.to + WINDOW_OVERLAP, now);
+    const to = Math.min(range.to + CHUNK_OVERLAP, now);
     const reach = to - length + SECOND;
     const takesTheRest =
       asksForEverything ||
@@ -66,7 +66,7 @@ export function createWalk({
     };
     // The bounds may be exclusive.
     const from = Math.max(0, start - SECOND);
-    const isShortest = to - from <= SHORTEST_WINDOW;
+    const isShortest = to - from <= SHORTEST_CHUNK;
     const isLast = isShortest || asksForEverything;
     pending = without(pending, [stretch]);
     asksForEverything = false;
@@ -99,7 +99,7 @@ export function createWalk({
   function retryShorter({ from, to, stretch, takesTheRest }) {
     pending = united(pending, [stretch]);
     length = Math.max(
-      SHORTEST_WINDOW,
+      SHORTEST_CHUNK,
       Math.min(length, Math.floor((to - from) / 2)),
     );
     growth = WARY_GROWTH;
@@ -109,14 +109,14 @@ export function createWalk({
   // Growth is bounded, since a quiet stretch may be a gap in a busy history.
   function lengthToFit(read) {
     const target =
-      aimsHigh && batches === 1 ? EARLY_TARGET : TARGET_WINDOW_RECORDS;
+      aimsHigh && batches === 1 ? EARLY_TARGET : TARGET_CHUNK_RECORDS;
     const fitting = read.map(
-      ({ window, records }) =>
-        ((window.to - window.from) * target) / Math.max(records, 1),
+      ({ chunk, records }) =>
+        ((chunk.to - chunk.from) * target) / Math.max(records, 1),
     );
     return Math.max(
-      SHORTEST_WINDOW,
-      Math.floor(Math.min(...fitting, growth * length, LONGEST_WINDOW)),
+      SHORTEST_CHUNK,
+      Math.floor(Math.min(...fitting, growth * length, LONGEST_CHUNK)),
     );
   }
 
@@ -125,7 +125,7 @@ export function createWalk({
     planned: () => planned,
     isFailing: () => isFailing,
 
-    /** Two windows side by side, once one has shown how long they can be. */
+    /** Two chunks side by side, once one has shown how long they can be. */
     nextBatch() {
       const isFirst = batches++ === 0;
       const batch = isFirst && leadWith ? [take(leadWith)] : [];
@@ -136,18 +136,18 @@ export function createWalk({
       return batch;
     },
 
-    /** `read` holds `{ window, records }`; `failed` the windows that may be too long. */
+    /** `read` holds `{ chunk, records }`; `failed` the chunks that may be too long. */
     learn(read, failed) {
       isFailing = failed.length > 0;
       if (read.length > 0) {
         holesInARow = 0;
-        isQuiet = read.at(-1).records < TARGET_WINDOW_RECORDS / 2;
+        isQuiet = read.at(-1).records < TARGET_CHUNK_RECORDS / 2;
       }
       if (read.length > 0 && !isFailing) {
         length = lengthToFit(read);
       }
-      failed.forEach(window =>
-        window.isShortest ? leaveHole(window) : retryShorter(window),
+      failed.forEach(chunk =>
+        chunk.isShortest ? leaveHole(chunk) : retryShorter(chunk),
       );
     },
 

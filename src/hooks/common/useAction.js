@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { asFailure } from '@/utils/failures';
+import { asFailure } from '@/utils/wording/failures';
 
 /** `perform(work)` runs something that can fail, and keeps its message for the screen. */
 export default function useAction() {

@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { useStore } from 'react-redux';
-import { asFailure } from '@/utils/failures';
+import { asFailure } from '@/utils/wording/failures';
 import useServices from './useServices';
 
 /**

@@ -2,8 +2,8 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import useServices from '@/hooks/common/useServices';
 import { useSyncStatus } from '@/hooks/sync/useSync';
-import { asFailure } from '@/utils/failures';
-import { counted } from '@/utils/format';
+import { asFailure } from '@/utils/wording/failures';
+import { counted } from '@/utils/wording/format';
 
 const NO_MISSES = {};
 const NO_PATH = { kind: 'no-path' };

@@ -1,5 +1,5 @@
 import { useSyncStatus } from '@/hooks/sync/useSync';
-import { date } from '@/utils/format';
+import { date } from '@/utils/wording/format';
 
 /** Why a list may lack something, or null if all its days have been read. */
 export default function useUnreadNote({ complete, throughDay }) {

@@ -1,6 +1,6 @@
 import useStoredData from '@/hooks/common/useStoredData';
 import { useVehicleChoice } from '@/hooks/view/useView';
-import { regionNames } from '@/utils/savingsWords';
+import { regionNames } from '@/utils/wording/savings';
 
 // A report names its own period, so the last one stays up while another is read.
 export const useSavings = (vin, period) =>

@@ -7,7 +7,7 @@ import {
   useSettings,
 } from '@/hooks/storage/useOverview';
 import { useVehicleChoice } from '@/hooks/view/useView';
-import { counted, dateTime, monthName, time } from '@/utils/format';
+import { counted, dateTime, monthName, time } from '@/utils/wording/format';
 import { useRetryActions, useSyncStatus } from './useSync';
 
 const limiting = (provider, until) => ({

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import useServices from '@/hooks/common/useServices';
-import { asFailure } from '@/utils/failures';
+import { asFailure } from '@/utils/wording/failures';
 
 /** Finishes an unsettled tip at launch and on each return: Google refunds it after three days. */
 export default function useTipSettling() {

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import useServices from '@/hooks/common/useServices';
-import { asFailure } from '@/utils/failures';
+import { asFailure } from '@/utils/wording/failures';
 
 /** A read for WhenRead. It asks the store, so it does not follow the database's writes. */
 export function useTipOffer() {

@@ -8,7 +8,7 @@ import { GUTTER } from '@/config/theme';
 import useRestore from '@/hooks/backup/useRestore';
 import useTransfers from '@/hooks/backup/useTransfers';
 import { useSettings } from '@/hooks/storage/useOverview';
-import { dateTime } from '@/utils/format';
+import { dateTime } from '@/utils/wording/format';
 import RestoreSheet from './RestoreSheet';
 
 const lastSaved = at => (at ? `Last saved ${dateTime(at)}` : 'None saved yet');

@@ -2,7 +2,7 @@ import ConfirmDialog from '@/components/common/ConfirmDialog';
 import IconAction from '@/components/common/IconAction';
 import useExport from '@/hooks/backup/useExport';
 import { usePeriodChoice, useVehicleChoice } from '@/hooks/view/useView';
-import { date } from '@/utils/format';
+import { date } from '@/utils/wording/format';
 
 /** Exports the shown vehicle and period. `kind` is charges or drives. */
 export default function ExportButton({ kind, isOffered }) {

@@ -4,7 +4,7 @@ import Caption from '@/components/common/Caption';
 import FormButtons from '@/components/common/FormButtons';
 import Heading from '@/components/common/Heading';
 import Sheet from '@/components/layout/Sheet';
-import { counted, date, dateTime } from '@/utils/format';
+import { counted, date, dateTime } from '@/utils/wording/format';
 
 const EDIT_NOUNS = {
   overrides: 'typed cost',

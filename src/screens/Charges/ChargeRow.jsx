@@ -6,7 +6,7 @@ import {
   dollars,
   duration,
   energy,
-} from '@/utils/format';
+} from '@/utils/wording/format';
 
 export default function ChargeRow({
   session,

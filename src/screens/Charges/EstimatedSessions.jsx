@@ -5,7 +5,7 @@ import Notice from '@/components/common/Notice';
 import Sheet from '@/components/layout/Sheet';
 import { GUTTER } from '@/config/theme';
 import { useNextEstimated } from '@/hooks/charges/useCharges';
-import { dayTime, energy } from '@/utils/format';
+import { dayTime, energy } from '@/utils/wording/format';
 import OverrideForm from './OverrideForm';
 import SessionList from './SessionList';
 

@@ -1,6 +1,6 @@
 import FactLine from '@/components/common/FactLine';
-import { coverageNote } from '@/utils/coverageNote';
-import { counted, dollars, energy, monthTitle } from '@/utils/format';
+import { coverageNote } from '@/utils/wording/shortfalls';
+import { counted, dollars, energy, monthTitle } from '@/utils/wording/format';
 
 function allVehiclesLine(all) {
   const line = `All vehicles: ${energy(all.kwh)} · ${dollars(all.cents)}`;

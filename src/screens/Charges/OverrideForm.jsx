@@ -2,8 +2,8 @@ import FormButtons from '@/components/common/FormButtons';
 import FormField from '@/components/common/FormField';
 import { useCostEdits } from '@/hooks/charges/useCharges';
 import useSchemaForm from '@/hooks/common/useSchemaForm';
-import { dollars } from '@/utils/format';
-import { overrideSchema } from '@/utils/schemas';
+import { dollars } from '@/utils/wording/format';
+import { overrideSchema } from '@/utils/input/schemas';
 
 export default function OverrideForm({ session, onDone, labels }) {
   const { setOverride } = useCostEdits();

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import Caption from '@/components/common/Caption';
 import { COST_ORIGINS } from '@/config/wording';
-import * as show from '@/utils/format';
+import * as show from '@/utils/wording/format';
 
 function rateWorking({ kwh, shares }, session) {
   const whole = sum(shares, share => share.weight);

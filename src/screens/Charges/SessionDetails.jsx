@@ -8,7 +8,7 @@ import { hasPosition } from '@/engine/cost/places';
 import { useCostEdits } from '@/hooks/charges/useCharges';
 import useAction from '@/hooks/common/useAction';
 import LeaveOutButton from '@/screens/Counting/LeaveOutButton';
-import * as show from '@/utils/format';
+import * as show from '@/utils/wording/format';
 import SessionCost from './SessionCost';
 
 const overridesBefore = reviews =>

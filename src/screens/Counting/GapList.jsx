@@ -2,7 +2,7 @@ import Heading from '@/components/common/Heading';
 import GroupedList from '@/components/layout/GroupedList';
 import { useGapPages } from '@/hooks/counting/useCounting';
 import { useUnits } from '@/hooks/storage/useOverview';
-import { dateTime, monthName } from '@/utils/format';
+import { dateTime, monthName } from '@/utils/wording/format';
 import CountingRow from './CountingRow';
 import { gapWords } from './wording';
 

@@ -7,7 +7,7 @@ import StackPage from '@/components/layout/StackPage';
 import { GAP, GUTTER } from '@/config/theme';
 import { useShortfalls } from '@/hooks/counting/useCounting';
 import { usePeriodChoice, useVehicleChoice } from '@/hooks/view/useView';
-import { counted, periodTitle } from '@/utils/format';
+import { counted, periodTitle } from '@/utils/wording/format';
 import GapList from './GapList';
 import LeftOutList from './LeftOutList';
 

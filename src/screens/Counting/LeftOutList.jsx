@@ -9,7 +9,7 @@ import {
   useLeftOutPages,
 } from '@/hooks/counting/useCounting';
 import { useUnits } from '@/hooks/storage/useOverview';
-import { duration, time, weekdayDate } from '@/utils/format';
+import { duration, time, weekdayDate } from '@/utils/wording/format';
 import CountingRow from './CountingRow';
 import { REASON_WORDS, recordName } from './wording';
 

@@ -1,5 +1,5 @@
 import { REASON } from '@/config/counting';
-import * as show from '@/utils/format';
+import * as show from '@/utils/wording/format';
 
 export const KIND_ICONS = { drive: 'steering', session: 'power-plug-outline' };
 

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import Notice from '@/components/common/Notice';
 import useAction from '@/hooks/common/useAction';
 import useSettingsEdits from '@/hooks/settings/useSettingsEdits';
-import { counted, dollars } from '@/utils/format';
+import { counted, dollars } from '@/utils/wording/format';
 
 const QUESTIONS = {
   place: ({ name }) => `What do you pay at ${name}?`,

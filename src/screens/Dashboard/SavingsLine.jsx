@@ -7,7 +7,7 @@ import Dollars from '@/components/common/Dollars';
 import Touchable from '@/components/common/Touchable';
 import { GAP, GUTTER } from '@/config/theme';
 import { useUnits } from '@/hooks/storage/useOverview';
-import { quotedCar, savingsNotes } from '@/utils/savingsWords';
+import { quotedCar, savingsNotes } from '@/utils/wording/savings';
 
 export default function SavingsLine({ report }) {
   const { colors } = useTheme();

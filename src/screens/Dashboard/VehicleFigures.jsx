@@ -4,7 +4,7 @@ import FigureCard from '@/components/cards/FigureCard';
 import { GAP } from '@/config/theme';
 import { MEANINGFUL_MILES } from '@/engine/efficiency';
 import { useUnits } from '@/hooks/storage/useOverview';
-import { coverageNote } from '@/utils/coverageNote';
+import { coverageNote } from '@/utils/wording/shortfalls';
 import {
   distance,
   efficiency,
@@ -12,7 +12,7 @@ import {
   percent,
   shortDistance,
   wholeDistance,
-} from '@/utils/format';
+} from '@/utils/wording/format';
 
 const HEALTH_NOTES = { source: 'from Tessie', tracked: 'since tracking began' };
 

@@ -4,7 +4,7 @@ import GroupedList from '@/components/layout/GroupedList';
 import { dayOf } from '@/engine/calendar';
 import useDrivePages from '@/hooks/drives/useDrivePages';
 import { usePeriodChoice, useVehicleChoice } from '@/hooks/view/useView';
-import { weekdayDate } from '@/utils/format';
+import { weekdayDate } from '@/utils/wording/format';
 import DriveRow from './DriveRow';
 
 export default function DriveList() {

@@ -8,7 +8,7 @@ import {
   energy,
   shortDistance,
   time,
-} from '@/utils/format';
+} from '@/utils/wording/format';
 
 const ROUNDS_TO_NOTHING_MI = 0.05;
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import DaySheet from '@/components/calendar/DaySheet';
-import { date } from '@/utils/format';
+import { date } from '@/utils/wording/format';
 import Toggles from './Toggles';
 
 export default function FirstDayField({ form, today }) {

@@ -3,7 +3,7 @@ import FormField from '@/components/common/FormField';
 import Sheet from '@/components/layout/Sheet';
 import { useCostEdits } from '@/hooks/charges/useCharges';
 import useSchemaForm from '@/hooks/common/useSchemaForm';
-import { placeNameSchema } from '@/utils/schemas';
+import { placeNameSchema } from '@/utils/input/schemas';
 
 export default function NameSheet({ place, onClose }) {
   const { rename } = useCostEdits();

@@ -10,9 +10,9 @@ import { GUTTER } from '@/config/theme';
 import { totalOf } from '@/engine/cost/totals';
 import { usePlaceList } from '@/hooks/charges/usePlaces';
 import { usePullToRefresh } from '@/hooks/sync/useSync';
-import { coverageNote } from '@/utils/coverageNote';
-import { counted, dollars, energy } from '@/utils/format';
-import { averageKwhPrice } from '@/utils/rateFormat';
+import { coverageNote } from '@/utils/wording/shortfalls';
+import { counted, dollars, energy } from '@/utils/wording/format';
+import { averageKwhPrice } from '@/utils/wording/rates';
 
 /** Several Superchargers are one row, in its place by their total, with them beneath when open. */
 function rowsOf(places, isOpen) {

@@ -15,7 +15,7 @@ import { usePlace } from '@/hooks/charges/usePlaces';
 import { usePeriodChoice, useVehicleChoice } from '@/hooks/view/useView';
 import ChargeRow from '@/screens/Charges/ChargeRow';
 import SessionSheet from '@/screens/Charges/SessionSheet';
-import { monthName } from '@/utils/format';
+import { monthName } from '@/utils/wording/format';
 import NameSheet from './NameSheet';
 import PlaceSummary from './PlaceSummary';
 import RateSheet from './RateSheet';

@@ -8,7 +8,7 @@ import { GAP, GUTTER } from '@/config/theme';
 import { totalOf } from '@/engine/cost/totals';
 import { useMonthsAtPlace } from '@/hooks/charges/usePlaces';
 import MonthTotal from '@/screens/Charges/MonthTotal';
-import { counted } from '@/utils/format';
+import { counted } from '@/utils/wording/format';
 import RateList from './RateList';
 
 const MONTHS_AT_FIRST = 4;

@@ -14,8 +14,8 @@ import { GAP } from '@/config/theme';
 import { useCostEdits } from '@/hooks/charges/useCharges';
 import { usePlace, useRateEffect } from '@/hooks/charges/usePlaces';
 import useSchemaForm from '@/hooks/common/useSchemaForm';
-import { rateTitle, timeOfDay } from '@/utils/rateFormat';
-import { rateSchema } from '@/utils/rateSchema';
+import { rateTitle } from '@/utils/wording/rates';
+import { asTyped, rateSchema } from '@/utils/input/rateSchema';
 import { describeEffect, describeReplacedBills } from './effectWording';
 import FirstDayField from './FirstDayField';
 import RateList from './RateList';
@@ -28,17 +28,6 @@ const NEW_WINDOW = {
   days: 'all',
   months: ALL_MONTHS,
 };
-
-const asTyped = ({ usdPerKwh = '', firstDay, windows = [] }) => ({
-  usdPerKwh: String(usdPerKwh),
-  firstDay,
-  windows: windows.map(each => ({
-    ...each,
-    usdPerKwh: String(each.usdPerKwh),
-    fromMinute: timeOfDay(each.fromMinute),
-    toMinute: timeOfDay(each.toMinute),
-  })),
-});
 
 // A new price leaves the past alone, and most often keeps the plan's hours.
 const nextRateAt = ({ rates, today }) =>

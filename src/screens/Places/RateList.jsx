@@ -8,7 +8,7 @@ import IconAction from '@/components/common/IconAction';
 import { useCostEdits } from '@/hooks/charges/useCharges';
 import { useRemovalEffect } from '@/hooks/charges/usePlaces';
 import useAction from '@/hooks/common/useAction';
-import { rateDetail, rateStartOf, rateTitle } from '@/utils/rateFormat';
+import { rateDetail, rateStartOf, rateTitle } from '@/utils/wording/rates';
 import { describeEffect } from './effectWording';
 
 function RemovalDialog({ place, rate, onConfirm, onCancel }) {

@@ -10,8 +10,8 @@ import Heading from '@/components/common/Heading';
 import IconAction from '@/components/common/IconAction';
 import { ALL_MONTHS, WINDOW_DAYS } from '@/config/constants';
 import { GAP } from '@/config/theme';
-import { hoursOf, MONTH_NAMES } from '@/utils/rateFormat';
-import { readTypedTime } from '@/utils/typedTime';
+import { hoursOf, MONTH_NAMES } from '@/utils/wording/rates';
+import { readTypedTime } from '@/utils/input/typedTime';
 import Toggles from './Toggles';
 
 const MONTHS = ALL_MONTHS.map(month => [month, MONTH_NAMES[month - 1]]);

@@ -1,4 +1,4 @@
-import { counted, dollars } from '@/utils/format';
+import { counted, dollars } from '@/utils/wording/format';
 
 export const describeEffect = ({ sessions, beforeCents, afterCents }) =>
   sessions === 0

@@ -5,7 +5,7 @@ import ListRow from '@/components/common/ListRow';
 import { MAP_DAYS } from '@/config/constants';
 import { GUTTER } from '@/config/theme';
 import useUnreadNote from '@/hooks/routes/useUnreadNote';
-import { counted, date, dollars } from '@/utils/format';
+import { counted, date, dollars } from '@/utils/wording/format';
 
 /** The map's dots as a list, which works without the map. */
 export default function ChargingPlaces({ dots, onOpen, ...coverage }) {

@@ -15,7 +15,7 @@ import useUnreadNote from '@/hooks/routes/useUnreadNote';
 import { useUnits } from '@/hooks/storage/useOverview';
 import LeaveOutButton from '@/screens/Counting/LeaveOutButton';
 import DriveRow from '@/screens/Drives/DriveRow';
-import { counted, distance, weekdayDate } from '@/utils/format';
+import { counted, distance, weekdayDate } from '@/utils/wording/format';
 
 function DaysWithDrives({ vin, ...sheet }) {
   const { data: days, error } = useDaysWithDrives(vin);

@@ -6,7 +6,7 @@ import { GUTTER } from '@/config/theme';
 import { COST_ORIGINS } from '@/config/wording';
 import ChargeRow from '@/screens/Charges/ChargeRow';
 import SessionSheet from '@/screens/Charges/SessionSheet';
-import { counted, dollars } from '@/utils/format';
+import { counted, dollars } from '@/utils/wording/format';
 
 export default function DotSheet({
   dot: { sessions, totalCents, placeNames },

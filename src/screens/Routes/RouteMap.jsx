@@ -7,7 +7,7 @@ import { Text, useTheme } from 'react-native-paper';
 import IconAction from '@/components/common/IconAction';
 import { SECOND } from '@/config/constants';
 import { TOUCH_TARGET } from '@/config/theme';
-import { counted } from '@/utils/format';
+import { counted } from '@/utils/wording/format';
 
 const LOWER_48 = [
   { lat: 28, lon: -118 },

@@ -10,7 +10,7 @@ import Sheet from '@/components/layout/Sheet';
 import { CAR_CATEGORIES } from '@/config/constants';
 import useSchemaForm from '@/hooks/common/useSchemaForm';
 import useComparisonEdits from '@/hooks/savings/useComparisonEdits';
-import { carSchema } from '@/utils/schemas';
+import { carSchema } from '@/utils/input/schemas';
 
 export default function CarSheet({ slot, car, onClose }) {
   const { colors } = useTheme();

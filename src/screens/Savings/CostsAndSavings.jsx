@@ -9,7 +9,7 @@ import WhenRead from '@/components/common/WhenRead';
 import RefreshingColumn from '@/components/layout/RefreshingColumn';
 import { useSavings } from '@/hooks/savings/useReports';
 import { usePeriodChoice, useVehicleChoice } from '@/hooks/view/useView';
-import { regionNames } from '@/utils/savingsWords';
+import { regionNames } from '@/utils/wording/savings';
 import SavingsCard from './SavingsCard';
 import SavingsTable from './SavingsTable';
 

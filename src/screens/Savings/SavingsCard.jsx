@@ -4,8 +4,8 @@ import { Icon, Text, useTheme } from 'react-native-paper';
 import Touchable from '@/components/common/Touchable';
 import { CORNER, GUTTER, TOUCH_TARGET } from '@/config/theme';
 import { useUnits } from '@/hooks/storage/useOverview';
-import { dateRange, dollars, periodTitle } from '@/utils/format';
-import { quotedCar, savingsNotes } from '@/utils/savingsWords';
+import { dateRange, dollars, periodTitle } from '@/utils/wording/format';
+import { quotedCar, savingsNotes } from '@/utils/wording/savings';
 import CarPicker from './CarPicker';
 
 // A loss is red, which cannot be read on green.

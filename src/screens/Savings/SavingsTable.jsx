@@ -9,7 +9,7 @@ import Touchable from '@/components/common/Touchable';
 import { COMPARISON_SLOTS } from '@/config/constants';
 import { GUTTER } from '@/config/theme';
 import { useUnits } from '@/hooks/storage/useOverview';
-import { costPerDistance, dollars } from '@/utils/format';
+import { costPerDistance, dollars } from '@/utils/wording/format';
 
 /** On a narrow screen or with large text, the figures drop below the name. */
 function Columns({ name, gas, savings }) {

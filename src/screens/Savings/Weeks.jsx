@@ -10,13 +10,13 @@ import { FUEL_REGIONS } from '@/config/fuelRegions';
 import { GAP, GUTTER } from '@/config/theme';
 import { useWorking } from '@/hooks/savings/useReports';
 import { usePeriodChoice, useVehicleChoice } from '@/hooks/view/useView';
-import { date } from '@/utils/format';
+import { date } from '@/utils/wording/format';
 import {
   exactMiles,
   exactPumpPrice,
   weeksForSpreadsheet,
   workingScope,
-} from '@/utils/savingsWords';
+} from '@/utils/wording/savings';
 
 const WeekRow = memo(({ week, region, miles, price }) => {
   const cells = {

@@ -10,14 +10,14 @@ import { BLOCKER_REASONS } from '@/config/wording';
 import { useWorking } from '@/hooks/savings/useReports';
 import { useSettings, useUnits } from '@/hooks/storage/useOverview';
 import { usePeriodChoice, useVehicleChoice } from '@/hooks/view/useView';
-import * as show from '@/utils/format';
+import * as show from '@/utils/wording/format';
 import {
   exactNumber,
   odometerCovered,
   regionNames,
   shortRangeNote,
   workingScope,
-} from '@/utils/savingsWords';
+} from '@/utils/wording/savings';
 
 const ORIGIN_LABELS = {
   override: 'Costs that you typed',

@@ -7,7 +7,7 @@ import StackPage from '@/components/layout/StackPage';
 import { useCostEdits } from '@/hooks/charges/useCharges';
 import useSchemaForm from '@/hooks/common/useSchemaForm';
 import { useSettings } from '@/hooks/storage/useOverview';
-import { priceSchema } from '@/utils/schemas';
+import { priceSchema } from '@/utils/input/schemas';
 
 const PRICES = {
   default: {

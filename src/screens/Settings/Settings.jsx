@@ -16,7 +16,7 @@ import { useIsSample } from '@/hooks/storage/useStorage';
 import { useVehicleChoice } from '@/hooks/view/useView';
 import BackupPanel from '@/screens/Backup/BackupPanel';
 import EraseDialog from '@/screens/Backup/EraseDialog';
-import { counted, kwhPrice } from '@/utils/format';
+import { counted, kwhPrice } from '@/utils/wording/format';
 import FuelRegionRow from './FuelRegionRow';
 import TipSheet from './TipSheet';
 

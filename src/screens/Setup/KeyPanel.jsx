@@ -11,8 +11,8 @@ import FormField from '@/components/common/FormField';
 import { KEY_NAMES, KEY_PAGES } from '@/config/providers';
 import useAction from '@/hooks/common/useAction';
 import { useHasKey } from '@/hooks/storage/useOverview';
-import { ExpectedError } from '@/utils/failures';
-import openPage from '@/utils/openPage';
+import { ExpectedError } from '@/utils/wording/failures';
+import openPage from './openPage';
 
 export default function KeyPanel({ form, name, explanation, onRemove }) {
   const { colors } = useTheme();

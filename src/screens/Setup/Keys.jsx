@@ -10,8 +10,8 @@ import { useHasKey, useIsSetUp } from '@/hooks/storage/useOverview';
 import { useWorkspaceActions } from '@/hooks/storage/useStorage';
 import useKeyEdits from '@/hooks/sync/useKeyEdits';
 import RestoreButton from '@/screens/Backup/RestoreButton';
-import { ExpectedError } from '@/utils/failures';
-import { keysSchema } from '@/utils/schemas';
+import { ExpectedError } from '@/utils/wording/failures';
+import { keysSchema } from '@/utils/input/schemas';
 import KeyPanel from './KeyPanel';
 
 const REFUSALS = {

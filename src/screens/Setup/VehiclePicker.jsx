@@ -12,8 +12,8 @@ import useAction from '@/hooks/common/useAction';
 import { useIsSetUp, useKnownVehicles } from '@/hooks/storage/useOverview';
 import { useSyncNow } from '@/hooks/sync/useSync';
 import useSelectVehicles from '@/hooks/vehicles/useSelectVehicles';
-import { ExpectedError } from '@/utils/failures';
-import { maskedVin } from '@/utils/format';
+import { ExpectedError } from '@/utils/wording/failures';
+import { maskedVin } from '@/utils/wording/format';
 
 const describe = ({ year, model, vin, inAccount }) =>
   [

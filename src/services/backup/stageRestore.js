@@ -4,7 +4,7 @@ import { importFile } from '@/db/backup/importFile';
 import { openDatabase } from '@/db/database';
 import { putSettings } from '@/db/settings';
 import { dropSyncNotes } from '@/db/syncProgress';
-import { planUpgrade } from '../upgrade';
+import { planUpgrade } from '../app/upgrade';
 import { readContents } from './contents';
 import { checkChoices, trialRun } from './trialRun';
 

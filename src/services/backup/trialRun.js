@@ -1,14 +1,10 @@
 import * as yup from 'yup';
-import {
-  ALL_MONTHS,
-  DEFAULT_SETTINGS,
-  MAX_RATE_WINDOWS,
-  WINDOW_DAYS,
-} from '@/config/constants';
+import { DEFAULT_SETTINGS } from '@/config/constants';
 import { readPins } from '@/db/places';
 import { readSettings } from '@/db/settings';
-import { settingsSchema } from '@/utils/schemas';
-import { createWorkspace } from '../workspace';
+import { checkStoredRate } from '@/utils/input/rateSchema';
+import { settingsSchema } from '@/utils/input/schemas';
+import { createWorkspace } from '../app/workspace';
 
 const instant = yup.number().min(-1e13).max(1e13).nullable();
 const price = yup.number().min(0).max(2);
@@ -22,35 +18,9 @@ const storedSettings = yup.object({
   tipUnsettledSince: instant,
 });
 
-const minute = yup
-  .number()
-  .integer()
-  .min(0)
-  .max(24 * 60)
-  .required();
-
-const storedWindows = yup
-  .array()
-  .max(MAX_RATE_WINDOWS)
-  .of(
-    yup
-      .object({
-        usdPerKwh: price.required(),
-        fromMinute: minute,
-        toMinute: minute,
-        days: yup.string().oneOf(Object.keys(WINDOW_DAYS)).required(),
-        months: yup.array(yup.number().oneOf(ALL_MONTHS).required()).required(),
-      })
-      .required(),
-  );
-
 /** Throws unless the settings and rates, which are JSON, are ones that the app could have saved. */
 export async function checkChoices(reader) {
-  for (const { windows } of (await readPins(reader)).flatMap(
-    pin => pin.rates,
-  )) {
-    storedWindows.validateSync(windows, { strict: true });
-  }
+  (await readPins(reader)).flatMap(pin => pin.rates).forEach(checkStoredRate);
   const settings = await readSettings(reader);
   storedSettings.validateSync(settings, { strict: true });
   for (const [key, usual] of Object.entries(DEFAULT_SETTINGS)) {

@@ -7,8 +7,8 @@ import {
   spotsAround,
 } from '@/engine/cost/places';
 import { dayAt, rateStart } from '@/engine/cost/tariffs';
-import { ExpectedError } from '@/utils/failures';
-import { readDirectory, readNames } from './placeNames';
+import { ExpectedError } from '@/utils/wording/failures';
+import { readDirectory, readNames } from '../places/names';
 import { readEffect, readPricing, reprice } from './pricing';
 
 /** A place as its page and the rate editor show it, or null. `today` is the place's own. */

@@ -15,7 +15,7 @@ import { judgeRecords } from '@/engine/counting/reasons';
 import { durationOf, middleOf } from '@/engine/counting/spans';
 import { ALL_TIME } from '@/engine/periods';
 import { reviewsForHeirs } from '@/engine/sync/reviews';
-import { afterSessionsChange } from '../sessionChanges';
+import { relocateSessions } from '../reports/regionBlocks';
 
 /** Each session's own override, and those that it already needs review for. */
 export const readTypedCosts = async (reader, vin) => [
@@ -126,7 +126,7 @@ export const recount =
         ...[...steps, ...outside].map(step => planGaps(vin, step)),
         ...(first === undefined
           ? []
-          : [afterSessionsChange(vin, { from: first, to: last + 1 })]),
+          : [relocateSessions(vin, { from: first, to: last + 1 })]),
       ];
     };
     return [

@@ -1,7 +1,7 @@
 import { readSessions } from '@/db/chargeSessions';
-import { readDriveLog } from '@/db/driveLog';
-import { readDirectory, withPlaceNames } from '../costs/placeNames';
-import { readPumpPrices } from '../gas/gasPricing';
+import { readDriveLog } from '@/db/drives';
+import { readDirectory, withPlaceNames } from '../places/names';
+import { readPumpPrices } from '../reports/gasPricing';
 
 // Each export's own `columns`, and `open`, which gives a function from a range to its records.
 

@@ -1,9 +1,9 @@
 import pLimit from 'p-limit';
 import {
-  FIRST_WINDOW,
+  FIRST_CHUNK,
   LATE_RECORD_MARGIN,
-  LONGEST_WINDOW,
-  WINDOW_OVERLAP,
+  LONGEST_CHUNK,
+  CHUNK_OVERLAP,
 } from '@/config/syncLimits';
 import { putStretches } from '@/db/syncProgress';
 import {
@@ -15,13 +15,13 @@ import {
   withRead,
 } from '@/engine/sync/stretches';
 import { createWalk, expectedStart } from '@/engine/sync/walk';
-import { readBelievedStretches } from '../periodReads';
-import { planWindow } from './planWindow';
+import { readBelievedStretches } from '../totals/periods';
+import { planChunk } from './planChunk';
 import { createWholeReader } from './wholeReplies';
 
-// Enough to keep every request slot busy while one window is stored, and few
+// Enough to keep every request slot busy while one chunk is stored, and few
 // enough that memory stays flat and a screen's read never queues for long.
-const WINDOWS_AT_ONCE = 3;
+const CHUNKS_AT_ONCE = 3;
 
 /** Unlike Promise.all, leaves nothing running when it rejects. */
 async function both(first, second) {
@@ -29,22 +29,22 @@ async function both(first, second) {
   return { drives: await first, charges: await second };
 }
 
-/** The other half of a merge or split at a window's older edge may lie just beyond it. */
+/** The other half of a merge or split at a chunk's older edge may lie just beyond it. */
 const beyondEdge = ({ from }, earliestChange) =>
-  from > 0 && earliestChange < from + WINDOW_OVERLAP
-    ? [{ from: Math.max(0, from - 2 * WINDOW_OVERLAP), to: from }]
+  from > 0 && earliestChange < from + CHUNK_OVERLAP
+    ? [{ from: Math.max(0, from - 2 * CHUNK_OVERLAP), to: from }]
     : [];
 
-/** Reads vehicles' drives and charges in windows, and stores each window that is whole. */
+/** Reads vehicles' drives and charges in chunks, and stores each chunk that is whole. */
 export function createHistorySync(context, source) {
   const { now } = context;
-  const inTurn = pLimit(WINDOWS_AT_ONCE);
+  const inTurn = pLimit(CHUNKS_AT_ONCE);
   const lists = [
     createWholeReader(context, source.getDrives, 'mostDrives'),
     createWholeReader(context, source.getCharges, 'mostCharges'),
   ];
   const [readDrives, readCharges] = lists.map(list => list.read);
-  // What planWindow carries from each of a vehicle's windows to the next.
+  // What planChunk carries from each of a vehicle's chunks to the next.
   const heldByVin = new Map();
   let loadingByVin = {};
   let vehiclesBegun = 0;
@@ -59,28 +59,28 @@ export function createHistorySync(context, source) {
 
   async function plan(reader, vin, replies) {
     const held = heldByVin.get(vin);
-    const planned = await planWindow(reader, vin, { ...replies, held });
+    const planned = await planChunk(reader, vin, { ...replies, held });
     heldByVin.set(vin, planned.held);
     return planned;
   }
 
   /** The records and their stretch are one commit, so miles never lack their cost. */
-  async function readWindow(vin, window, walk) {
+  async function readChunk(vin, chunk, walk) {
     // After a failure, a second request would most likely only fail too.
     const { drives, charges } = walk.isFailing()
       ? {
-          drives: await readDrives(vin, window),
-          charges: await readCharges(vin, window),
+          drives: await readDrives(vin, chunk),
+          charges: await readCharges(vin, chunk),
         }
-      : await both(readDrives(vin, window), readCharges(vin, window));
+      : await both(readDrives(vin, chunk), readCharges(vin, chunk));
     await context.write(async reader => {
       const { commands, earliestChange } = await plan(reader, vin, {
-        window,
+        chunk,
         drives,
         charges,
       });
       const edge = without(
-        beyondEdge(window.stretch, earliestChange),
+        beyondEdge(chunk.stretch, earliestChange),
         walk.planned(),
       );
       walk.add(edge);
@@ -89,10 +89,10 @@ export function createHistorySync(context, source) {
         vin,
         context.clock.now(),
       );
-      wasReread ||= window.stretch.from === 0 && before[0]?.from === 0;
+      wasReread ||= chunk.stretch.from === 0 && before[0]?.from === 0;
       const after = withRead(
         withDue(before, edge, now),
-        window.stretch,
+        chunk.stretch,
         [...drives.unfinishedStarts, ...charges.unfinishedStarts],
         now,
       );
@@ -101,11 +101,11 @@ export function createHistorySync(context, source) {
     return Math.max(drives.count, charges.count);
   }
 
-  async function readChargesWindow(vin, window) {
-    const charges = await readCharges(vin, window);
+  async function readChargesChunk(vin, chunk) {
+    const charges = await readCharges(vin, chunk);
     await context.write(
       async reader =>
-        (await plan(reader, vin, { window, drives: null, charges })).commands,
+        (await plan(reader, vin, { chunk, drives: null, charges })).commands,
     );
     return charges.count;
   }
@@ -115,10 +115,10 @@ export function createHistorySync(context, source) {
     let holeError = null;
     while (walk.pending().length > 0) {
       const results = await Promise.all(
-        walk.nextBatch().map(window =>
-          inTurn(() => read(window)).then(
-            records => ({ window, records }),
-            error => ({ window, error }),
+        walk.nextBatch().map(chunk =>
+          inTurn(() => read(chunk)).then(
+            records => ({ chunk, records }),
+            error => ({ chunk, error }),
           ),
         ),
       );
@@ -127,12 +127,12 @@ export function createHistorySync(context, source) {
         ({ error }) => !error.overloaded || context.tessie.isEnding(error),
       )?.error;
       if (!fatal) {
-        holeError ??= failed.find(({ window }) => window.isShortest)?.error;
+        holeError ??= failed.find(({ chunk }) => chunk.isShortest)?.error;
         walk.learn(
           results.filter(({ error }) => !error),
-          failed.map(({ window }) => window),
+          failed.map(({ chunk }) => chunk),
         );
-      } else if (!(fatal.ignoredWindow && walk.askForEverything())) {
+      } else if (!(fatal.ignoredChunk && walk.askForEverything())) {
         throw fatal;
       }
       afterBatch?.();
@@ -154,11 +154,11 @@ export function createHistorySync(context, source) {
     });
     const holeError = await follow(
       walk,
-      window => readWindow(vin, window, walk),
+      chunk => readChunk(vin, chunk, walk),
       () => {
         lists.forEach(list => walk.add(list.takeDoubts(vin)));
         const pending = walk.pending();
-        const isLong = ({ from, to }) => to - from > FIRST_WINDOW;
+        const isLong = ({ from, to }) => to - from > FIRST_CHUNK;
         showLoading(vin, pending.some(isLong) ? pending.at(-1).to : null);
       },
     ).finally(() => showLoading(vin, null));
@@ -170,9 +170,9 @@ export function createHistorySync(context, source) {
           wanted: without([{ from: 0, to: now }], walk.planned()),
           now,
           historyStart,
-          firstLength: LONGEST_WINDOW,
+          firstLength: LONGEST_CHUNK,
         }),
-        window => readChargesWindow(vin, window),
+        chunk => readChargesChunk(vin, chunk),
       ));
     if (holeError || chargesError) {
       throw holeError || chargesError;
@@ -181,7 +181,7 @@ export function createHistorySync(context, source) {
 
   return {
     readVehicle,
-    /** Resolves once every window that is waiting now has been asked for. */
+    /** Resolves once every chunk that is waiting now has been asked for. */
     whenAsked: () => inTurn(() => {}),
     wasReread: () => wasReread,
   };

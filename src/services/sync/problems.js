@@ -1,5 +1,5 @@
 import ProviderError from '@/api/ProviderError';
-import { asFailure } from '@/utils/failures';
+import { asFailure } from '@/utils/wording/failures';
 
 // A problem is `{ kind, cause, message, vin, retryAfter }`. `kind` is the outcome
 // that it makes, and `cause` the error's own kind. `vin` is null unless it is one
@@ -15,7 +15,7 @@ const MOST_PRESSING_FIRST = [
 
 export function asProblem(error, vehicle) {
   const { kind, message } = asFailure(error);
-  // One vehicle's windows timed out while Tessie went on answering.
+  // One vehicle's chunks timed out while Tessie went on answering.
   const isSlow = vehicle && error.timedOut;
   return {
     kind: error instanceof ProviderError && !isSlow ? kind : 'failed',

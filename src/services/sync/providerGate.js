@@ -152,7 +152,7 @@ export function createProviderGate({
       try {
         return await untilAnswered(request);
       } catch (error) {
-        // A bad day of history fails many windows in a row. A dead connection
+        // A bad day of history fails many chunks in a row. A dead connection
         // also fails what worked before.
         if (failures >= FAILURES_BEFORE_PROBE && !ending) {
           failures = 0;

@@ -1,7 +1,7 @@
 import { EIA } from '@/api/fuelSource';
 import { TESSIE } from '@/api/vehicleSource';
 import { putSyncNote, readSyncNotes } from '@/db/syncProgress';
-import { ExpectedError } from '@/utils/failures';
+import { ExpectedError } from '@/utils/wording/failures';
 import { createProviderGate, waitLeft } from './providerGate';
 
 /** How one sync asks and writes: within its limits, and not once cancelled. */
@@ -19,7 +19,7 @@ export async function createSyncContext(parts) {
   }
 
   const write = plan =>
-    db.write(() => [stopIfCancelled, plan, stopIfCancelled]);
+    db.write(() => [stopIfCancelled, plan, stopIfCancelled], 'sync');
   const keepNote = (key, value) => write(() => [putSyncNote(key, value)]);
 
   function openGate(provider, noteKey, statusKey) {

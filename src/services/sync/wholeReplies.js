@@ -1,7 +1,7 @@
 import ProviderError from '@/api/ProviderError';
 import { TESSIE } from '@/api/vehicleSource';
 import { SECOND } from '@/config/constants';
-import { SMALLEST_CAP, WINDOW_OVERLAP } from '@/config/syncLimits';
+import { SMALLEST_CAP, CHUNK_OVERLAP } from '@/config/syncLimits';
 
 const ROUND_COUNT = 50;
 
@@ -16,15 +16,15 @@ const tooMany = ({ limit, isShortest }) =>
 function checkFiltered({ records }, { from, to }) {
   const strays = records.filter(
     record =>
-      record.endedAt < from - WINDOW_OVERLAP ||
-      record.startedAt > to + WINDOW_OVERLAP,
+      record.endedAt < from - CHUNK_OVERLAP ||
+      record.startedAt > to + CHUNK_OVERLAP,
   );
   if (strays.length > records.length / 2) {
     throw new ProviderError(
       TESSIE,
       'failed',
       'sent records from other dates than were asked for',
-      { ignoredWindow: true },
+      { ignoredChunk: true },
     );
   }
 }
@@ -37,7 +37,7 @@ const ENDS = [
       // Tessie may test a record's end, so this reaches back into the reply.
       to: Math.min(
         to,
-        firstStart + Math.min(WINDOW_OVERLAP, (lastStart - firstStart) / 2),
+        firstStart + Math.min(CHUNK_OVERLAP, (lastStart - firstStart) / 2),
       ),
     }),
     getsFurther: (next, reply) => next.firstStart < reply.firstStart,
@@ -52,7 +52,7 @@ const ENDS = [
 ];
 
 /**
- * Reads one kind of record for a window, whatever cap Tessie may have below
+ * Reads one kind of record for a chunk, whatever cap Tessie may have below
  * `limit`. A reply that is shorter than another was not cut, so only the
  * longest are checked, by asking for what lies beyond their ends.
  */
@@ -71,45 +71,45 @@ export function createWholeReader(context, getList, noteKey) {
     count >= Math.max(SMALLEST_CAP, longest) && firstStart !== null;
 
   // Saves an everyday sync the check. A cap that is new since then shows in
-  // any other window, and here too if it is a round number.
+  // any other chunk, and here too if it is a round number.
   const isKnownToFit = ({ count }) =>
     count < remembered && count % ROUND_COUNT !== 0;
 
-  async function readBeyond({ beyond, getsFurther }, vin, window, first) {
+  async function readBeyond({ beyond, getsFurther }, vin, chunk, first) {
     const pages = [];
     for (let reply = first, total = first.count; ;) {
-      const range = beyond(reply, window);
+      const range = beyond(reply, chunk);
       if (range.from >= range.to) {
         return pages;
       }
-      const next = await ask(vin, range, window.limit);
+      const next = await ask(vin, range, chunk.limit);
       pages.push(next);
       if (!mayBeCut(next) || !getsFurther(next, reply)) {
         return pages;
       }
       total += next.count;
-      if (total >= window.limit) {
-        throw tooMany(window);
+      if (total >= chunk.limit) {
+        throw tooMany(chunk);
       }
       reply = next;
     }
   }
 
-  async function read(vin, window) {
-    const first = await ask(vin, window, window.limit);
-    checkFiltered(first, window);
-    if (first.count >= window.limit) {
-      throw tooMany(window);
+  async function read(vin, chunk) {
+    const first = await ask(vin, chunk, chunk.limit);
+    checkFiltered(first, chunk);
+    if (first.count >= chunk.limit) {
+      throw tooMany(chunk);
     }
     if (!mayBeCut(first)) {
       return first;
     }
-    if (window.isFirst && isKnownToFit(first)) {
-      takenOnTrust.push({ vin, count: first.count, stretch: window.stretch });
+    if (chunk.isFirst && isKnownToFit(first)) {
+      takenOnTrust.push({ vin, count: first.count, stretch: chunk.stretch });
       return first;
     }
     const pages = await Promise.all(
-      ENDS.map(end => readBeyond(end, vin, window, first)),
+      ENDS.map(end => readBeyond(end, vin, chunk, first)),
     );
     const whole = first.joinedWith(pages.flat());
     if (whole !== first || longest > remembered) {

@@ -4,7 +4,7 @@ import {
   createSlice,
 } from '@reduxjs/toolkit';
 import { MAX_VEHICLES } from '@/config/constants';
-import { asFailure } from '@/utils/failures';
+import { asFailure } from '@/utils/wording/failures';
 
 /** `way` is launch, enterSample, leaveSample or eraseEverything. */
 export const openWorkspace = createAsyncThunk(

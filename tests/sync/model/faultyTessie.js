@@ -4,7 +4,7 @@ import ProviderError from '@/api/ProviderError';
 import { createVehicleSource, TESSIE } from '@/api/vehicleSource';
 import { DAY } from '@/config/constants';
 import { listRecords } from '../../support/providerServer';
-import { holds, windowOf } from '../../support/syncChecks';
+import { holds, chunkOf } from '../../support/syncChecks';
 
 const FAILURES = {
   timeout: ProviderError.timeout,
@@ -17,7 +17,7 @@ const STRIKES = {
     number > after && number <= after + times,
   day: ({ daysAgo }, request) => holds(request, request.now - daysAgo * DAY),
   length: ({ days }, request) =>
-    windowOf(request).to - windowOf(request).from > days * DAY,
+    chunkOf(request).to - chunkOf(request).from > days * DAY,
 };
 
 /**

@@ -9,7 +9,7 @@ const car = fc.nat(2);
 const kind = fc.constantFrom('drives', 'charges');
 const cap = fc.constantFrom(Infinity, Infinity, 100, 100, 250);
 
-// Records gather at the edges of windows, where they are easiest to lose or double.
+// Records gather at the edges of chunks, where they are easiest to lose or double.
 const daysAgo = fc.oneof(
   fc.constantFrom(0, 1, 14, 15, 89, 93, 94, 364, 368),
   fc.nat(1500),
@@ -74,7 +74,7 @@ export const anyHistory = fc.record({
   cars: fc.constantFrom(1, 2, 2, 3),
   habits: fc.record({
     order: fc.constantFrom('newest', 'oldest'),
-    windowTests: fc.constantFrom('start', 'end', 'both'),
+    chunkTests: fc.constantFrom('start', 'end', 'both'),
     inclusive: fc.boolean(),
     cap,
   }),

@@ -1,7 +1,7 @@
 import assert from 'node:assert';
 import { DAY } from '@/config/constants';
 import { REASON } from '@/config/counting';
-import { readCoverage } from '@/services/periodReads';
+import { readCoverage } from '@/services/totals/periods';
 import { naiveReasons } from '../../counting/naiveCounting';
 import { overlap } from './ChangingList';
 

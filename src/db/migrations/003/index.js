@@ -1,0 +1,3 @@
+import totals from './totals';
+
+export default [...totals];

@@ -1,0 +1,33 @@
+import { openDatabase } from '@/db/database';
+import { putSettings, readSettings } from '@/db/settings';
+import { repriceAll } from '../costs/pricing';
+import { recountAll } from '../counting/recount';
+import { relocateAll } from '../reports/regionBlocks';
+
+// Raise this with any change to a rule whose results are stored.
+const RULES_VERSION = 1;
+
+const REBUILDS = [repriceAll, recountAll, relocateAll];
+
+const isCurrent = async reader =>
+  (await readSettings(reader)).rulesVersion === RULES_VERSION;
+
+/** Works out again all that is stored and derived, unless today's rules wrote it. */
+export const planUpgrade = async reader =>
+  (await isCurrent(reader))
+    ? []
+    : [...REBUILDS, putSettings({ rulesVersion: RULES_VERSION })];
+
+/** Opens a database, in today's format and by today's rules. */
+export async function openStoredData(file) {
+  const db = await openDatabase(file);
+  try {
+    if (!(await db.read(isCurrent))) {
+      await db.write(planUpgrade);
+    }
+    return db;
+  } catch (error) {
+    await db.close();
+    throw error;
+  }
+}

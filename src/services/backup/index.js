@@ -1,0 +1,78 @@
+import pLimit from 'p-limit';
+import { readEditCounts } from '@/db/backup/contents';
+import { openDatabase } from '@/db/database';
+import { putSettings } from '@/db/settings';
+import { dayOf } from '@/engine/calendar';
+import { readCsvPieces } from '../export';
+import { handOver, writeMarkedText } from './handOver';
+import { readContents } from './contents';
+import { stageRestore } from './stageRestore';
+
+async function writeBackup({ db, sampleSince }, file, lastBackupAt) {
+  await db.copyTo(file.path);
+  const copy = await openDatabase(file);
+  await copy
+    .write(() => [putSettings({ lastBackupAt, sampleSince })])
+    .finally(copy.close);
+}
+
+/**
+ * Files that leave or reach the phone, one at a time. `shown()` gives the parts
+ * of the workspace on show, and `own()` the owner's database, or null if it
+ * could not be opened. `replaceWith(file, contents)` commits a restore.
+ */
+export function createTransferService({ shown, own, replaceWith, ...parts }) {
+  const { folder, fileSystem, clock } = parts;
+  const staged = folder.transitFile('staged.sqlite');
+  const inTurn = pLimit(1);
+
+  async function saveBackup() {
+    const source = shown();
+    const now = clock.now();
+    const wasSaved = await handOver(parts, {
+      fileName: `ev-cost-tracker-${dayOf(now)}.sqlite`,
+      mimeType: 'application/octet-stream',
+      write: file => writeBackup(source, file, now),
+    });
+    if (wasSaved) {
+      await source.db.write(() => [putSettings({ lastBackupAt: now })]);
+    }
+    return wasSaved;
+  }
+
+  const saveExport = (kind, vin, choice) =>
+    handOver(parts, {
+      fileName: `${kind}-${vin.replace(/\W/g, '').slice(-6)}-${dayOf(clock.now())}.csv`,
+      mimeType: 'text/csv',
+      async write({ path }) {
+        const pieces = await readCsvPieces(shown(), kind, [vin], choice);
+        await writeMarkedText(fileSystem, path, pieces);
+      },
+    });
+
+  async function pickBackup() {
+    try {
+      const contents = await stageRestore(parts, staged);
+      // Stored data that cannot be read is a reason to restore, not an obstacle.
+      const [stored] = await Promise.allSettled([own()?.read(readContents)]);
+      return contents && { contents, stored: stored.value ?? null };
+    } catch (error) {
+      await folder.clearTransit();
+      throw error;
+    }
+  }
+
+  return {
+    saveBackup: () => inTurn(saveBackup),
+    saveExport: (...request) => inTurn(saveExport, ...request),
+    /** Gives the `contents` of the picked backup and of what is `stored`, or null. It changes nothing. */
+    pickBackup: () => inTurn(pickBackup),
+    discardPicked: () => inTurn(folder.clearTransit),
+    /** The next launch opens the restored data. */
+    restore: contents => inTurn(replaceWith, staged, contents),
+    hasEdits: async () =>
+      Object.values(await shown().db.read(readEditCounts)).some(Boolean),
+    dismissSuggestion: () =>
+      shown().db.write(() => [putSettings({ backupSuggested: true })]),
+  };
+}

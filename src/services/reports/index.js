@@ -1,0 +1,60 @@
+import { readLastChargeEnd } from '@/db/chargeSessions';
+import { readDriveTotals } from '@/db/drives';
+import { readVehicleState } from '@/db/snapshots';
+import { batteryHealth } from '@/engine/batteryHealth';
+import { inOneZone } from '@/engine/calendar';
+import { sinceLastCharge, whPerMile } from '@/engine/efficiency';
+import { ALL_TIME } from '@/engine/periods';
+import { mayUsePrices, readTravels } from './gasPricing';
+import { readSavings, readWorking } from './savingsReport';
+import { readCoverage } from '../totals/periods';
+
+async function readSinceLastCharge(reader, vin, coverage) {
+  const from = await readLastChargeEnd(reader, vin);
+  if (from === null) {
+    return null;
+  }
+  const range = { ...ALL_TIME, from };
+  return {
+    ...sinceLastCharge(await readDriveTotals(reader, vin, range)),
+    complete: coverage.isComplete(range),
+  };
+}
+
+async function readVehicleFigures(reader, vin, now) {
+  const state = await readVehicleState(reader, vin);
+  const coverage = await readCoverage(reader, vin, now);
+  return {
+    complete: coverage.isComplete(ALL_TIME),
+    throughDay: coverage.throughDay(ALL_TIME),
+    odometerMi: state.odometerMi,
+    batteryLevelPct: state.batteryLevelPct,
+    ratedRangeMi: state.ratedRangeMi,
+    health: batteryHealth(state),
+    lifetimeWhPerMile: whPerMile(await readDriveTotals(reader, vin, ALL_TIME)),
+    sinceLastCharge: await readSinceLastCharge(reader, vin, coverage),
+  };
+}
+
+export function createReportService({ db, secrets, clock }) {
+  const reporting = read => async (vin, choice) => {
+    const hasFuelKey = await mayUsePrices(secrets);
+    return db.read(reader =>
+      inOneZone(() =>
+        read(reader, { vin, choice, hasFuelKey, now: clock.now() }),
+      ),
+    );
+  };
+  return {
+    savings: reporting(readSavings),
+    /** The savings, and all that explains them. */
+    working: reporting(readWorking),
+    /** Where a vehicle last charged in the US, whatever region the owner has picked. */
+    regionNow: async vin =>
+      (await db.read(reader => readTravels(reader, vin))).itinerary.regions.at(
+        -1,
+      ),
+    vehicleFigures: vin =>
+      db.read(reader => readVehicleFigures(reader, vin, clock.now())),
+  };
+}

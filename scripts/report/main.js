@@ -5,7 +5,7 @@ import { systemClock } from '@/services/phone/clock';
 import { readCsv } from '@/services/export';
 import { openStoredData } from '@/services/app/upgrade';
 import { createWorkspace } from '@/services/app/workspace';
-import { coverageNote } from '@/utils/wording/shortfalls';
+import { shortfallSentence } from '@/utils/wording/shortfalls';
 import { readOptions, USAGE } from './options';
 import { asJson, asText, printable } from './print';
 
@@ -76,10 +76,10 @@ async function saveHomeRate({ places, costEdits }, rate) {
 
 async function printCsv(parts, { lists }, vehicles, { csv, period }) {
   for (const { vin, displayName } of vehicles) {
-    const lacks = coverageNote(await lists.period(vin, period));
-    if (lacks) {
+    const [shortfall] = (await lists.period(vin, period)).shortfalls;
+    if (shortfall) {
       console.error(
-        `${printable(displayName)}: this period is incomplete (${lacks}).`,
+        `${printable(displayName)}: this period is incomplete. ${shortfallSentence(shortfall)}`,
       );
     }
   }

@@ -1,10 +1,14 @@
 import { max } from 'd3-array';
 import { BLOCKER_REASONS } from '@/config/wording';
 import * as show from '@/utils/wording/format';
+import { shortfallSentence } from '@/utils/wording/shortfalls';
 
 const usd = cents => (cents === null ? null : cents / 100);
 const rounded = (value, decimals) =>
   value === null ? null : Number(value.toFixed(decimals));
+
+const notesOf = report =>
+  report.shortfalls.map(shortfall => shortfallSentence(shortfall));
 
 export const asJson = (sync, reports) =>
   JSON.stringify(
@@ -16,6 +20,8 @@ export const asJson = (sync, reports) =>
         complete: report.complete,
         syncedThrough:
           report.syncedThrough && new Date(report.syncedThrough).toISOString(),
+        historyStarts: report.historyStarts,
+        notes: notesOf(report),
         drives: report.drives,
         sessions: report.sessions,
         skipped: report.skipped,
@@ -31,9 +37,9 @@ export const asJson = (sync, reports) =>
         freeSessions: report.freeSessions,
         substitutedMiles: rounded(report.substitutedMiles, 3),
         unloggedMiles: rounded(report.unloggedMiles, 3),
-        months: report.months.map(({ month, evCents }) => ({
+        months: report.months.map(({ month, cents }) => ({
           month,
-          evCost: usd(evCents),
+          evCost: usd(cents),
         })),
         places: places.map(({ name, sessions, kwh, cents }) => ({
           name,
@@ -41,7 +47,12 @@ export const asJson = (sync, reports) =>
           kwh: rounded(kwh, 3),
           cost: usd(cents),
         })),
-        weeks: report.weeks,
+        weeks: report.weeks.map(({ week, region, miles, price }) => ({
+          week,
+          region,
+          miles,
+          price,
+        })),
         cars: report.cars.map(({ label, mpg, gasCents, savingsCents }) => ({
           label,
           mpg,
@@ -74,22 +85,8 @@ function describe({ vehicle, report, places }) {
   const lines = [
     `${printable(vehicle.displayName)} (${vehicle.vin}), ${show.periodTitle(report.period)}: ${show.dateRange(report.period.range)}`,
     `${show.counted(report.drives, 'drive')}, ${show.distance(report.miles, 'mi')}, ${show.efficiency(report.whPerMile, 'mi')}`,
-    `${show.counted(report.sessions, 'charging session')}, ${show.dollars(report.evCents)} (${show.dollars(report.estimatedCents)} of it estimated)`,
-    !report.complete &&
-      'Part of this period has not been read, so these figures are too low.',
-    report.throughDay !== null &&
-      `Read through ${show.date(report.throughDay)}`,
-    report.leftOut > 0 && `${show.counted(report.leftOut, 'record')} left out`,
-    report.unloggedCharges > 0 &&
-      `${show.counted(report.unloggedCharges, 'charge')} not logged, so savings are too high`,
-    report.skipped > 0 &&
-      `${show.counted(report.skipped, 'record')} could not be read`,
-    report.unloggedMiles > 0 &&
-      `${show.wholeDistance(report.unloggedMiles, 'mi')} not logged`,
-    report.substitutedMiles > 0 &&
-      `${show.distance(report.substitutedMiles, 'mi')} priced from another week`,
-    report.staleMiles > 0 &&
-      `${show.distance(report.staleMiles, 'mi')} at a price over three weeks old`,
+    `${show.counted(report.sessions, 'charging session')}, ${show.dollars(report.evCents)}`,
+    ...notesOf(report),
     `Pump prices: ${show.seriesName(report)}`,
     report.blocker !== null && BLOCKER_REASONS[report.blocker],
     '',
@@ -115,7 +112,7 @@ function describe({ vehicle, report, places }) {
     '',
     ...table([
       ['Month', 'EV cost'],
-      ...report.months.map(month => [month.month, show.dollars(month.evCents)]),
+      ...report.months.map(month => [month.month, show.dollars(month.cents)]),
     ]),
   ];
   return lines.filter(line => line !== false).join('\n');

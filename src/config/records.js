@@ -62,6 +62,7 @@
  * @property {?number} overrideCents What the owner typed.
  * @property {number} costCents
  * @property {'override'|'rate'|'source'|'estimated'} costOrigin
+ * @property {?number} assumedPrice Dollars a kWh, if the cost is estimated.
  * @property {boolean} needsReview It took the place of a session with an override.
  */
 
@@ -103,4 +104,20 @@
  * @property {'3M'|'1Y'|'forever'|'dates'} name
  * @property {Range} range
  * @property {boolean} openEnded It also means whatever lies outside `range`, read or not.
+ */
+
+/**
+ * @typedef {object} Sums Of some sessions.
+ * @property {number} sessions
+ * @property {number} kwh Wall energy where Tessie knows it.
+ * @property {number} cents
+ * @property {number} estimatedCents
+ * @property {?number} lowestAssumed Dollars a kWh, among the estimates.
+ * @property {?number} highestAssumed
+ *
+ * @typedef {Sums & { shortfalls: Shortfall[] }} Total
+ *
+ * @typedef {object} Shortfall One thing that a figure lacks. engine/shortfalls.js gives each kind's facts.
+ * @property {string} kind
+ * @property {string} [vehicle] Whose it is, in a total over several.
  */

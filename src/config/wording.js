@@ -19,6 +19,5 @@ export const BLOCKER_REASONS = {
     'Pump prices for these dates, region and grade are not downloaded yet.',
   'outside-us':
     'This car charges mostly outside the US, so costs may not be in US dollars. Pick a fuel region to compare anyway.',
-  'history-loading':
-    'This period is not fully read. Savings appear once it is.',
+  'history-loading': 'Savings appear once this period is complete.',
 };

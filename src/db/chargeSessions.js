@@ -1,11 +1,4 @@
-import {
-  COUNTED,
-  COUNTED_IN_RANGE,
-  COUNTED_IN_SPAN,
-  PAGE,
-  pageParams,
-  spansAsJson,
-} from './history';
+import { COUNTED, COUNTED_IN_RANGE, PAGE, pageParams } from './history';
 import { asFields, upsertRows } from './statements';
 
 const COLUMNS = {
@@ -29,9 +22,11 @@ const COLUMNS = {
   wall_kwh: 'wallKwh',
   cost_cents: 'costCents',
   cost_origin: 'costOrigin',
+  assumed_price: 'assumedPrice',
 };
 
 const OWN_ROWS = 'vin = session.vin AND session_id = session.id';
+export const IS_ESTIMATED = 'assumed_price IS NOT NULL';
 export const IS_DRIVER = '(vin IN (SELECT vin FROM vehicles WHERE is_driver))';
 
 async function readWhole(reader, condition, params) {
@@ -52,7 +47,7 @@ async function readWhole(reader, condition, params) {
 }
 
 /** A filter keeps the sessions at a `place`, those that are `estimated`, or all. */
-function matching({ place, estimated } = {}) {
+export function matching({ place, estimated } = {}) {
   if (place) {
     // The plus signs keep SQLite on the index that orders sessions by time.
     return [
@@ -60,7 +55,7 @@ function matching({ place, estimated } = {}) {
       [JSON.stringify(place.spots), place.pinId],
     ];
   }
-  return [estimated ? "cost_origin = 'estimated'" : 'true', []];
+  return [estimated ? IS_ESTIMATED : 'true', []];
 }
 
 export const putSessions = (vin, pricedSessions) =>
@@ -98,20 +93,6 @@ export function readSessionPage(reader, vin, range, page, filter) {
 /** The next `size` stored sessions of any vehicle, counted or not. */
 export const readSessionsAfter = (reader, rowId, size) =>
   readWhole(reader, 'rowid > ? ORDER BY rowid LIMIT ?', [rowId, size]);
-
-/** For each span: `{ sessions, kwh, cents, estimatedCents }` of what passes the filter. */
-export function readTotalsInSpans(reader, vin, spans, filter) {
-  const [condition, params] = matching(filter);
-  return reader.json(
-    `SELECT json_group_array(json((
-      SELECT json_object('sessions', count(*), 'kwh', total(wall_kwh),
-        'cents', ifnull(sum(cost_cents), 0),
-        'estimatedCents', ifnull(sum(cost_cents) FILTER (WHERE cost_origin = 'estimated'), 0))
-      FROM charge_sessions WHERE ${condition} AND ${COUNTED_IN_SPAN}))) AS json
-    FROM json_each(?) span`,
-    [...params, vin, spansAsJson(spans)],
-  );
-}
 
 export async function readLastChargeEnd(reader, vin) {
   const latest = await reader.one(

@@ -148,3 +148,15 @@ export function readLeftOutPage(reader, vin, range, { after, size }) {
     ],
   );
 }
+
+export async function readLeftOutCount(reader, vin, { from, to }) {
+  const counts = KINDS.map(
+    kind =>
+      `(SELECT count(*) FROM ${TABLES[kind].table} WHERE ${LEFT_OUT} AND ${STARTS_BETWEEN})`,
+  );
+  const { count } = await reader.one(
+    `SELECT ${counts.join(' + ')} AS count`,
+    KINDS.flatMap(() => [vin, from, to]),
+  );
+  return count;
+}

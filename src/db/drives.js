@@ -1,4 +1,4 @@
-import { COUNTED, COUNTED_IN_RANGE, PAGE, pageParams } from './history';
+import { COUNTED, COUNTED_IN_RANGE, COUNTS, PAGE, pageParams } from './history';
 import { upsertRows } from './statements';
 
 const SUMMARY = `id, started_at AS startedAt, ended_at AS endedAt,
@@ -86,3 +86,12 @@ export const putDrivePath = (vin, drive, polyline) => [
   'INSERT OR REPLACE INTO drive_paths (vin, drive_id, started_at, ended_at, polyline) VALUES (?, ?, ?, ?, ?)',
   [[vin, drive.id, drive.startedAt, drive.endedAt, polyline]],
 ];
+
+/** When the oldest drive of any vehicle starts, or null. */
+export const readOldestDriveStart = async reader =>
+  (
+    await reader.one(
+      `SELECT min((SELECT min(started_at) FROM drives
+        WHERE vin = vehicles.vin AND ${COUNTS})) AS oldest FROM vehicles`,
+    )
+  ).oldest;

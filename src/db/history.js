@@ -4,11 +4,6 @@ export const COUNTS = 'left_out = 0';
 export const COUNTED = `vin = ? AND ${COUNTS}`;
 export const COUNTED_IN_RANGE = `${COUNTED} AND started_at >= ? AND started_at < ?`;
 
-// Inside a query on `json_each(spansAsJson(…)) span`, an inner query runs once for each span.
-export const COUNTED_IN_SPAN = `${COUNTED} AND started_at >= span.value ->> 0 AND started_at < span.value ->> 1`;
-export const spansAsJson = spans =>
-  JSON.stringify(spans.map(span => [span.from, span.to]));
-
 export const PAGE = `${COUNTED} AND started_at >= ? AND (started_at, id) < (?, ?)
   ORDER BY started_at DESC, id DESC LIMIT ?`;
 export const pageParams = (vin, range, { after, size }) => [

@@ -1,4 +1,4 @@
-import { COUNTED_IN_RANGE, COUNTS } from './history';
+import { COUNTS } from './history';
 
 // `first_day` is part of the key, so '' stands for none.
 
@@ -60,17 +60,6 @@ export const readMiddleOfSpot = (reader, spot) =>
   reader.one(
     `SELECT round(avg(lat), 8) AS lat, round(avg(lon), 8) AS lon FROM charge_sessions WHERE spot = ?`,
     [spot],
-  );
-
-/** Rows of `[spot, pinId, sessions, kwh, cents, estimated cents, the fast charging among those]`. */
-export const readTotalsBySpot = (reader, vin, { from, to }) =>
-  reader.json(
-    `SELECT json_group_array(json_array(spot, pin_id, sessions, kwh, cents, estimated, fast)) AS json
-    FROM (SELECT spot, pin_id, count(*) AS sessions, total(wall_kwh) AS kwh, sum(cost_cents) AS cents,
-        sum(cost_cents * (cost_origin = 'estimated')) AS estimated,
-        sum(cost_cents * (cost_origin = 'estimated' AND is_fast_charger)) AS fast
-      FROM charge_sessions WHERE ${COUNTED_IN_RANGE} GROUP BY spot, pin_id)`,
-    [vin, from, to],
   );
 
 /** The spots, of any vehicle, at which Tessie has reported fast charging. */

@@ -1,4 +1,4 @@
-import { IS_DRIVER } from './chargeSessions';
+import { IS_DRIVER, IS_ESTIMATED } from './chargeSessions';
 import { COUNTS } from './history';
 
 // An edit can reprice every session, so little is moved: whole numbers, in one
@@ -24,6 +24,7 @@ const LISTS = {
   used: scaled('energy_used_kwh'),
   sourceCosts: scaled('source_cost'),
   cents: 'cost_cents',
+  assumed: scaled('assumed_price'),
   pinIds: 'pin_id',
   facts: FACTS,
 };
@@ -40,7 +41,7 @@ export const SCOPES = {
     condition: 'pin_id = ? AND started_at >= ?',
     params: [pinId, since],
   }),
-  estimated: { condition: "cost_origin = 'estimated'", params: [] },
+  estimated: { condition: IS_ESTIMATED, params: [] },
   unbilledSupercharging: {
     condition: 'is_supercharger AND source_cost = 0',
     params: [],
@@ -50,7 +51,7 @@ export const SCOPES = {
 /* eslint-disable no-bitwise */
 function visitEach(lists, visit) {
   const { starts, lengths, added, used, sourceCosts } = lists;
-  const { rowIds, cents, pinIds, facts, lats, lons } = lists;
+  const { rowIds, cents, assumed, pinIds, facts, lats, lons } = lists;
   const session = {};
   for (let index = 0; index < rowIds.length; index++) {
     const fact = facts[index];
@@ -68,6 +69,7 @@ function visitEach(lists, visit) {
     session.counts = (fact & 8) > 0;
     session.costOrigin = ORIGINS[fact >> 4];
     session.costCents = cents[index];
+    session.assumedPrice = assumed[index] && assumed[index] / SCALE;
     session.overrideCents = fact >> 4 === 0 ? cents[index] : null;
     session.pinId = pinIds[index];
     visit(session);
@@ -100,26 +102,35 @@ export async function visitCostInputs(reader, scope, afterRowId, visit) {
 }
 
 // Setting `pin_id` rewrites an index even when it stays the same.
-const updateCosts = (pinId, origin, costs) => [
-  `UPDATE charge_sessions SET cost_origin = ?, cost_cents = cost.value
+const updateCosts = (pinId, { origin, assumedPrice, costs }) => [
+  `UPDATE charge_sessions SET cost_origin = ?, assumed_price = ?, cost_cents = cost.value
     ${pinId === 'kept' ? '' : ', pin_id = ?'}
-  FROM json_each(?) cost WHERE charge_sessions.rowid = CAST(cost.key AS INTEGER)`,
-  [[origin, ...(pinId === 'kept' ? [] : [JSON.parse(pinId)]), `{${costs}}`]],
+    FROM json_each(?) cost WHERE charge_sessions.rowid = CAST(cost.key AS INTEGER)`,
+  [
+    [
+      origin,
+      assumedPrice,
+      ...(pinId === 'kept' ? [] : [JSON.parse(pinId)]),
+      `{${costs}}`,
+    ],
+  ],
 ];
 
 /** Gathers new costs for sessions from `visitCostInputs` into a few statements. */
 export function createCostChanges() {
   const byPin = {};
   return {
-    add(session, { origin, cents }, pinId) {
+    add(session, { origin, cents, assumedPrice }, pinId) {
       const byOrigin = (byPin[pinId === session.pinId ? 'kept' : pinId] ??= {});
-      (byOrigin[origin] ??= []).push(`"${session.rowId}":${cents}`);
+      (byOrigin[assumedPrice ?? origin] ??= {
+        origin,
+        assumedPrice,
+        costs: [],
+      }).costs.push(`"${session.rowId}":${cents}`);
     },
     commands: () =>
       Object.entries(byPin).flatMap(([pinId, byOrigin]) =>
-        Object.entries(byOrigin).map(([origin, costs]) =>
-          updateCosts(pinId, origin, costs),
-        ),
+        Object.values(byOrigin).map(alike => updateCosts(pinId, alike)),
       ),
   };
 }

@@ -1,38 +1,69 @@
-import { spansAsJson } from './history';
+import { REASON } from '@/config/counting';
+import { matching } from './chargeSessions';
+import { COUNTED_IN_RANGE } from './history';
+
+const asJson = ranges =>
+  JSON.stringify(ranges.map(({ from, to }) => [from, to]));
 
 // What was driven or charged in a hole of what has been read is not known to be unlogged.
-const OUTSIDE_HOLES = `AND NOT EXISTS (SELECT 1 FROM json_each(?)
-  WHERE value ->> 0 < ended_at AND value ->> 1 > started_at)`;
+const GAPS = `gaps WHERE vin = ? AND NOT EXISTS (SELECT 1 FROM json_each(?) hole
+  WHERE hole.value ->> 0 < ended_at AND hole.value ->> 1 > started_at)`;
 
-const gapsReachingInto = (vin, { from, to }, holes) => ({
-  source: `gaps WHERE vin = ? AND ended_at > ? AND started_at < ? ${holes.length > 0 ? OUTSIDE_HOLES : ''}`,
-  params: [vin, from, to, ...(holes.length > 0 ? [spansAsJson(holes)] : [])],
-});
+const BY_THE_APP = [REASON.deleted, REASON.copy, REASON.impossible];
+const inRange = column =>
+  `${column} >= range.value ->> 0 AND ${column} < range.value ->> 1`;
 
-const countLeftOut = table =>
-  `(SELECT count(*) FROM ${table} WHERE vin = ? AND left_out > 0 AND started_at >= ? AND started_at < ?)`;
-
-/** One statement, since every report runs it. */
-export function readShortfallTotals(reader, vin, range, holes) {
-  const { source, params } = gapsReachingInto(vin, range, holes);
-  const inRange = [vin, range.from, range.to];
-  return reader.one(
-    `SELECT (SELECT count(*) FROM skipped_records WHERE vin = ? AND dated_at >= ? AND dated_at < ?) AS skipped,
-      ${countLeftOut('drives')} + ${countLeftOut('charge_sessions')} AS leftOut,
-      round(total(amount) FILTER (WHERE kind = 'drive'), 3) AS unloggedMiles,
-      count(*) FILTER (WHERE kind = 'session') AS unloggedCharges
-    FROM ${source}`,
-    [...inRange, ...inRange, ...inRange, ...params],
+/**
+ * For each range, by kind of record: how many the app has `leftOut`, how many it
+ * `skipped`, and the miles or charges that are `unlogged`. `filter` is for sessions.
+ */
+export function readLacks(reader, vin, ranges, holes, filter) {
+  const [condition, params] = matching(filter);
+  const ofKind = (kind, records, unlogged) => `'${kind}', json_object(
+    'leftOut', (SELECT count(*) FROM ${records} AND vin = ? AND left_out IN (${BY_THE_APP}) AND ${inRange('started_at')}),
+    'skipped', (SELECT count(*) FROM skipped_records WHERE vin = ? AND +kind = '${kind}' AND ${inRange('dated_at')}),
+    'unlogged', (SELECT ${unlogged} FROM ${GAPS} AND kind = '${kind}'
+      AND ended_at > range.value ->> 0 AND started_at < range.value ->> 1))`;
+  const ofEachKind = [vin, vin, vin, asJson(holes)];
+  return reader.json(
+    `SELECT json_group_array(json_object(
+      ${ofKind('drive', 'drives WHERE true', 'round(total(amount), 3)')},
+      ${ofKind('session', `charge_sessions WHERE ${condition}`, 'count(*)')})) AS json
+    FROM json_each(?) range`,
+    [...ofEachKind, ...params, ...ofEachKind, asJson(ranges)],
   );
 }
 
 /** Up to `size` of the gaps that reach into `range` and follow `after`, newest first. */
 export function readGapPage(reader, vin, range, holes, { after, size }) {
-  const { source, params } = gapsReachingInto(vin, range, holes);
   const last = after ?? { endedAt: Number.MAX_SAFE_INTEGER, kind: '' };
   return reader.all(
     `SELECT kind || ended_at AS id, kind, started_at AS startedAt, ended_at AS endedAt, amount
-    FROM ${source} AND (ended_at, kind) < (?, ?) ORDER BY ended_at DESC, kind DESC LIMIT ?`,
-    [...params, last.endedAt, last.kind, size],
+    FROM ${GAPS} AND ended_at > ? AND started_at < ? AND (ended_at, kind) < (?, ?)
+    ORDER BY ended_at DESC, kind DESC LIMIT ?`,
+    [vin, asJson(holes), range.from, range.to, last.endedAt, last.kind, size],
   );
 }
+
+/** The battery's `startPct` at a range's first record, and its `endPct` at the last. Either may be null. */
+export function readBatteryEnds(reader, vin, { from, to }) {
+  const level = (column, order) => {
+    const ofEach = ['drives', 'charge_sessions'].map(
+      table => `SELECT * FROM (SELECT started_at, ${column} FROM ${table}
+        WHERE ${COUNTED_IN_RANGE} ORDER BY started_at ${order} LIMIT 1)`,
+    );
+    return `(SELECT ${column} FROM (${ofEach.join(' UNION ALL ')}) ORDER BY started_at ${order})`;
+  };
+  return reader.one(
+    `SELECT ${level('start_pct', 'ASC')} AS startPct, ${level('end_pct', 'DESC')} AS endPct`,
+    Array(4).fill([vin, from, to]).flat(),
+  );
+}
+
+/** The `points` that a range's sessions put into the battery, and their `cents`. */
+export const readPointsCharged = (reader, vin, { from, to }) =>
+  reader.one(
+    `SELECT total(end_pct - start_pct) AS points, total(cost_cents) AS cents
+    FROM charge_sessions WHERE ${COUNTED_IN_RANGE} AND end_pct > start_pct`,
+    [vin, from, to],
+  );

@@ -1,5 +1,7 @@
 import { ascending, group, groups, groupSort } from 'd3-array';
 import { hasPosition, joinSpots, positionOfSpot, spotOf } from './cost/places';
+import { addUp } from './cost/totals';
+import { asTotal } from './shortfalls';
 
 // Unlike a place, a dot holds sessions of both kinds.
 const spotOfAnyKind = ({ lat, lon }) =>
@@ -10,7 +12,17 @@ const spotOfAnyKind = ({ lat, lon }) =>
  * with the running total up to and including it. It has two `placeNames` where a
  * Supercharger stands beside another charger.
  */
-export function groupIntoDots(sessions) {
+export function groupIntoDots(sessions, sumsBySpot, evidence) {
+  const sumsAt = group(sumsBySpot, sums => sums.spot);
+  const totalOf = here =>
+    asTotal(
+      addUp(
+        [...new Set(here.map(session => session.spot))].flatMap(spot =>
+          sumsAt.get(spot),
+        ),
+      ),
+      evidence,
+    );
   const located = sessions.filter(hasPosition);
   const bySpot = group(located, spotOfAnyKind);
   const spots = [...bySpot.keys()].sort(ascending);
@@ -23,12 +35,13 @@ export function groupIntoDots(sessions) {
       dotAt(
         centre,
         joined.flatMap(spot => bySpot.get(spot)),
+        totalOf,
       ),
     )
     .sort((a, b) => b.sessions.length - a.sessions.length);
 }
 
-function dotAt(spot, here) {
+function dotAt(spot, here, totalOf) {
   let totalCents = 0;
   const sessions = here
     .sort((a, b) => a.startedAt - b.startedAt)
@@ -41,7 +54,7 @@ function dotAt(spot, here) {
     key: spot,
     ...positionOfSpot(spot),
     sessions,
-    totalCents,
+    total: totalOf(here),
     placeNames: groupSort(
       sessions,
       some => -some.length,

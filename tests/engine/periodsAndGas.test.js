@@ -71,7 +71,7 @@ test('a session belongs to the month in which it starts; empty months are zero',
   });
   const { months } = await owner.report();
   expect(
-    months.map(({ month, evCents, partial }) => [month, evCents, partial]),
+    months.map(({ month, cents, partial }) => [month, cents, partial]),
   ).toEqual([
     ['2026-01', 600, true],
     ['2026-02', 0, false],

@@ -216,9 +216,9 @@ test("a place's months have a line for all vehicles only when several charge the
   await owner.sync.run();
   const monthsAt = async session => {
     const { placeId } = await owner.lists.session(keyOf(session));
-    return (await owner.lists.monthsAtPlace(VIN, 'forever', placeId)).map(
-      month => [month.kwh, month.cents, month.allVehicles?.kwh],
-    );
+    return (
+      await owner.lists.monthsAtPlace(VIN, 'forever', placeId)
+    ).months.map(month => [month.kwh, month.cents, month.allVehicles?.kwh]);
   };
   expect(await monthsAt(charges[0])).toEqual([
     [10, 150, 10],

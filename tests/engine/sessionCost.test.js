@@ -5,7 +5,6 @@ import {
   daysAgo,
   metresFromHome,
   numberedVehicle,
-  VIN,
 } from '../support/records';
 import { expectStoredCostsToBeCurrent } from '../support/storedCosts';
 import { keyOf, setUpWorld } from '../support/testOwner';
@@ -109,9 +108,9 @@ test('an override survives a sync and a re-read, everywhere', async () => {
   const report = await owner.report('3M');
   expect({
     card: report.evCents,
-    chart: report.months.at(-1).evCents,
+    chart: report.months.at(-1).cents,
     list: (await owner.sessions())[0].costCents,
-    map: (await owner.routes.dots(VIN))[0].totalCents,
+    map: (await owner.dots())[0].total.cents,
     savings: report.cars[0].savingsCents,
   }).toEqual({ card: 900, chart: 900, list: 900, map: 900, savings: -900 });
 });

@@ -85,7 +85,7 @@ test('a wandering parked position is one dot, and no position is none', async ()
     charge(daysAgo(index + 1), 10, { latitude, longitude }),
   );
   const owner = await world.synced({ charges });
-  const dots = await owner.routes.dots(VIN);
+  const dots = await owner.dots();
   expect(
     dots.map(dot => dot.sessions.map(session => session.runningCents)),
   ).toEqual([[450, 300, 150]]);
@@ -112,7 +112,7 @@ test("the map's dots are today and the 89 days before it", async () => {
   const charges = ['2026-04-02T00:00', '2026-04-01T23:59'].map(start =>
     charge(`${start}-07:00`, 10, { hours: 0.01 }),
   );
-  const [dot] = await (await world.synced({ charges })).routes.dots(VIN);
+  const [dot] = await (await world.synced({ charges })).dots();
   expect(dot.sessions.map(session => session.id)).toEqual([
     String(charges[0].id),
   ]);

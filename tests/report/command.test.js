@@ -226,7 +226,7 @@ withRealPrices.each([
       drives: expected.drives,
       evCost: expected.evCents / 100,
       estimatedCost: expected.estimatedCents / 100,
-      months: expected.months.map(({ month, evCents }) => ({
+      months: expected.months.map(({ month, cents: evCents }) => ({
         month,
         evCost: evCents / 100,
       })),

@@ -64,7 +64,7 @@ test('a running total grows with time, and is the whole at the newest session', 
   const charges = [10, 20, 40].map((kwh, index) =>
     charge(daysAgo(index + 1), kwh),
   );
-  const [dot] = await (await world.synced({ charges })).routes.dots(VIN);
+  const [dot] = await (await world.synced({ charges })).dots();
   expect(dot.sessions.map(each => [each.costCents, each.runningCents])).toEqual(
     [
       [150, 1050],
@@ -85,7 +85,7 @@ test('a dot names each place in it, busiest first', async () => {
     ],
   });
   const supercharger = expect.stringContaining('Supercharger');
-  expect((await owner.routes.dots(VIN)).map(dot => dot.placeNames)).toEqual([
+  expect((await owner.dots()).map(dot => dot.placeNames)).toEqual([
     ['Work', supercharger],
     [supercharger],
   ]);

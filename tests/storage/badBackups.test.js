@@ -177,7 +177,7 @@ test.each([
     'derived values',
     `UPDATE charge_sessions SET cost_cents = 1, cost_origin = 'planted', spot = 7, pin_id = 99;
     UPDATE drives SET left_out = 1;
-    UPDATE region_blocks SET crossings = 'planted'`,
+    UPDATE region_blocks SET arrivals = 'planted'`,
   ],
 ])('a file’s own %s are not taken', async (_name, sql) => {
   await phone.restore(GOOD);

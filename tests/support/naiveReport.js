@@ -48,7 +48,10 @@ function pumpPrice(day, ownRegion, pricesByRegion) {
     region,
     price,
     substituted: pricedOn !== week || region !== ownRegion,
-    stale: shiftDay(pricedOn, 21) <= day,
+    stale:
+      shiftDay(pricedOn, 21) <= day ||
+      shiftDay(day, 21) < pricedOn ||
+      region !== ownRegion,
   };
 }
 
@@ -144,7 +147,7 @@ export function naiveReport({
     estimatedCents: evCents(cost => cost.estimated),
     months: months.map(month => ({
       month,
-      evCents: evCents(cost => cost.month === month),
+      cents: evCents(cost => cost.month === month),
     })),
     cars: mpgs.map(mpg => ({
       gasCents: gasCents(mpg, all),

@@ -57,6 +57,7 @@ export async function openOwner(
       workspace.reports.working(vin, period),
     sessions: (vin = VIN) =>
       workspace.lists.sessionPage(vin, 'forever', { size: 10000 }),
+    dots: async () => (await workspace.routes.charging(VIN)).dots,
     /** Saves a rate at the place of a session in Tessie's format. */
     async setRate(session, rate, vin = VIN) {
       const { placeId } = await workspace.lists.session({

@@ -11,7 +11,6 @@ import {
   NOW,
   numberedVehicle,
   vehicle,
-  VIN,
 } from '../support/records';
 import {
   completeness,
@@ -79,8 +78,8 @@ test('a car that is ticked again offline keeps its own last good read', async ()
   world.providers.intercept = () => 'reset';
   await owner.sync.run();
   expect([
-    await owner.lists.period(first, '3M'),
-    await owner.lists.period(second, '3M'),
+    await owner.report('3M', first),
+    await owner.report('3M', second),
   ]).toMatchObject([
     { syncedThrough: NOW, throughDay: '2026-06-30' },
     { syncedThrough: NOW + 60 * DAY, throughDay: null },
@@ -189,7 +188,7 @@ describe('a 500 for any chunk that holds one day', () => {
     const { owner } = await firstSync(fleet(1, 400), request =>
       holds(request, NOW - HOUR) ? 500 : null,
     );
-    expect(await owner.lists.period(VIN, '1Y')).toMatchObject({
+    expect(await owner.report('1Y')).toMatchObject({
       complete: true,
       throughDay: '2026-06-22',
     });

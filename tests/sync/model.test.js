@@ -127,7 +127,7 @@ async function playSync(game, { way, fault, delays = [0] }) {
       expectSyncToKeepItsPromises(list, car.stored, after, wasDue);
     }
     if (wentWell) {
-      expect(await owner.lists.period(car.vin, 'forever')).toMatchObject({
+      expect(await owner.report('forever', car.vin)).toMatchObject({
         complete: true,
         syncedThrough: owner.clock.time,
       });

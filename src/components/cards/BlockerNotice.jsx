@@ -10,7 +10,7 @@ const ICON = 'gas-station-outline';
 // The notice above every tab gives the cause and the next step of these.
 const IN_BRIEF = {
   'key-refused': 'Savings need a working EIA key.',
-  'history-loading': 'Savings appear once this period is complete.',
+  'history-loading': BLOCKER_REASONS['history-loading'],
 };
 
 /** Why a report has dashes, and what to do, unless the notice above says that. */

@@ -11,6 +11,7 @@ import {
   monthTitle,
   shortMonth,
 } from '@/utils/wording/format';
+import { shortfallSentence } from '@/utils/wording/shortfalls';
 import ChartCanvas from './ChartCanvas';
 import { AXIS_WIDTH, chartGeometry, PLOT_HEIGHT } from './chartGeometry';
 
@@ -18,7 +19,8 @@ const LABEL_WIDTH = 56;
 const LABEL_HEIGHT = 16;
 
 const titleOf = month =>
-  monthTitle(month) + (month.incomplete ? ', not fully read' : '');
+  monthTitle(month) +
+  (month.unread ? `. ${shortfallSentence(month.unread)}` : '');
 
 function Axes({ geometry: { amountTicks, monthTicks } }) {
   const { colors, fonts } = useTheme();

@@ -15,7 +15,7 @@ const SHORT_AMOUNTS_FROM_CENTS = 1e6;
 
 const toPath = line().defined(Boolean).digits(1);
 
-const isOpen = month => month.partial || month.incomplete;
+const isOpen = month => month.partial || month.unread;
 
 function strokesOf(points, months) {
   const solid = toPath(

@@ -4,18 +4,16 @@ import EmptyState from '@/components/common/EmptyState';
 import Spinner from '@/components/common/Spinner';
 import { GUTTER } from '@/config/theme';
 import { useSyncStatus } from '@/hooks/sync/useSync';
-import { date } from '@/utils/wording/format';
+import { shortfallSentence } from '@/utils/wording/shortfalls';
 
 const PULL = 'Pull down to sync.';
 
-function useLack({ complete, throughDay }) {
+function useLack({ shortfalls: [shortfall] }) {
   const { running } = useSyncStatus();
-  if (!complete) {
-    return running
-      ? 'More of this period is still loading.'
-      : `This period is not fully read, so there may be more. ${PULL}`;
-  }
-  return throughDay && `This runs only through ${date(throughDay)}. ${PULL}`;
+  return (
+    shortfall &&
+    `${shortfallSentence(shortfall)} ${running ? 'More is loading.' : PULL}`
+  );
 }
 
 /** Under a list's rows: more are coming, that is all, or what the period lacks. */

@@ -34,19 +34,22 @@ const metered = (origin, kwh, shares) => ({
   cents: centsForEnergy(kwh, shares),
   kwh,
   shares,
+  assumedPrice: origin === 'estimated' ? shares[0].usdPerKwh : null,
 });
+
+const billed = (origin, cents) => ({ origin, cents, assumedPrice: null });
 
 /** The first cost that applies. `pin` is the session's among `pricing.pins`, or null. */
 export function sessionCost(session, pin, pricing) {
   if (session.overrideCents !== null) {
-    return { origin: 'override', cents: session.overrideCents };
+    return billed('override', session.overrideCents);
   }
   const tariff = tariffFor(session, pin);
   if (tariff) {
     return metered('rate', wallKwhOf(session), tariff.sharesOf(session));
   }
   if (hasSourceCost(session)) {
-    return { origin: 'source', cents: toCents(session.sourceCost) };
+    return billed('source', toCents(session.sourceCost));
   }
   const addedKwh = Math.max(session.energyAddedKwh, 0);
   return pricing.fastShares && session.isFastCharger

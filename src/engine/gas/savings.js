@@ -25,7 +25,7 @@ function runningTotals(months, { monthlyMileDollars }) {
   let [mileDollars, evCents] = [0, 0];
   return months.map((month, index) => ({
     mileDollars: (mileDollars += monthlyMileDollars[index]),
-    evCents: (evCents += month.evCents),
+    evCents: (evCents += month.cents),
   }));
 }
 
@@ -58,6 +58,9 @@ export function quotedSlot(cars) {
   const middle = sort(cars, car => car.mpg)[Math.floor(cars.length / 2)];
   return (cars.find(car => car.isPicked) ?? middle)?.slot ?? null;
 }
+
+export const quotedCar = report =>
+  report.cars.find(car => car.slot === report.quotedSlot) ?? null;
 
 // A car is delivered with a few miles, and its odometer runs ahead of a sync.
 const WHOLE_ODOMETER = 0.98;

@@ -6,8 +6,8 @@ import { priceIndex } from './priceSeries';
 // Miles are whole millionths here, so that any grouping adds up alike.
 const ONE_MILE = 1e6;
 
-// A price is read on Monday morning, so miles three weeks on are already older.
-const STALE_WEEKS = 3;
+// A price is read on Monday morning, so miles three weeks on are already over three weeks from it.
+const isOverThreeWeeks = weeksOld => weeksOld >= 3 || weeksOld <= -4;
 
 /**
  * Prices the millionths of a mile in each of `spans` by the series in use.
@@ -39,7 +39,7 @@ export function priceMiles(spans, millionths, seriesByRegion, monthCount) {
     const weeksOld = weeks[span] - series.firstWeek - index;
     if (weeksOld !== 0 || pricedBy !== region) {
       substituted += driven;
-      stale += weeksOld >= STALE_WEEKS ? driven : 0;
+      stale += isOverThreeWeeks(weeksOld) || pricedBy !== region ? driven : 0;
     }
   }
   return {
@@ -57,8 +57,13 @@ export function pumpPrice(seriesByRegion, week, region) {
   const series = seriesByRegion[region];
   const index = priceIndex(series, week);
   return index < 0
-    ? { region, price: null }
-    : { region: series.region, price: series.prices[index] };
+    ? { region, price: null, isStandIn: false }
+    : {
+        region: series.region,
+        price: series.prices[index],
+        isStandIn:
+          series.region !== region || series.firstWeek + index !== week,
+      };
 }
 
 /** One row for each week and region with miles, oldest first. */
@@ -74,12 +79,17 @@ export function weeklyRows({ weeks, regions }, millionths, seriesByRegion) {
       monday = mondayOf(week);
       firstOfWeek = rows.length;
     }
-    const { region, price } = pumpPrice(seriesByRegion, week, regions[span]);
+    const { region, price, isStandIn } = pumpPrice(
+      seriesByRegion,
+      week,
+      regions[span],
+    );
     let row = firstOfWeek;
     while (row < rows.length && rows[row].region !== region) {
       row++;
     }
-    rows[row] ??= { week: monday, region, miles: 0, price };
+    rows[row] ??= { week: monday, region, miles: 0, price, isStandIn };
+    rows[row].isStandIn ||= isStandIn;
     rows[row].miles += millionths[span];
   }
   for (const row of rows) {

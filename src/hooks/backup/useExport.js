@@ -13,11 +13,11 @@ export default function useExport(kind, vin, choice) {
     perform(async transfers => {
       setShortfall(null);
       setFailureSeen(false);
-      const { complete, throughDay } = await lists.period(vin, choice);
-      if (isAccepted || (complete && throughDay === null)) {
+      const { shortfalls } = await lists.period(vin, choice);
+      if (isAccepted || shortfalls.length === 0) {
         await transfers.saveExport(kind, vin, choice);
       } else {
-        setShortfall({ complete, throughDay });
+        setShortfall(shortfalls[0]);
       }
     });
 

@@ -1,11 +1,5 @@
 import usePages from '../common/usePages';
 import useServices from '../common/useServices';
-import useStoredData from '../common/useStoredData';
-
-export const useShortfalls = (vin, period) =>
-  useStoredData([vin, period], ({ counting }) =>
-    counting.shortfalls(vin, period),
-  );
 
 export const useLeftOutPages = (vin, period) =>
   usePages(vin, period, ({ counting }, page) =>

@@ -1,10 +1,7 @@
 import useStoredData from '@/hooks/common/useStoredData';
 
 export const useDots = vin =>
-  useStoredData([vin], async ({ routes }) => ({
-    dots: await routes.dots(vin),
-    ...(await routes.dotCoverage(vin)),
-  }));
+  useStoredData([vin], ({ routes }) => routes.charging(vin));
 
 export const useDayOfDrives = (vin, day) =>
   useStoredData([vin, day], ({ routes }) => routes.day(vin, day), {

@@ -8,6 +8,11 @@ export const useSavings = (vin, period) =>
     keepsWhile: vin,
   });
 
+export const useFleetSavings = period =>
+  useStoredData([period], ({ reports }) => reports.fleetSavings(period), {
+    keepsWhile: null,
+  });
+
 export const useWorking = (vin, period) =>
   useStoredData([vin, period], ({ reports }) => reports.working(vin, period));
 

@@ -2,7 +2,7 @@ import ConfirmDialog from '@/components/common/ConfirmDialog';
 import IconAction from '@/components/common/IconAction';
 import useExport from '@/hooks/backup/useExport';
 import { usePeriodChoice, useVehicleChoice } from '@/hooks/view/useView';
-import { date } from '@/utils/wording/format';
+import { shortfallSentence } from '@/utils/wording/shortfalls';
 
 /** Exports the shown vehicle and period. `kind` is charges or drives. */
 export default function ExportButton({ kind, isOffered }) {
@@ -31,9 +31,7 @@ export default function ExportButton({ kind, isOffered }) {
           onConfirm={accept}
           onCancel={dismiss}
         >
-          {shortfall.complete
-            ? `The last sync was on ${date(shortfall.throughDay)}, so the file would lack any ${kind} since then.`
-            : `Part of it has not been read from Tessie, so the file may lack some ${kind}.`}
+          {`${shortfallSentence(shortfall)} The file may lack some ${kind}.`}
         </ConfirmDialog>
       )}
       {failure && (

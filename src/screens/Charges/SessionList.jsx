@@ -1,9 +1,10 @@
 import WhenRead from '@/components/common/WhenRead';
 import GroupedList from '@/components/layout/GroupedList';
+import TotalLine from '@/components/totals/TotalLine';
 import { monthOf } from '@/engine/calendar';
 import { useChargingMonths, useSessionPages } from '@/hooks/charges/useCharges';
+import { monthTitle } from '@/utils/wording/format';
 import ChargeRow from './ChargeRow';
-import MonthTotal from './MonthTotal';
 
 export default function SessionList({
   vin,
@@ -17,14 +18,16 @@ export default function SessionList({
   const monthsRead = useChargingMonths(vin, period, filter);
   return (
     <WhenRead read={monthsRead}>
-      {months => (
+      {({ months }) => (
         <GroupedList
           pages={pages}
           groupOf={monthOf}
           renderHeading={key =>
             months
               .filter(({ month }) => month === key)
-              .map(month => <MonthTotal key={key} month={month} />)
+              .map(month => (
+                <TotalLine key={key} title={monthTitle(month)} total={month} />
+              ))
           }
           renderRow={session => (
             <ChargeRow session={session} onPress={() => onOpen(session)} />

@@ -4,7 +4,6 @@ import FigureCard from '@/components/cards/FigureCard';
 import { GAP } from '@/config/theme';
 import { MEANINGFUL_MILES } from '@/engine/efficiency';
 import { useUnits } from '@/hooks/storage/useOverview';
-import { coverageNote } from '@/utils/wording/shortfalls';
 import {
   distance,
   efficiency,
@@ -13,11 +12,15 @@ import {
   shortDistance,
   wholeDistance,
 } from '@/utils/wording/format';
+import { shortfallSentence } from '@/utils/wording/shortfalls';
 
 const HEALTH_NOTES = { source: 'from Tessie', tracked: 'since tracking began' };
 
+const lackOf = ({ shortfalls: [shortfall] }) =>
+  shortfall && shortfallSentence(shortfall);
+
 function sinceLastChargeCard(
-  { sinceLastCharge: since, complete, throughDay },
+  { sinceLastCharge: since, complete },
   units,
   revealed,
 ) {
@@ -25,8 +28,7 @@ function sinceLastChargeCard(
     const none = complete ? 'No charge yet' : 'No charge synced yet';
     return { value: NO_FIGURE, note: none };
   }
-  const lack = coverageNote({ complete: since.complete, throughDay });
-  const noting = note => [note, lack].filter(Boolean).join(', ');
+  const noting = note => [note, lackOf(since)].filter(Boolean).join('. ');
   const figure = efficiency(since.whPerMile, units);
   if (!since.tooShort) {
     return {
@@ -90,7 +92,7 @@ export default function VehicleFigures({ figures }) {
         icon="leaf"
         label="Lifetime efficiency"
         value={efficiency(lifetimeWhPerMile, units)}
-        note={coverageNote(figures)}
+        note={lackOf(figures)}
       />
       <SinceLastCharge figures={figures} units={units} />
       <FigureCard

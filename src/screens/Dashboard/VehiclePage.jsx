@@ -1,18 +1,18 @@
 import { memo } from 'react';
-import CostCard from '@/components/cards/CostCard';
+
 import WhenRead from '@/components/common/WhenRead';
 import RefreshingColumn from '@/components/layout/RefreshingColumn';
 import { useSavings } from '@/hooks/savings/useReports';
 import useVehicleFigures from '@/hooks/vehicles/useVehicleFigures';
+import CostCard from './CostCard';
 import Prompt from './Prompt';
-import SavingsLine from './SavingsLine';
 import VehicleFigures from './VehicleFigures';
 
 // It gets the period that the report was read for, so the question is read after the figure.
 const Report = memo(({ vin, period, report }) => (
   <>
     <CostCard report={report} />
-    <SavingsLine report={report} />
+
     <Prompt vin={vin} period={period} report={report} />
   </>
 ));

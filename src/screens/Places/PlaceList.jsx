@@ -3,14 +3,14 @@ import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import EmptyState from '@/components/common/EmptyState';
-import FactLine from '@/components/common/FactLine';
 import ListRow from '@/components/common/ListRow';
 import WhenRead from '@/components/common/WhenRead';
+import TotalLine from '@/components/totals/TotalLine';
 import { GUTTER } from '@/config/theme';
-import { totalOf } from '@/engine/cost/totals';
+import { addUp } from '@/engine/cost/totals';
+import { isUnread } from '@/engine/shortfalls';
 import { usePlaceList } from '@/hooks/charges/usePlaces';
 import { usePullToRefresh } from '@/hooks/sync/useSync';
-import { coverageNote } from '@/utils/wording/shortfalls';
 import { counted, dollars, energy } from '@/utils/wording/format';
 import { averageKwhPrice } from '@/utils/wording/rates';
 
@@ -21,7 +21,7 @@ function rowsOf(places, isOpen) {
     return places;
   }
   const fold = {
-    ...totalOf(folded),
+    ...addUp(folded),
     id: 'fold',
     name: counted(folded.length, 'Supercharger'),
   };
@@ -36,13 +36,11 @@ function rowsOf(places, isOpen) {
 const figuresOf = ({ sessions, kwh }) =>
   `${counted(sessions, 'session')} · ${energy(kwh)}`;
 
-function Places({ places, coverage }) {
+function Places({ places, total }) {
   const { colors } = useTheme();
   const navigation = useNavigation();
   const refresh = usePullToRefresh();
   const [isOpen, setOpen] = useState(false);
-  const total = totalOf(places);
-  const lacks = coverageNote(coverage);
 
   function renderRow({ item: place }) {
     const isFold = place.id === 'fold';
@@ -78,19 +76,17 @@ function Places({ places, coverage }) {
         <View
           style={[styles.total, { backgroundColor: colors.surfaceVariant }]}
         >
-          <FactLine
-            label="All places"
-            value={dollars(total.cents)}
-            note={[`${figuresOf(total)} from the wall`, lacks]
-              .filter(Boolean)
-              .join(' · ')}
-          />
+          <TotalLine title="All places" total={total} />
         </View>
       }
       ListEmptyComponent={
         <EmptyState
           icon="map-marker-outline"
-          title={lacks ? 'No places so far' : 'No charging in this period'}
+          title={
+            total.shortfalls.some(isUnread)
+              ? 'No places so far'
+              : 'No charging in this period'
+          }
           advice="Each place where you charge shows here, with its cost."
         />
       }
@@ -102,9 +98,7 @@ function Places({ places, coverage }) {
 export default function PlaceList({ vin, period }) {
   return (
     <WhenRead read={usePlaceList(vin, period)}>
-      {({ places, ...coverage }) => (
-        <Places places={places} coverage={coverage} />
-      )}
+      {list => <Places {...list} />}
     </WhenRead>
   );
 }

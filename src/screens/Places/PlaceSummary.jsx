@@ -4,16 +4,28 @@ import Panel from '@/components/cards/Panel';
 import ActionButton from '@/components/common/ActionButton';
 import Caption from '@/components/common/Caption';
 import WhenRead from '@/components/common/WhenRead';
+import TotalLine from '@/components/totals/TotalLine';
 import { GAP, GUTTER } from '@/config/theme';
-import { totalOf } from '@/engine/cost/totals';
 import { useMonthsAtPlace } from '@/hooks/charges/usePlaces';
-import MonthTotal from '@/screens/Charges/MonthTotal';
-import { counted } from '@/utils/wording/format';
+import { counted, monthTitle } from '@/utils/wording/format';
 import RateList from './RateList';
 
 const MONTHS_AT_FIRST = 4;
 
-function Months({ months }) {
+function SharedTotal({ title, total }) {
+  return (
+    <View style={styles.shared}>
+      <TotalLine title={title} total={total} />
+      {total.allVehicles && (
+        <View style={styles.allVehicles}>
+          <TotalLine title="All vehicles" total={total.allVehicles} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+function Months({ total, months }) {
   const [showsAll, setShowsAll] = useState(false);
   const used = months
     .filter(month => (month.allVehicles ?? month).sessions > 0)
@@ -22,11 +34,16 @@ function Months({ months }) {
   return (
     used.length > 0 && (
       <Panel title="Months">
-        {used.length > 1 && (
-          <MonthTotal title="Whole period" month={wholeOf(months)} />
+        {(used.length > 1 ||
+          total.shortfalls.length > used[0].shortfalls.length) && (
+          <SharedTotal title="Whole period" total={total} />
         )}
         {shown.map(month => (
-          <MonthTotal key={month.month} month={month} />
+          <SharedTotal
+            key={month.month}
+            title={monthTitle(month)}
+            total={month}
+          />
         ))}
         {shown.length < used.length && (
           <ActionButton mode="text" onPress={() => setShowsAll(true)}>
@@ -38,27 +55,11 @@ function Months({ months }) {
   );
 }
 
-// A billing cycle spans two months, so their sum is the figure to hold against the bill.
-function wholeOf(months) {
-  const totals = parts => ({
-    ...totalOf(parts),
-    complete: parts.every(part => part.complete),
-    throughDay: parts.at(-1).throughDay,
-  });
-  return {
-    ...totals(months),
-    allVehicles:
-      months[0].allVehicles && totals(months.map(month => month.allVehicles)),
-  };
-}
-
 export default function PlaceSummary({ vin, period, place, onEditRate }) {
   const monthsRead = useMonthsAtPlace(vin, period, place.id);
   return (
     <View style={styles.summary}>
-      <WhenRead read={monthsRead}>
-        {months => <Months months={months} />}
-      </WhenRead>
+      <WhenRead read={monthsRead}>{read => <Months {...read} />}</WhenRead>
       {place.hasPosition && (
         <Panel title="Rates">
           {place.rates.length > 0 ? (
@@ -78,5 +79,7 @@ export default function PlaceSummary({ vin, period, place, onEditRate }) {
 }
 
 const styles = StyleSheet.create({
+  shared: { gap: 4 },
+  allVehicles: { paddingLeft: GAP },
   summary: { paddingHorizontal: GUTTER, paddingBottom: GAP, gap: GAP },
 });

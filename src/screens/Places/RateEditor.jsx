@@ -9,6 +9,7 @@ import FormButtons from '@/components/common/FormButtons';
 import FormField from '@/components/common/FormField';
 import Notice from '@/components/common/Notice';
 import WhenRead from '@/components/common/WhenRead';
+import Shortfalls from '@/components/totals/Shortfalls';
 import { ALL_MONTHS, MAX_RATE_WINDOWS } from '@/config/constants';
 import { GAP } from '@/config/theme';
 import { useCostEdits } from '@/hooks/charges/useCharges';
@@ -44,12 +45,15 @@ function Effect({ read: { data, error }, replaced }) {
     describeReplacedBills(data),
   ];
   return (
-    <Notice
-      icon="calculator-variant-outline"
-      detail={cautions.filter(Boolean).join(' ')}
-    >
-      {describeEffect(data)}
-    </Notice>
+    <View testID="total: Effect">
+      <Notice
+        icon="calculator-variant-outline"
+        detail={cautions.filter(Boolean).join(' ')}
+      >
+        {describeEffect(data)}
+      </Notice>
+      <Shortfalls of={data} />
+    </View>
   );
 }
 

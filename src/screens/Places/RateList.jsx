@@ -9,6 +9,7 @@ import { useCostEdits } from '@/hooks/charges/useCharges';
 import { useRemovalEffect } from '@/hooks/charges/usePlaces';
 import useAction from '@/hooks/common/useAction';
 import { rateDetail, rateStartOf, rateTitle } from '@/utils/wording/rates';
+import { shortfallSentence } from '@/utils/wording/shortfalls';
 import { describeEffect } from './effectWording';
 
 function RemovalDialog({ place, rate, onConfirm, onCancel }) {
@@ -21,7 +22,7 @@ function RemovalDialog({ place, rate, onConfirm, onCancel }) {
         onConfirm={onConfirm}
         onCancel={onCancel}
       >
-        {`${rateTitle(rate)}. ${error ?? describeEffect(data)}`}
+        {`${rateTitle(rate)}. ${error ?? [describeEffect(data), ...data.shortfalls.map(each => shortfallSentence(each))].join(' ')}`}
       </ConfirmDialog>
     )
   );

@@ -11,11 +11,11 @@ import Stepper from '@/components/common/Stepper';
 import { GUTTER } from '@/config/theme';
 import usePathFetching from '@/hooks/routes/usePathFetching';
 import { useDaysWithDrives } from '@/hooks/routes/useRoutes';
-import useUnreadNote from '@/hooks/routes/useUnreadNote';
 import { useUnits } from '@/hooks/storage/useOverview';
 import LeaveOutButton from '@/screens/Counting/LeaveOutButton';
 import DriveRow from '@/screens/Drives/DriveRow';
 import { counted, distance, weekdayDate } from '@/utils/wording/format';
+import { shortfallSentence } from '@/utils/wording/shortfalls';
 
 function DaysWithDrives({ vin, ...sheet }) {
   const { data: days, error } = useDaysWithDrives(vin);
@@ -62,7 +62,8 @@ function DayChooser({ vin, day, earlierDay, laterDay, onChoose }) {
 export default function DayPanel({ vin, drivesOfDay, driveId, onChoose }) {
   const { day, drives, miles, earlierDay, laterDay } = drivesOfDay;
   const units = useUnits();
-  const unread = useUnreadNote(drivesOfDay);
+  const [shortfall] = drivesOfDay.shortfalls;
+  const unread = shortfall && shortfallSentence(shortfall);
   const chosen = drives.find(drive => drive.id === driveId);
   const shown = chosen ? [chosen] : drives;
   const { problem, retry } = usePathFetching(vin, shown);

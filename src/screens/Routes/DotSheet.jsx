@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import FactLine from '@/components/common/FactLine';
 import Sheet from '@/components/layout/Sheet';
+import TotalLine from '@/components/totals/TotalLine';
 import { GUTTER } from '@/config/theme';
 import { COST_ORIGINS } from '@/config/wording';
 import ChargeRow from '@/screens/Charges/ChargeRow';
@@ -9,7 +9,7 @@ import SessionSheet from '@/screens/Charges/SessionSheet';
 import { counted, dollars } from '@/utils/wording/format';
 
 export default function DotSheet({
-  dot: { sessions, totalCents, placeNames },
+  dot: { sessions, total, placeNames },
   onClose,
 }) {
   const [opened, setOpened] = useState(null);
@@ -21,10 +21,7 @@ export default function DotSheet({
       title={`${counted(sessions.length, 'session')} here`}
       onClose={onClose}
     >
-      <FactLine
-        label={`Total at ${placeNames.join(' and ')}`}
-        value={dollars(totalCents)}
-      />
+      <TotalLine title={`Total at ${placeNames.join(' and ')}`} total={total} />
       <View style={styles.rows}>
         {sessions.map(session => (
           <ChargeRow

@@ -7,24 +7,32 @@ import MonthChart from '@/components/charts/MonthChart';
 import ListRow from '@/components/common/ListRow';
 import WhenRead from '@/components/common/WhenRead';
 import RefreshingColumn from '@/components/layout/RefreshingColumn';
+import { monthOf } from '@/engine/calendar';
+import { quotedCar } from '@/engine/gas/savings';
 import { useSavings } from '@/hooks/savings/useReports';
 import { usePeriodChoice, useVehicleChoice } from '@/hooks/view/useView';
 import { regionNames } from '@/utils/wording/savings';
+import AllVehicles from './AllVehicles';
 import SavingsCard from './SavingsCard';
 import SavingsTable from './SavingsTable';
 
 const Details = memo(({ report }) => {
   const { colors } = useTheme();
   const navigation = useNavigation();
-  // Chosen dates may run on into months that have nothing to chart yet.
-  const months = report.period.openEnded
-    ? report.months
-    : report.months.filter(month => !month.isFuture);
+  const { range, openEnded } = report.period;
+  // Months before the history, and those still to come, have nothing to chart.
+  const isCharted = report.months.map(
+    month =>
+      (openEnded || !month.isFuture) &&
+      month.month >= monthOf(report.historyStarts ?? range.from),
+  );
+  const charted = values => values.filter((_, index) => isCharted[index]);
+  const months = charted(report.months);
   const cost = {
     key: 'ev',
     label: 'Charging cost',
     color: colors.primary,
-    values: months.map(month => month.evCents),
+    values: months.map(month => month.cents),
   };
   const savings = report.cars
     .filter(car => car.cumulativeCents)
@@ -32,7 +40,7 @@ const Details = memo(({ report }) => {
       key: car.slot,
       label: car.label,
       color: colors.series[car.slot - 1],
-      values: car.cumulativeCents.slice(0, months.length),
+      values: charted(car.cumulativeCents),
     }));
   return (
     <>
@@ -62,13 +70,17 @@ const Details = memo(({ report }) => {
 });
 
 // Memoised, so nothing is redrawn while another period is being read.
-const Report = memo(({ report }) => {
+const Report = memo(({ report, period }) => {
+  const { vehicles } = useVehicleChoice();
   // The figure is drawn first, and the charts and table follow it.
   const detailed = useDeferredValue(report, null);
   return (
     <>
       <SavingsCard report={report} />
       <BlockerNotice blocker={report.blocker} />
+      {vehicles.length > 1 && (
+        <AllVehicles period={period} car={quotedCar(report)} />
+      )}
       {detailed && <Details report={detailed} />}
     </>
   );
@@ -78,7 +90,9 @@ function VehicleSavings() {
   const { vin } = useVehicleChoice().vehicle;
   const savings = useSavings(vin, usePeriodChoice().period);
   return (
-    <WhenRead read={savings}>{report => <Report report={report} />}</WhenRead>
+    <WhenRead read={savings}>
+      {report => <Report report={report} period={savings.key[1]} />}
+    </WhenRead>
   );
 }
 

@@ -26,19 +26,19 @@ function Columns({ name, gas, savings }) {
   );
 }
 
-export default function SavingsTable({ report: { cars, complete } }) {
+export default function SavingsTable({ report: { cars } }) {
   const { colors } = useTheme();
   const navigation = useNavigation();
   const units = useUnits();
   const emptySlot = COMPARISON_SLOTS.find(slot =>
     cars.every(car => car.slot !== slot),
   );
-  const gasHeading = complete ? 'Gas cost' : 'Gas so far';
+
   return (
     <Panel flush title="The same driving on gas">
       {cars.length > 0 && (
         <Columns
-          gas={<Caption>{gasHeading}</Caption>}
+          gas={<Caption>Gas cost</Caption>}
           savings={<Caption>Savings</Caption>}
         />
       )}
@@ -46,7 +46,7 @@ export default function SavingsTable({ report: { cars, complete } }) {
         <View key={car.slot}>
           <Divider />
           <Touchable
-            accessibilityLabel={`${car.label}, ${car.mpg} MPG, ${gasHeading.toLowerCase()} ${dollars(car.gasCents)}, savings ${dollars(car.savingsCents)}`}
+            accessibilityLabel={`${car.label}, ${car.mpg} MPG, gas cost ${dollars(car.gasCents)}, savings ${dollars(car.savingsCents)}`}
             accessibilityHint="Edits this car"
             onPress={() =>
               navigation.navigate('ComparisonSet', { slot: car.slot })

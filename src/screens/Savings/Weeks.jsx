@@ -4,8 +4,10 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { Divider, Text, useTheme } from 'react-native-paper';
 import ActionButton from '@/components/common/ActionButton';
 import Caption from '@/components/common/Caption';
+import FactLine from '@/components/common/FactLine';
 import WhenRead from '@/components/common/WhenRead';
 import StackPage from '@/components/layout/StackPage';
+import { FUEL_GRADES } from '@/config/constants';
 import { FUEL_REGIONS } from '@/config/fuelRegions';
 import { GAP, GUTTER } from '@/config/theme';
 import { useWorking } from '@/hooks/savings/useReports';
@@ -13,15 +15,16 @@ import { usePeriodChoice, useVehicleChoice } from '@/hooks/view/useView';
 import { date } from '@/utils/wording/format';
 import {
   exactMiles,
+  exactNumber,
   exactPumpPrice,
   weeksForSpreadsheet,
-  workingScope,
 } from '@/utils/wording/savings';
+import WorkingScope from './WorkingScope';
 
-const WeekRow = memo(({ week, region, miles, price }) => {
+const WeekRow = memo(({ week, region, miles, price, isStandIn }) => {
   const cells = {
     week: date(week),
-    region: FUEL_REGIONS[region].name,
+    region: FUEL_REGIONS[region].name + (isStandIn ? ', stand-in price' : ''),
     miles: exactMiles(miles),
     price: exactPumpPrice(price),
   };
@@ -55,9 +58,10 @@ function Introduction({ vehicle, working }) {
   return (
     <>
       <View style={styles.introduction}>
+        <WorkingScope vehicle={vehicle} working={working} />
         <Caption variant="bodyMedium">
-          {workingScope(vehicle, working)}. Multiply each row’s miles by its
-          price, add them up and divide by a car’s MPG: that is its gas cost.
+          Multiply each row’s miles by its price, add them up and divide by a
+          car’s MPG: that is its gas cost.
         </Caption>
         <ActionButton mode="outlined" onPress={copy}>
           {copied === working ? 'Copied' : 'Copy for a spreadsheet'}
@@ -66,9 +70,26 @@ function Introduction({ vehicle, working }) {
       <View style={[styles.row, { backgroundColor: colors.surfaceVariant }]}>
         <Caption style={styles.week}>Week of</Caption>
         <Caption style={styles.figure}>Miles</Caption>
-        <Caption style={styles.figure}>Per gallon</Caption>
+        <Caption style={styles.figure}>
+          {FUEL_GRADES[working.grade]}, per gallon
+        </Caption>
       </View>
     </>
+  );
+}
+
+function Sum({ working: { miles, milesTimesPrice } }) {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.sum, { backgroundColor: colors.surfaceVariant }]}>
+      <FactLine label="Total miles" value={exactMiles(miles)} />
+      {milesTimesPrice !== null && (
+        <FactLine
+          label="Miles × pump price"
+          value={exactNumber(milesTimesPrice)}
+        />
+      )}
+    </View>
   );
 }
 
@@ -88,6 +109,7 @@ export default function Weeks() {
             ListHeaderComponent={
               <Introduction vehicle={vehicle} working={working} />
             }
+            ListFooterComponent={<Sum working={working} />}
             initialNumToRender={16}
             windowSize={7}
           />
@@ -106,6 +128,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: GUTTER,
     paddingVertical: 8,
   },
+  sum: { padding: GUTTER, gap: 4 },
   week: { flex: 5 },
   figure: { flex: 3, textAlign: 'right', fontVariant: ['tabular-nums'] },
 });

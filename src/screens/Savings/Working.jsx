@@ -8,16 +8,15 @@ import WhenRead from '@/components/common/WhenRead';
 import StackPage from '@/components/layout/StackPage';
 import { BLOCKER_REASONS } from '@/config/wording';
 import { useWorking } from '@/hooks/savings/useReports';
-import { useSettings, useUnits } from '@/hooks/storage/useOverview';
+import { useUnits } from '@/hooks/storage/useOverview';
 import { usePeriodChoice, useVehicleChoice } from '@/hooks/view/useView';
 import * as show from '@/utils/wording/format';
 import {
   exactNumber,
   odometerCovered,
   regionNames,
-  shortRangeNote,
-  workingScope,
 } from '@/utils/wording/savings';
+import WorkingScope from './WorkingScope';
 
 const ORIGIN_LABELS = {
   override: 'Costs that you typed',
@@ -33,7 +32,7 @@ function Driving({ working }) {
   return (
     <Panel title="Driving">
       <FactLine
-        label={working.complete ? 'Distance' : 'Distance so far'}
+        label="Distance"
         value={show.distance(miles, units)}
         note={show.counted(working.drives, 'drive')}
       />
@@ -55,38 +54,34 @@ function Driving({ working }) {
   );
 }
 
+function noteOf({ origin, sessions, kwh, assumedPrice }) {
+  const figures = `${show.counted(sessions, 'session')}, ${show.energy(kwh)}`;
+  if (assumedPrice !== null) {
+    return `${figures} added × ${show.kwhPrice(assumedPrice)}`;
+  }
+  return origin === 'free'
+    ? `${figures}. If you paid, type the cost on the session.`
+    : figures;
+}
+
 function Charging({ working }) {
-  const { defaultKwhPrice, fastKwhPrice } = useSettings();
-  const fast =
-    fastKwhPrice === null
-      ? ''
-      : `, or ${show.kwhPrice(fastKwhPrice)} when fast charging`;
-  const endings = {
-    estimated: ` added × ${show.kwhPrice(defaultKwhPrice)}${fast}`,
-    free: '. If you paid, type the cost on the session.',
-  };
   const lines = Object.keys(ORIGIN_LABELS).flatMap(name =>
     working.origins.filter(({ origin }) => origin === name),
   );
   return (
     <Panel title="Charging">
-      {lines.map(({ origin, sessions, cents, kwh }) => (
+      {lines.map(line => (
         <FactLine
-          key={origin}
-          label={ORIGIN_LABELS[origin]}
-          value={show.dollars(cents)}
-          note={`${show.counted(sessions, 'session')}, ${show.energy(kwh)}${endings[origin] ?? ''}`}
+          key={line.assumedPrice ?? line.origin}
+          label={ORIGIN_LABELS[line.origin]}
+          value={show.dollars(line.cents)}
+          note={noteOf(line)}
         />
       ))}
       <FactLine
-        label={working.complete ? 'Charging cost' : 'Charging cost so far'}
+        label="Charging cost"
         value={show.dollars(working.evCents)}
-        note={[
-          'Each session is rounded to the cent, then added.',
-          shortRangeNote(working.period),
-        ]
-          .filter(Boolean)
-          .join(' ')}
+        note="Each session is rounded to the cent, then added."
       />
     </Panel>
   );
@@ -129,7 +124,11 @@ function NotCounted({ working }) {
       {hasList && (
         <ActionButton
           mode="outlined"
-          onPress={() => navigation.navigate('LeftOut')}
+          onPress={() =>
+            navigation.navigate('LeftOut', {
+              list: leftOut > 0 ? 'records' : 'gaps',
+            })
+          }
         >
           See what is not counted
         </ActionButton>
@@ -147,7 +146,7 @@ function Gas({ working }) {
       ? ` For ${show.distance(staleMiles, units)} it is over three weeks old.`
       : '';
   return (
-    <Panel title={working.complete ? 'Gas' : 'Gas so far'}>
+    <Panel title="Gas">
       <FactLine
         label={`Pump prices, ${working.grade}`}
         value={regionNames(working.regions)}
@@ -171,7 +170,7 @@ function Gas({ working }) {
               key={car.slot}
               label={car.label}
               value={show.dollars(car.gasCents)}
-              note={`${exactNumber(milesTimesPrice)} ÷ ${car.mpg} MPG`}
+              note={`That sum ÷ ${car.mpg} MPG`}
             />
           ))}
         </>
@@ -219,9 +218,7 @@ export default function Working() {
       <WhenRead read={read}>
         {working => (
           <>
-            <Caption variant="bodyMedium">
-              {workingScope(vehicle, working)}
-            </Caption>
+            <WorkingScope vehicle={vehicle} working={working} />
             <Driving working={working} />
             <Charging working={working} />
             <NotCounted working={working} />

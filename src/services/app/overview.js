@@ -2,7 +2,7 @@ import { readCars } from '@/db/comparisonCars';
 import { readSessionsToReview } from '@/db/costReviews';
 import { readSettings } from '@/db/settings';
 import { readVehicles } from '@/db/vehicles';
-import { readCoverage } from '../totals/periods';
+import { readCoverage } from '../totals';
 
 const withLastSynced = (reader, now) => async vehicle => ({
   ...vehicle,

@@ -5,7 +5,7 @@ import { recountAll } from '../counting/recount';
 import { relocateAll } from '../reports/regionBlocks';
 
 // Raise this with any change to a rule whose results are stored.
-const RULES_VERSION = 1;
+const RULES_VERSION = 2;
 
 const REBUILDS = [repriceAll, recountAll, relocateAll];
 

@@ -19,11 +19,11 @@ const planOverride = (key, command) => async reader => {
 };
 
 /** The owner's edits. Each is stored together with the costs that it changes. */
-export function createCostEditService({ db }) {
+export function createCostEditService({ db, clock }) {
   const setPrices = prices =>
     db.write(() => [putSettings(prices), reprice(SCOPES.estimated)]);
   return {
-    ...createPlaceEdits({ db }),
+    ...createPlaceEdits({ db, clock }),
 
     setOverride: (key, usd) =>
       db.write(planOverride(key, putOverride(key, toCents(usd)))),

@@ -7,8 +7,10 @@ import {
   spotsAround,
 } from '@/engine/cost/places';
 import { dayAt, rateStart } from '@/engine/cost/tariffs';
+import { ALL_TIME } from '@/engine/periods';
 import { ExpectedError } from '@/utils/wording/failures';
 import { readDirectory, readNames } from '../places/names';
+import { readUnreadOfFleet } from '../totals';
 import { readEffect, readPricing, reprice } from './pricing';
 
 /** A place as its page and the rate editor show it, or null. `today` is the place's own. */
@@ -60,6 +62,7 @@ async function readEdit(reader, id, { change, firstDay = null }) {
     pins: isPinned
       ? [...others, pin].sort((a, b) => a.pinId - b.pinId)
       : others,
+    range: { ...ALL_TIME, from: rateStart(pin, firstDay) },
     commands: isPinned ? putPin(pin) : dropPin(pin.pinId),
     scope:
       wasPinned && isPinned
@@ -84,7 +87,7 @@ const removingRate = firstDay => ({
 });
 
 /** A rate takes the place of one there with the same first day. */
-export function createPlaceEdits({ db }) {
+export function createPlaceEdits({ db, clock }) {
   const save = (id, edit) =>
     db.write(async reader => {
       const { commands, scope } = await readEdit(reader, id, edit);
@@ -92,8 +95,11 @@ export function createPlaceEdits({ db }) {
     });
   const preview = (id, edit) =>
     db.read(async reader => {
-      const { pins, scope } = await readEdit(reader, id, edit);
-      return readEffect(reader, scope, await readPricing(reader, pins));
+      const { pins, scope, range } = await readEdit(reader, id, edit);
+      return {
+        ...(await readEffect(reader, scope, await readPricing(reader, pins))),
+        shortfalls: await readUnreadOfFleet(reader, range, clock.now()),
+      };
     });
   return {
     rename: (id, ownName) => save(id, { change: () => ({ ownName }) }),

@@ -46,6 +46,7 @@ export const storeSessions = (vin, sessions) => async reader => {
     stored.wallKwh = wallKwhOf(stored);
     stored.costCents = cost.cents;
     stored.costOrigin = cost.origin;
+    stored.assumedPrice = cost.assumedPrice;
     return stored;
   });
   return [putSessions(vin, priced)];
@@ -81,7 +82,11 @@ function whenChanged(scope, pricing, onChange) {
     const cost = sessionCost(session, pin, pricing);
     const isRepriced =
       cost.cents !== session.costCents || cost.origin !== session.costOrigin;
-    if (isRepriced || pinId !== session.pinId) {
+    if (
+      isRepriced ||
+      pinId !== session.pinId ||
+      cost.assumedPrice !== session.assumedPrice
+    ) {
       onChange(session, cost, pinId, isRepriced);
     }
   };

@@ -7,9 +7,10 @@ import {
 import { readGapPage } from '@/db/shortfalls';
 import { rangeTouchedBy } from '@/engine/counting/spans';
 import { ExpectedError } from '@/utils/wording/failures';
+import { readCoverage } from '../totals/periods';
 import { recount } from './recount';
-import { readHoles, readShortfalls } from '../totals/shortfalls';
-import { inReach, readPeriod } from '../totals/periods';
+
+import { inReach } from '../totals';
 
 /** A plan that makes a record count or not, unless it already is so. */
 const planIfNeeded = (kind, key, counts, command) => async reader => {
@@ -25,16 +26,16 @@ const planIfNeeded = (kind, key, counts, command) => async reader => {
 /** What is left out and what was never logged. `kind` is 'drive' or 'session'. */
 export function createCountingService({ db, clock }) {
   return {
-    shortfalls: (vin, choice) =>
-      db.read(async reader => {
-        const { period } = await readPeriod(reader, vin, choice, clock.now());
-        return { period, ...(await readShortfalls(reader, vin, period)) };
-      }),
-
     leftOutPage: inReach({ db, clock }, readLeftOutPage),
 
     gapPage: inReach({ db, clock }, async (reader, vin, range, page) =>
-      readGapPage(reader, vin, range, await readHoles(reader, vin), page),
+      readGapPage(
+        reader,
+        vin,
+        range,
+        (await readCoverage(reader, vin)).holes,
+        page,
+      ),
     ),
 
     leaveOut: (kind, key) =>

@@ -1,11 +1,10 @@
 import { max, min } from 'd3-array';
 import Papa from 'papaparse';
 import { DAY } from '@/config/constants';
-import { readStoredRange } from '@/db/history';
 import { readVehicles } from '@/db/vehicles';
 import { inOneZone, phoneZone } from '@/engine/calendar';
 import { mayUsePrices } from '../reports/gasPricing';
-import { readPeriod } from '../totals/periods';
+import { readPeriod } from '../totals';
 import { LAYOUTS } from './layouts';
 
 // Without it, Excel does not read the file as UTF-8.
@@ -27,8 +26,9 @@ const clockTime = instant =>
 
 async function openVehicle(reader, layout, { choice, ...request }) {
   const { vin, now } = request;
-  const { range } = (await readPeriod(reader, vin, choice, now)).period;
-  const { first, last } = await readStoredRange(reader, vin);
+  const { period, coverage } = await readPeriod(reader, vin, choice, now);
+  const { range } = period;
+  const { first, last } = coverage.stored;
   const { displayName } = (await readVehicles(reader)).find(
     vehicle => vehicle.vin === vin,
   );

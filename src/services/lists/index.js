@@ -1,17 +1,14 @@
-import {
-  readSession,
-  readSessionPage,
-  readTotalsInSpans,
-} from '@/db/chargeSessions';
+import { max, min } from 'd3-array';
+import { readSession, readSessionPage } from '@/db/chargeSessions';
 import { readReviews } from '@/db/costReviews';
 import { readDrivePage } from '@/db/drives';
-import { readVehicles } from '@/db/vehicles';
 import { inOneZone } from '@/engine/calendar';
-import { totalOf } from '@/engine/cost/totals';
-import { monthSpans } from '@/engine/timeline';
+import { reachOf, resolvePeriod } from '@/engine/periods';
+import { acrossVehicles, isUnread } from '@/engine/shortfalls';
 import { readDirectory, withPlaceNames } from '../places/names';
 import { costOf, readPricing } from '../costs/pricing';
-import { inReach, readCoverage, readPeriod } from '../totals/periods';
+import { inReach, readFleet, readMonthTotals, readPeriod } from '../totals';
+import { howFarRead } from '../totals/periods';
 
 const NOWHERE = { spots: [], pinId: null };
 
@@ -49,55 +46,59 @@ async function readNamedPage(
   return withPlaceNames(reader, sessions, directory);
 }
 
-async function readMonths(
-  reader,
-  { vin, range, now, spans = monthSpans(range, now) },
-  filter,
-) {
-  const [totals, { isComplete, throughDay }] = await Promise.all([
-    readTotalsInSpans(reader, vin, spans, filter),
-    readCoverage(reader, vin, now),
-  ]);
-  return spans.map((span, index) => ({
-    ...span,
-    ...totals[index],
-    complete: isComplete(span),
-    throughDay: throughDay(span),
-  }));
-}
-
-/** Vehicles share a meter, so each month also has the sum of all that have charged there. */
-async function readMonthsAtPlace(reader, shown, placeId) {
+/**
+ * Vehicles share a meter, so each total also has `allVehicles`, if another has
+ * charged there, or is chosen and may have without its being read.
+ */
+async function readMonthsAtPlace(reader, scope, placeId) {
   const place = (await readDirectory(reader)).find(placeId) ?? NOWHERE;
-  const months = await readMonths(reader, shown, { place });
-  const others = [];
-  for (const { vin, inAccount } of await readVehicles(reader)) {
-    const theirs =
-      vin === shown.vin
-        ? []
-        : await readMonths(reader, { ...shown, vin, spans: months }, { place });
-    if (theirs.some(month => month.sessions > 0)) {
-      others.push({ months: theirs, inAccount });
+  const fleet = await readFleet(reader, scope.now);
+  // Forever is each vehicle's own history, so here it is all of theirs.
+  const period = scope.period.openEnded
+    ? resolvePeriod('forever', scope.now, {
+        first: min(fleet, ({ coverage }) => coverage.stored.first) ?? null,
+        last: max(fleet, ({ coverage }) => coverage.stored.last),
+      })
+    : scope.period;
+  const own = await readMonthTotals(reader, { ...scope, period }, { place });
+  const parts = [];
+  for (const { vehicle, coverage } of fleet) {
+    const { vin, selected } = vehicle;
+    const read =
+      vin === scope.vin
+        ? own
+        : await readMonthTotals(
+            reader,
+            { ...scope, vin, period, coverage },
+            { place },
+          );
+    if (
+      read === own ||
+      read.total.sessions > 0 ||
+      (selected && read.total.shortfalls.some(isUnread))
+    ) {
+      parts.push({ vehicle, read });
     }
   }
-  return months.map((month, index) => {
-    const all = [month, ...others.map(other => other.months[index])];
-    // A car that has left the account has nothing more to read.
-    const isBehind = others.some(
-      other => other.inAccount && other.months[index].throughDay,
-    );
-    return {
-      ...month,
-      allVehicles:
-        others.length === 0
-          ? null
-          : {
-              ...totalOf(all),
-              complete: !isBehind && all.every(each => each.complete),
-            },
-    };
+  const withAll = pick => ({
+    ...pick(own),
+    allVehicles:
+      parts.length > 1
+        ? acrossVehicles(
+            parts.map(({ vehicle, read }) => ({ vehicle, total: pick(read) })),
+          )
+        : null,
   });
+  return {
+    total: withAll(read => read.total),
+    months: own.months.map((_, index) => withAll(read => read.months[index])),
+  };
 }
+
+const describePeriod = (_reader, { period, coverage }) => ({
+  period,
+  ...howFarRead(coverage, reachOf(period)),
+});
 
 /**
  * A page is `{ after, size }`: the records that follow `after`, newest first.
@@ -108,18 +109,19 @@ export function createListService({ db, clock }) {
     read =>
     (vin, choice, ...rest) =>
       db.read(reader =>
-        inOneZone(async () => {
-          const now = clock.now();
-          const { period } = await readPeriod(reader, vin, choice, now);
-          return read(reader, { vin, range: period.range, now }, ...rest);
-        }),
+        inOneZone(async () =>
+          read(
+            reader,
+            await readPeriod(reader, vin, choice, clock.now()),
+            ...rest,
+          ),
+        ),
       );
   return {
-    period: (vin, choice) =>
-      db.read(reader => readPeriod(reader, vin, choice, clock.now())),
+    period: inPeriod(describePeriod),
     drivePage: inReach({ db, clock }, readDrivePage),
     sessionPage: inReach({ db, clock }, readNamedPage),
-    months: inPeriod(readMonths),
+    months: inPeriod(readMonthTotals),
     monthsAtPlace: inPeriod(readMonthsAtPlace),
     session: key => db.read(reader => readSessionDetails(reader, key)),
   };

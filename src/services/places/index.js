@@ -1,33 +1,33 @@
-import { greatest } from 'd3-array';
-import { readFastSpots, readTotalsBySpot } from '@/db/places';
+import { greatest, groups } from 'd3-array';
+import { readFastSpots } from '@/db/places';
 import { readSettings } from '@/db/settings';
+import { readSumsBySpot } from '@/db/totals';
 import { isLocatedSpot } from '@/engine/cost/places';
 import { nextPriceQuestion } from '@/engine/cost/priceQuestion';
-import { readPeriod } from '../totals/periods';
+import { addUp } from '@/engine/cost/totals';
+import { reachOf } from '@/engine/periods';
+import { asTotal } from '@/engine/shortfalls';
+import { readEvidence, readPeriod } from '../totals';
 import { readPlace } from '../costs/placeEdits';
 import { readDirectory, readNames } from './names';
 
 async function readTotalsByPlace(reader, vin, range) {
   const { placeOf } = await readDirectory(reader);
-  const totals = new Map();
-  for (const row of await readTotalsBySpot(reader, vin, range)) {
-    const place = placeOf(row[0], row[1]);
-    const total = totals.get(place);
-    totals.set(place, {
-      id: place.id,
-      isSupercharger: place.isSupercharger,
-      sessions: row[2] + (total?.sessions ?? 0),
-      kwh: row[3] + (total?.kwh ?? 0),
-      cents: row[4] + (total?.cents ?? 0),
-      estimatedCents: row[5] + (total?.estimatedCents ?? 0),
-      fastEstimatedCents: row[6] + (total?.fastEstimatedCents ?? 0),
-    });
-  }
-  const names = await readNames(reader, [...totals.keys()]);
-  const places = [...totals.values()];
-  places.forEach((place, index) => {
-    place.name = names[index];
-  });
+  const parts = groups(
+    await readSumsBySpot(reader, vin, range),
+    ({ spot, pinId }) => placeOf(spot, pinId),
+  );
+  const names = await readNames(
+    reader,
+    parts.map(([place]) => place),
+  );
+  const places = parts.map(([{ id, isSupercharger }, sums], index) => ({
+    ...addUp(sums),
+    id,
+    isSupercharger,
+    name: names[index],
+    fastEstimatedCents: addUp(sums.filter(each => each.isFast)).estimatedCents,
+  }));
   return places.sort((a, b) => b.cents - a.cents || b.kwh - a.kwh);
 }
 
@@ -42,16 +42,15 @@ async function readHomeId(reader) {
 
 export function createPlaceService({ db, clock }) {
   async function readList(reader, vin, choice) {
-    const periodRead = await readPeriod(reader, vin, choice, clock.now());
-    const places = await readTotalsByPlace(
-      reader,
-      vin,
-      periodRead.period.range,
-    );
-    return { ...periodRead, places };
+    const scope = await readPeriod(reader, vin, choice, clock.now());
+    const places = await readTotalsByPlace(reader, vin, scope.period.range);
+    const [{ evidence }] = await readEvidence(reader, scope, [
+      reachOf(scope.period),
+    ]);
+    return { places, total: asTotal(addUp(places), evidence) };
   }
   return {
-    /** The period's places, dearest first. */
+    /** The period's places, dearest first. Their `total` says what they lack. */
     list: (vin, choice) => db.read(reader => readList(reader, vin, choice)),
 
     priceQuestion: (vin, choice) =>

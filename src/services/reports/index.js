@@ -5,9 +5,10 @@ import { batteryHealth } from '@/engine/batteryHealth';
 import { inOneZone } from '@/engine/calendar';
 import { sinceLastCharge, whPerMile } from '@/engine/efficiency';
 import { ALL_TIME } from '@/engine/periods';
+import { howFarRead, readPeriod } from '../totals/periods';
 import { mayUsePrices, readTravels } from './gasPricing';
-import { readSavings, readWorking } from './savingsReport';
-import { readCoverage } from '../totals/periods';
+import { readFleetSavings, readSavings, readWorking } from './savingsReport';
+import { readCoverage } from '../totals';
 
 async function readSinceLastCharge(reader, vin, coverage) {
   const from = await readLastChargeEnd(reader, vin);
@@ -17,7 +18,7 @@ async function readSinceLastCharge(reader, vin, coverage) {
   const range = { ...ALL_TIME, from };
   return {
     ...sinceLastCharge(await readDriveTotals(reader, vin, range)),
-    complete: coverage.isComplete(range),
+    ...howFarRead(coverage, range),
   };
 }
 
@@ -25,8 +26,7 @@ async function readVehicleFigures(reader, vin, now) {
   const state = await readVehicleState(reader, vin);
   const coverage = await readCoverage(reader, vin, now);
   return {
-    complete: coverage.isComplete(ALL_TIME),
-    throughDay: coverage.throughDay(ALL_TIME),
+    ...howFarRead(coverage, ALL_TIME),
     odometerMi: state.odometerMi,
     batteryLevelPct: state.batteryLevelPct,
     ratedRangeMi: state.ratedRangeMi,
@@ -37,16 +37,26 @@ async function readVehicleFigures(reader, vin, now) {
 }
 
 export function createReportService({ db, secrets, clock }) {
-  const reporting = read => async (vin, choice) => {
+  async function withPrices(read) {
     const hasFuelKey = await mayUsePrices(secrets);
-    return db.read(reader =>
-      inOneZone(() =>
-        read(reader, { vin, choice, hasFuelKey, now: clock.now() }),
+    return db.read(reader => inOneZone(() => read(reader, hasFuelKey)));
+  }
+  const reporting = read => (vin, choice) =>
+    withPrices(async (reader, hasFuelKey) =>
+      read(
+        reader,
+        await readPeriod(reader, vin, choice, clock.now()),
+        hasFuelKey,
       ),
     );
-  };
+
   return {
     savings: reporting(readSavings),
+
+    fleetSavings: choice =>
+      withPrices((reader, hasFuelKey) =>
+        readFleetSavings(reader, { choice, now: clock.now() }, hasFuelKey),
+      ),
     /** The savings, and all that explains them. */
     working: reporting(readWorking),
     /** Where a vehicle last charged in the US, whatever region the owner has picked. */

@@ -1,60 +1,65 @@
 import { sum } from 'd3-array';
 import { readCars } from '@/db/comparisonCars';
+import { readLeftOutCount } from '@/db/counting';
 import { readDriveTotals } from '@/db/drives';
-import {
-  readChargingLines,
-  readCostsInSpans,
-  readMilesInSpans,
-} from '@/db/reportTotals';
+
 import { readVehicleState } from '@/db/snapshots';
+import { readChargingLines, readMilesInSpans } from '@/db/totals';
+import { startOfDay } from '@/engine/calendar';
 import { whPerMile } from '@/engine/efficiency';
 import { regionAtTime } from '@/engine/gas/regions';
 import {
   centsPerMile,
   compareCars,
+  quotedCar,
   quotedSlot,
   savingsBlocker,
   uncoveredOdometer,
 } from '@/engine/gas/savings';
 import { priceMiles, weeklyRows } from '@/engine/gas/weeklyGas';
+import { reachOf, resolvePeriod } from '@/engine/periods';
+import { acrossVehicles, findShortfalls, isUnread } from '@/engine/shortfalls';
 import { monthSpans, priceSpans } from '@/engine/timeline';
-import { readShortfalls } from '../totals/shortfalls';
-import { readCoverage, readPeriod } from '../totals/periods';
+
+import { readBattery, readFleet, readTotal } from '../totals';
+import { howFarRead } from '../totals/periods';
 import { readGasTerms, readSeriesFor } from './gasPricing';
 
-async function addCosts(reader, { vin, now }, periodRead, months) {
-  const { period, complete, throughDay, syncedThrough } = periodRead;
-  const edges = [period.range.from, ...months.map(month => month.to)];
-  const costs = await readCostsInSpans(reader, vin, edges);
-  const coverage = complete ? null : await readCoverage(reader, vin, now);
-  months.forEach((month, index) => {
-    month.sessions = costs[index][0];
-    month.evCents = costs[index][1];
-    month.estimatedCents = costs[index][2];
-    month.incomplete =
-      (throughDay !== null && month.to > syncedThrough) ||
-      (!complete && !coverage.isComplete(month));
-  });
+/** A period whose history starts inside it is dated from that day. */
+function sinceHistoryStarts(period, historyStarts) {
+  const from = historyStarts && startOfDay(historyStarts);
+  return from && from < period.range.to
+    ? { ...period, since: historyStarts, range: { ...period.range, from } }
+    : period;
 }
 
-async function readReport(reader, request) {
-  const { vin, choice, now } = request;
-  const [periodRead, terms, cars] = await Promise.all([
-    readPeriod(reader, vin, choice, now),
-    readGasTerms(reader, request),
+async function readReport(reader, scope, hasFuelKey) {
+  const { vin, now, period, coverage } = scope;
+  const { range } = period;
+  const read = coverage.of(reachOf(period));
+  const { complete } = read;
+  const dated = sinceHistoryStarts(period, read.historyStarts);
+  const [terms, cars] = await Promise.all([
+    readGasTerms(reader, { vin, hasFuelKey }),
     readCars(reader),
   ]);
-  const { period, complete } = periodRead;
-  const { range } = period;
-  const months = monthSpans(range, now);
-  const spans = priceSpans(range, months, terms.itinerary);
-  const [millionths, series, shortfalls, state] = await Promise.all([
+  const monthRanges = monthSpans(range, now);
+  const spans = priceSpans(range, monthRanges, terms.itinerary);
+  const [millionths, series, charging, battery] = await Promise.all([
     readMilesInSpans(reader, vin, spans.edges),
     readSeriesFor(reader, terms, now),
-    readShortfalls(reader, vin, period),
-    period.openEnded && complete ? readVehicleState(reader, vin) : null,
-    addCosts(reader, request, periodRead, months),
+    readTotal(reader, scope, {}, monthRanges),
+    readBattery(reader, scope, dated.range),
   ]);
+  const { total, months, evidence, drive } = charging;
+  if (total.shortfalls.some(isUnread)) {
+    months.forEach(month =>
+      Object.assign(month, {
+        unread: howFarRead(coverage, month).shortfalls[0],
+      }),
+    );
+  }
+
   const priced = priceMiles(spans, millionths, series, months.length);
 
   const { miles } = priced;
@@ -64,41 +69,85 @@ async function readReport(reader, request) {
   const noGas = terms.keyProblem ?? (hasPrices ? null : 'no-prices');
   const noSavings = savingsBlocker({ complete, outsideUs: terms.outsideUs });
   const gas = noGas ? null : priced;
-  const evCents = sum(months, month => month.evCents);
+  const staleMiles = gas?.staleMiles ?? 0;
   const savings = {
-    ...periodRead,
-    ...shortfalls,
+    ...read,
+    period: dated,
+    syncedThrough: coverage.syncedThrough,
+    shortfalls: findShortfalls({
+      ...evidence,
+      ...total,
+      drive,
+      staleMiles,
+      battery,
+    }),
+    skipped: drive.skipped + evidence.session.skipped,
+    unloggedMiles: drive.unlogged,
+    unloggedCharges: evidence.session.unlogged,
     region: regions[0],
     regions,
     grade: terms.grade,
     blocker: noGas ?? noSavings,
     months,
     miles,
-    uncoveredOdometerMi: uncoveredOdometer(miles, state?.odometerMi ?? null),
-    sessions: sum(months, month => month.sessions),
-    evCents,
-    estimatedCents: sum(months, month => month.estimatedCents),
-    evCentsPerMile: centsPerMile(evCents, miles),
+    sessions: total.sessions,
+    evCents: total.cents,
+    estimatedCents: total.estimatedCents,
+    evCentsPerMile: centsPerMile(total.cents, miles),
     substitutedMiles: gas?.substitutedMiles ?? 0,
-    staleMiles: gas?.staleMiles ?? 0,
+    staleMiles,
     milesTimesPrice: gas && sum(gas.monthlyMileDollars) / 1e9,
     cars: compareCars(cars, { months, miles, gas, comparable: !noSavings }),
     quotedSlot: quotedSlot(cars),
   };
   const listWeeks = () => weeklyRows(spans, millionths, series);
-  return { savings, listWeeks };
+  return { savings, total, listWeeks };
 }
 
-export const readSavings = async (reader, request) =>
-  (await readReport(reader, request)).savings;
+export const readSavings = async (...request) =>
+  (await readReport(...request)).savings;
 
-export async function readWorking(reader, request) {
-  const { savings, listWeeks } = await readReport(reader, request);
-  const { range } = savings.period;
-  const totals = await readDriveTotals(reader, request.vin, range);
-  const origins = await readChargingLines(reader, request.vin, range);
+/** The chosen vehicles' charging as one Total, with their `savingsCents` against the quoted car, or null. */
+export async function readFleetSavings(reader, { choice, now }, hasFuelKey) {
+  const parts = [];
+  for (const { vehicle, coverage } of await readFleet(reader, now)) {
+    if (vehicle.selected) {
+      const period = resolvePeriod(choice, now, coverage.stored);
+      const { savings, total } = await readReport(
+        reader,
+        { vin: vehicle.vin, now, period, coverage },
+        hasFuelKey,
+      );
+      parts.push({
+        vehicle,
+        total: { ...total, shortfalls: savings.shortfalls },
+        savingsCents: quotedCar(savings)?.savingsCents ?? null,
+      });
+    }
+  }
+  const saved = parts.map(part => part.savingsCents);
+  return {
+    ...acrossVehicles(parts),
+    savingsCents: saved.includes(null) ? null : sum(saved),
+  };
+}
+
+export async function readWorking(reader, scope, hasFuelKey) {
+  const { vin, period } = scope;
+  const { savings, listWeeks } = await readReport(reader, scope, hasFuelKey);
+  const [totals, origins, leftOut, state] = await Promise.all([
+    readDriveTotals(reader, vin, period.range),
+    readChargingLines(reader, vin, period.range),
+    readLeftOutCount(reader, vin, reachOf(period)),
+    period.openEnded && savings.complete ? readVehicleState(reader, vin) : null,
+  ]);
   return {
     ...savings,
+    leftOut,
+    uncoveredOdometerMi: uncoveredOdometer(
+      savings.miles,
+      state?.odometerMi ?? null,
+    ),
     weeks: listWeeks(),
     drives: totals.drives,
     whPerMile: whPerMile(totals),

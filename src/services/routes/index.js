@@ -8,14 +8,18 @@ import {
   readDriveStarts,
   readDrivesWithPaths,
 } from '@/db/drives';
+import { readSumsBySpot } from '@/db/totals';
 import { dayOf, rangeOfDays } from '@/engine/calendar';
 import { hasPosition } from '@/engine/cost/places';
+import { addUp } from '@/engine/cost/totals';
 import { distinctDays } from '@/engine/days';
 import { groupIntoDots } from '@/engine/dots';
 import { ALL_TIME, lastDays } from '@/engine/periods';
+import { asTotal } from '@/engine/shortfalls';
 import { withPlaceNames } from '../places/names';
 import { openVehicleSource } from '../sync/openVehicleSource';
-import { readCoverage } from '../totals/periods';
+import { readCoverage, readEvidence } from '../totals';
+import { howFarRead } from '../totals/periods';
 
 const AFTER_EVERYTHING = { from: ALL_TIME.to, to: ALL_TIME.to };
 
@@ -40,28 +44,31 @@ async function readNeighbours(reader, vin, range) {
 
 export function createRouteService(parts) {
   const { db, clock } = parts;
-  const dotRange = () => lastDays(MAP_DAYS, clock.now());
 
-  async function readHowFar(reader, vin, range) {
+  const readHowFar = async (reader, vin, range) =>
+    howFarRead(await readCoverage(reader, vin, clock.now()), range);
+
+  async function readDots(reader, vin) {
+    const range = lastDays(MAP_DAYS, clock.now());
     const coverage = await readCoverage(reader, vin, clock.now());
+    const [{ evidence }] = await readEvidence(reader, { vin, coverage }, [
+      range,
+    ]);
+    const sums = await readSumsBySpot(reader, vin, range);
+    const sessions = await withPlaceNames(
+      reader,
+      await readSessions(reader, vin, range),
+    );
+    const dots = groupIntoDots(sessions, sums, evidence);
     return {
-      complete: coverage.isComplete(range),
-      throughDay: coverage.throughDay(range),
+      dots,
+      total: asTotal(addUp(dots.map(dot => dot.total)), evidence),
     };
   }
 
   return {
-    dots: vin =>
-      db.read(async reader =>
-        groupIntoDots(
-          await withPlaceNames(
-            reader,
-            await readSessions(reader, vin, dotRange()),
-          ),
-        ),
-      ),
-
-    dotCoverage: vin => db.read(reader => readHowFar(reader, vin, dotRange())),
+    /** The map's `dots`, and their `total`. */
+    charging: vin => db.read(reader => readDots(reader, vin)),
 
     /** A day's drives: by default the latest day that has any. With no drives at all, `day` is null. */
     day: (vin, chosenDay) =>

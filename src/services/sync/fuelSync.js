@@ -1,5 +1,6 @@
 import { group, max } from 'd3-array';
 import { FUEL_REGIONS } from '@/config/fuelRegions';
+import { readOldestDriveStart } from '@/db/drives';
 import {
   markPricesDue,
   putFuelProgress,
@@ -7,7 +8,7 @@ import {
   readFuelProgress,
   readSeries,
 } from '@/db/fuelPrices';
-import { readOldestDriveStart } from '@/db/reportTotals';
+
 import { putSettings, readSettings } from '@/db/settings';
 import { dayOf, mondayOf, weekOfDay } from '@/engine/calendar';
 import {

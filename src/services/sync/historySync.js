@@ -15,7 +15,7 @@ import {
   withRead,
 } from '@/engine/sync/stretches';
 import { createWalk, expectedStart } from '@/engine/sync/walk';
-import { readBelievedStretches } from '../totals/periods';
+import { readBelievedStretches } from '../totals';
 import { planChunk } from './planChunk';
 import { createWholeReader } from './wholeReplies';
 

@@ -80,8 +80,12 @@ export function dayRange({ firstDay, lastDay }) {
   return `${first} – ${date(lastDay)}`;
 }
 
-export const periodTitle = ({ name }) =>
-  name === 'dates' ? 'chosen dates' : PERIODS[name].name;
+export function periodTitle({ name, since }) {
+  if (since) {
+    return `since ${onClock(since).format('MMM D')}`;
+  }
+  return name === 'dates' ? 'chosen dates' : PERIODS[name].name;
+}
 
 export const monthTitle = ({ month, partial, from, through }) =>
   partial

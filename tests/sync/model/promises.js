@@ -1,7 +1,7 @@
 import assert from 'node:assert';
 import { DAY } from '@/config/constants';
 import { REASON } from '@/config/counting';
-import { readCoverage } from '@/services/totals/periods';
+import { readCoverage } from '@/services/totals';
 import { naiveReasons } from '../../counting/naiveCounting';
 import { overlap } from './ChangingList';
 
@@ -40,13 +40,9 @@ export const readStored = ({ db, clock }, vin) =>
         [vin],
       );
     }
-    const { isComplete, syncedThrough } = await readCoverage(
-      reader,
-      vin,
-      clock.now(),
-    );
+    const { of, syncedThrough } = await readCoverage(reader, vin, clock.now());
     const covers = seconds =>
-      isComplete({ from: seconds * 1000, to: seconds * 1000 + 1 });
+      of({ from: seconds * 1000, to: seconds * 1000 + 1 }).complete;
     return { ...rows, syncedThrough, covers };
   });
 

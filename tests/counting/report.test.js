@@ -40,7 +40,11 @@ test('an import that repeats 200 days changes nothing but what is left out', asy
     drives: [...history.drives, ...again.drives],
     charges: [...history.charges, ...again.charges],
   };
-  expect(await printed(twice, '--full')).toEqual({ ...before, leftOut: 1000 });
+  expect(await printed(twice, '--full')).toEqual({
+    ...before,
+    leftOut: 1000,
+    notes: before.notes.toSpliced(1, 0, '1,000 records left out.'),
+  });
 });
 
 test('a battery that rose with no session is counted in the period', async () => {

@@ -132,6 +132,7 @@ test('a rate covers 50 m in any direction and every vehicle, and says what it re
   const { placeId } = await owner.lists.session(keyOf(charges[0]));
   const rate = { usdPerKwh: 0.1, firstDay: null, windows: [] };
   expect(await owner.costEdits.previewRate(placeId, rate)).toEqual({
+    shortfalls: [],
     sessions: 6,
     beforeCents: 1400,
     afterCents: 700,

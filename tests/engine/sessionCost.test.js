@@ -35,6 +35,7 @@ test('a place rate prices the energy from the wall', async () => {
   await setRate(owner, session, 0.15);
   expect((await owner.lists.session(keyOf(session))).cost).toEqual({
     origin: 'rate',
+    assumedPrice: null,
     cents: 660,
     kwh: 44,
     shares: [{ usdPerKwh: 0.15, weight: 1 }],

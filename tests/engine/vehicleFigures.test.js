@@ -1,5 +1,4 @@
 import { HOUR } from '@/config/constants';
-import { groupIntoDots } from '@/engine/dots';
 import { charge, daysAgo, drive, NOW, stateOf, VIN } from '../support/records';
 import { setUpWorld } from '../support/testOwner';
 
@@ -92,16 +91,12 @@ test('a wandering parked position is one dot, and no position is none', async ()
   expect((await owner.report()).evCents).toBe(750);
 });
 
-test('dots join the busiest key, and do not chain', () => {
-  const at = lat => ({ lat, lon: -100, startedAt: 0, costCents: 0 });
-  const dots = groupIntoDots([
-    at(40.0008),
-    at(40.0004),
-    at(40.0004),
-    at(40),
-    at(40),
-    at(40),
-  ]);
+test('dots join the busiest key, and do not chain', async () => {
+  const charges = [40.0008, 40.0004, 40.0004, 40, 40, 40].map(
+    (latitude, index) =>
+      charge(daysAgo(index + 1), 10, { latitude, longitude: -100 }),
+  );
+  const dots = await (await world.synced({ charges })).dots();
   expect(dots.map(dot => [dot.lat, dot.sessions.length])).toEqual([
     [40, 5],
     [40.0008, 1],

@@ -137,7 +137,7 @@ test('a period that stops short says so before it is exported', async () => {
   await phone.launch();
   await tab('Drives');
   await tap('Export drives');
-  await see(/The last sync was on Jun 30, 2026/);
+  await see(/Read only through Jun 30, 2026/);
   expect(sheets.lastSaved).not.toMatch(/drives-/);
   await tap('Export anyway');
   await waitFor(() => expect(sheets.lastSaved).toMatch(/drives-.*\.csv$/));

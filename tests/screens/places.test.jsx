@@ -74,7 +74,7 @@ test('a dismissed question stays away', async () => {
   await tap('Don’t ask');
   await gone(/^What do you pay/);
   await phone.launch();
-  await see('$6.00 of this is estimated');
+  await see('$11.00');
   expect(screen.queryByText(/^What do you pay/)).toBeNull();
 });
 
@@ -189,7 +189,8 @@ test('places add up to the card, Superchargers fold, and a name shows on rows', 
   await waitFor(() => expect(rows()).toHaveLength(4));
 
   await tap(/^Home, 2 sessions/);
-  await see('1 session · 44.0 kWh from the wall · $6.00 estimated');
+  await see('1 session · 44.0 kWh from the wall');
+  await see('$6.00 estimated at $0.15/kWh.');
   await tap('Name this place');
   await type('Name', '  The\u200B garage ');
   await tap('Save');
@@ -203,7 +204,8 @@ test('what is estimated opens as a list, whose receipts are typed one after anot
   await phone.connect({
     charges: [atHome(1), atHome(2, { cost: 1 }), atHome(3), atHome(4)],
   });
-  await tap('$18.00 of this is estimated');
+  await tap(/more$/);
+  await tap('$18.00 estimated at $0.15/kWh.');
   await see(/^Estimated only/);
   expect(screen.queryByLabelText(/Jun 28/)).toBeNull();
   await tap(/Jun 29/);

@@ -239,12 +239,11 @@ test('history that is not read is not called empty', async () => {
   fireEvent.press(await screen.findByRole('checkbox'));
   await tap('Save');
   await tab('Routes');
-  await see('Loading history.');
+  await see('No drives read yet');
   answer(400);
-  await see(/History is not fully read, so some/);
-  expect(
-    screen.queryByText(/No drives yet|No charging|Loading history\./),
-  ).toBeNull();
+  await see(/^Sync failed/);
+  await see('History is not fully read.');
+  expect(screen.queryByText(/No drives yet|No charging/)).toBeNull();
 
   phone.providers.intercept = () => null;
   await syncNow();

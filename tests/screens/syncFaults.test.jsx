@@ -88,11 +88,11 @@ test('after a first sync is cut, whatever rests on unread history says so', asyn
     charges: [charge(daysAgo(92), 40), charge(daysAgo(100), 40)],
   });
   await tap(/^1Y/);
-  expect(await see('not fully read')).toBeOnTheScreen();
+  expect(await see('History is not fully read.')).toBeOnTheScreen();
   await tab('Savings');
-  await see('Gas so far');
+  await see(/^History is not fully read/);
   await tab('Charges');
-  await see(/from the wall.*not fully read/);
+  await see(/^History is not fully read. 1 more/);
   await tab('Drives');
   await tap(/Car 2/);
   expect(await see('Nothing so far')).toBeOnTheScreen();

@@ -14,6 +14,8 @@ import { gone, see, setUpPhone, syncNow, tab, tap } from '../support/testPhone';
 const phone = setUpPhone();
 afterEach(() => jest.restoreAllMocks());
 
+const QUIET_TURNS = 10;
+
 /** Sees each read of the real database, and can hold them up or fail them. */
 function watchReads() {
   const watch = { selects: [], open: 0, before: () => {} };
@@ -43,14 +45,23 @@ function watchReads() {
   });
   watch.count = pattern =>
     watch.selects.filter(sql => pattern.test(sql)).length;
+  // Turns are counted, not time: on a busy machine one drawing can outlast any
+  // pause, and the reads that it starts come a turn later.
   watch.settled = async () => {
-    let seen;
-    do {
-      seen = watch.selects.length;
-      await new Promise(resolve => setTimeout(resolve, 50));
-    } while (watch.open > 0 || seen !== watch.selects.length);
+    let quietTurns = 0;
+    while (quietTurns < QUIET_TURNS) {
+      const seen = watch.selects.length;
+      await new Promise(resolve => setTimeout(resolve, 5));
+      const isQuiet = watch.open === 0 && seen === watch.selects.length;
+      quietTurns = isQuiet ? quietTurns + 1 : 0;
+    }
   };
   return watch;
+}
+
+function expectOnlyLogged(logged, bug) {
+  expect(logged).toHaveBeenCalled();
+  expect(logged.mock.calls.filter(call => !call.includes(bug))).toEqual([]);
 }
 
 const VEHICLE_FIGURES = /AS highestFullRangeMi/;
@@ -88,6 +99,7 @@ test('a hidden screen reads when it is shown, and only if something changed', as
   const watch = watchReads();
   await phone.connect({ charges: [charge(daysAgo(1), 40)] });
   await see('$6.00');
+  await watch.settled();
   await tab('Drives');
   await watch.settled();
   watch.selects = [];
@@ -143,6 +155,7 @@ test('a failed overview read leaves the app up, and a bug is put in plain words'
   await tap('Retry');
   await gone('What is shown may be out of date.');
   await see('351 km range');
+  expectOnlyLogged(logged, bug);
 });
 
 test.each([
@@ -151,11 +164,12 @@ test.each([
 ])(
   'a bug in drawing (%s, on %s) is contained, and Retry recovers',
   async (broken, name, what, stillShown) => {
-    jest.spyOn(console, 'error').mockImplementation(() => {});
+    const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
     await phone.connect(dailyHistory(3));
-    const fault = jest
-      .spyOn(format, broken)
-      .mockImplementation(() => null.length);
+    const bug = new TypeError('Cannot read properties of null');
+    const fault = jest.spyOn(format, broken).mockImplementation(() => {
+      throw bug;
+    });
     await tab(name);
     await see(`${what} could not be shown`);
     if (stillShown) {
@@ -167,6 +181,7 @@ test.each([
     }
     await gone(/could not be shown/);
     await see(/^Charging cost/);
+    expectOnlyLogged(logged, bug);
   },
 );
 

@@ -8,5 +8,6 @@ export function announceAppState(state) {
     ([event], index) =>
       event === 'change' && results[index].value.remove.mock.calls.length === 0,
   );
+  AppState.currentState = state;
   act(() => listeners.forEach(([, listener]) => listener(state)));
 }

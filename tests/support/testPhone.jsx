@@ -7,7 +7,9 @@ import {
   screen,
   waitFor,
 } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { createHttpSources } from '@/api/httpSources';
+import * as stores from '@/store/store';
 import App from '../../App';
 import { entries } from './keychainMock';
 import { FUEL_KEY, TOKEN } from './providerServer';
@@ -16,12 +18,19 @@ import { setUpWorld, testClock } from './testOwner';
 
 configure({ asyncUtilTimeout: 15000 });
 
-export const see = async text => (await screen.findAllByText(text)).at(-1);
+// The app runs on between a find and its answer, and may redraw what was found.
+// A press on an element that has left the screen is dropped without a sign.
+async function findLast(by, wanted) {
+  const found = await screen[`findAllBy${by}`](wanted);
+  return screen[`queryAllBy${by}`](wanted).at(-1) ?? found.at(-1);
+}
+
+export const see = text => findLast('Text', text);
 export const gone = text =>
   waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 // A handler's promise is not awaited: a finger does not wait for one either.
 export async function tap(label) {
-  fireEvent.press((await screen.findAllByLabelText(label)).at(-1));
+  fireEvent.press(await findLast('LabelText', label));
 }
 export const type = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
@@ -41,6 +50,22 @@ export async function verify(token, fuelKey = '') {
   await tap('Verify');
 }
 
+/** Draws the app, and gives a way to quit it that resolves once its files are closed. */
+function start(element) {
+  const creating = jest.spyOn(stores, 'createAppStore');
+  const { unmount } = render(element);
+  const { app } = creating.mock.results[0].value;
+  creating.mockRestore();
+  const { close } = app;
+  const closed = new Promise(resolve => {
+    app.close = () => resolve(close());
+  });
+  return () => {
+    unmount();
+    return closed;
+  };
+}
+
 /** The whole app, on real SQLite and the real adapters. Only native modules are mocked. */
 export function setUpPhone() {
   // Declared first, so that the app closes before its folder goes.
@@ -48,7 +73,7 @@ export function setUpPhone() {
   const world = setUpWorld();
   const networkListeners = new Set();
   let isConnected;
-  let running = null;
+  let quitRunning = null;
 
   const phone = Object.assign(world, {
     keychain: entries,
@@ -56,7 +81,7 @@ export function setUpPhone() {
     async launch({ hasMapsKey = true, ...parts } = {}) {
       await phone.quit();
       const sources = createHttpSources(world.providers.origins);
-      running = render(
+      quitRunning = start(
         <App
           hasMapsKey={hasMapsKey}
           parts={{
@@ -70,9 +95,9 @@ export function setUpPhone() {
     },
 
     async quit() {
-      running?.unmount();
-      running = null;
-      await new Promise(resolve => setTimeout(resolve, 20));
+      const closing = quitRunning?.();
+      quitRunning = null;
+      await closing;
     },
 
     /** Through Onboarding and the Vehicle Picker, to the end of the first sync. */
@@ -100,6 +125,7 @@ export function setUpPhone() {
   beforeEach(() => {
     // The app updates from real sockets and timers, between the test's own steps.
     global.IS_REACT_ACT_ENVIRONMENT = false;
+    AppState.currentState = 'active';
     entries.clear();
     isConnected = true;
     phone.clock = testClock();

@@ -19,6 +19,7 @@ const shared = {
       require.resolve('@react-native/jest-preset/jest/assetFileTransformer.js'),
   },
   transformIgnorePatterns: [`node_modules/(?!(${esModules.join('|')})/)`],
+  setupFilesAfterEnv: ['./tests/support/quietConsole.js'],
   moduleNameMapper: {
     '^@op-engineering/op-sqlite$':
       '<rootDir>/node_modules/@op-engineering/op-sqlite/node/dist/index.js',

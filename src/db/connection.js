@@ -45,7 +45,8 @@ export function wrapConnection(connection) {
       return result;
     } catch (error) {
       // After a full disk SQLite has rolled back by itself, and refuses a second time.
-      await Promise.allSettled([connection.execute('ROLLBACK')]);
+      // It queues like any statement, or it could overtake a BEGIN that is still waiting.
+      await Promise.allSettled([execute(kind, 'ROLLBACK')]);
       throw error;
     }
   }

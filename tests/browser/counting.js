@@ -41,7 +41,9 @@ export default [
       await doubleTap(phone, 'Count it');
       await phone.see('Count this 40.0 kWh session?');
       await doubleTap(phone, 'Yes, count it');
-      await phone.page.getByText("40.0 kWh session", { exact: true }).waitFor({ state: "detached" });
+      await phone.page
+        .getByText('40.0 kWh session', { exact: true })
+        .waitFor({ state: 'detached' });
       await phone.see('Impossible for a car');
       assert.deepEqual(phone.errors, []);
     },

@@ -89,12 +89,12 @@ describe('what a figure or a list lacks', () => {
       Number(query.from) < daysAgo(200) / 1000 && 500;
     await phone.connect(dailyHistory(2));
     await syncEnds();
-    await see('not fully read');
+    await see('History is not fully read.');
     await see('Not driven since');
     await tab('Drives');
     await see('That is all in this period.');
     await tap('Forever');
-    await see(/^This period is not fully read, so there may be more/);
+    await see(/^History is not fully read. Pull down/);
     await tap('Choose dates');
     await tap('Earlier year');
     await tap('Thu, Jun 12, 2025');
@@ -111,10 +111,10 @@ describe('what a figure or a list lacks', () => {
     phone.setConnected(false);
     phone.clock.time += 3 * DAY;
     await phone.launch();
-    await see('through Jun 30, 2026');
-    await see('in 20.0 mi, through Jun 30, 2026');
+    await see('Read only through Jun 30, 2026.');
+    await see('in 20.0 mi. Read only through Jun 30, 2026.');
     await tab('Drives');
-    await see(/^This runs only through Jun 30, 2026/);
+    await see(/^Read only through Jun 30, 2026. Pull/);
   });
 
   test('an empty Forever suggests no other period', async () => {

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { basename, dirname } from 'node:path';
 import { createHttpSources } from '@/api/httpSources';
 import { TOKEN_REFUSED } from '@/config/wording';
@@ -29,7 +30,15 @@ function partsFor(db, { keys, offline, origins, now }) {
   };
 }
 
-async function synchronise({ sync }, { full, keys }) {
+// Two bytes tell one token from the next, and give nothing of it away.
+const markOf = token =>
+  createHash('sha256').update(token).digest().readUInt16BE();
+
+async function synchronise(workspace, { full, keys }) {
+  const { sync } = workspace;
+  if (keys.vehicleToken) {
+    await workspace.keys.noticeToken(markOf(keys.vehicleToken));
+  }
   if (full) {
     await sync.requestReread();
   }

@@ -10,17 +10,13 @@ export const REASON = {
   owner: 5,
 };
 
-/** What became of a record at Tessie, as `absence` stores it. A missing one still counts. */
-export const ABSENCE = { none: 0, merged: 1, deleted: 2, missing: 3 };
+/**
+ * What became of a record at Tessie, as `absence` stores it. A sync's end settles
+ * what it found `missing`. That, and what Tessie has `lost`, still counts.
+ */
+export const ABSENCE = { none: 0, merged: 1, deleted: 2, missing: 3, lost: 4 };
 
-export const IMPOSSIBLE = { miles: 1000, mph: 200, kwh: 2000 };
-
-export const STUCK_AFTER = 4 * DAY;
-// A stuck record can cover only what lasts this long. An index repeats the number.
-export const LONG_RECORD = STUCK_AFTER / 2;
-
-export const SMALLEST_GAP = { miles: 1, batteryPoints: 10 };
-// How long an odometer reading, or a session under way, bears on later records.
-export const GAP_REACH = 4 * DAY;
-
-export const RECORDS_PER_STEP = 2000;
+export const MOST_DELETIONS = 5;
+// Records that last this long have an index, which repeats the number.
+export const LONG_RECORD = 2 * DAY;
+export const RECORDS_PER_STEP = 1000;

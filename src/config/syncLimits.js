@@ -16,11 +16,11 @@ export const LONGEST_RETRY_AFTER = DAY;
 
 export const RECORD_LIMIT = 2000;
 export const MAX_RECORD_LIMIT = 16000;
-export const TARGET_CHUNK_RECORDS = 900;
+
 export const SMALLEST_CAP = 100;
 export const CHUNK_OVERLAP = 4 * DAY;
 export const SHORTEST_CHUNK = 8 * DAY;
-export const LONGEST_CHUNK = 730 * DAY;
+export const LONGEST_CHUNK = 365 * DAY;
 
 // The 91 days of 3M, with room for any time zone.
 export const FIRST_CHUNK = 93 * DAY;

@@ -79,6 +79,13 @@ export const readIsDriver = async (reader, vin) =>
 export const readSession = async (reader, { vin, id }) =>
   (await readWhole(reader, `${COUNTED} AND id = ?`, [vin, id]))[0] ?? null;
 
+/** Counted or not. */
+export const readSessionsById = (reader, vin, ids) =>
+  readWhole(reader, 'vin = ? AND id IN (SELECT value FROM json_each(?))', [
+    vin,
+    JSON.stringify(ids),
+  ]);
+
 export const readSessions = (reader, vin, { from, to }) =>
   readWhole(reader, COUNTED_IN_RANGE, [vin, from, to]);
 

@@ -17,7 +17,7 @@ export const dropReviews = ({ vin, id }) => [
 export const readReviews = (reader, vin) =>
   reader.all(
     `SELECT session_id AS sessionId, overridden_session_id AS overriddenSessionId,
-      overridden_started_at AS overriddenStartedAt, override_cents AS overrideCents
+      overridden_started_at AS overriddenStartedAt, override_cents AS overrideCents, true AS isReview
     FROM cost_reviews WHERE vin = ? ORDER BY overridden_started_at`,
     [vin],
   );
@@ -28,3 +28,9 @@ export const readSessionsToReview = reader =>
     CROSS JOIN charge_sessions session ON session.vin = review.vin AND id = session_id
     WHERE left_out = 0`,
   );
+
+/** For sessions that count again, so that what was typed on them is in force. */
+export const dropReviewsAbout = (vin, ids) => [
+  'DELETE FROM cost_reviews WHERE vin = ? AND overridden_session_id = ? AND session_id <> overridden_session_id',
+  ids.map(id => [vin, id]),
+];

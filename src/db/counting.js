@@ -1,30 +1,25 @@
 import { groups } from 'd3-array';
-import { ABSENCE, LONG_RECORD, REASON } from '@/config/counting';
+import { ABSENCE, REASON } from '@/config/counting';
 
 // `absence` is what Tessie's replies have shown of a record, and `counting_choices`
 // what the owner chose. `left_out` is worked out from those and from its neighbours.
 
-const TABLES = {
-  drive: { table: 'drives', amount: 'distance_mi', position: 'NULL, NULL' },
-  session: {
-    table: 'charge_sessions',
-    amount: 'energy_added_kwh',
-    position: 'lat, lon',
-  },
+export const TABLES = {
+  drive: { table: 'drives', amount: 'distance_mi' },
+  session: { table: 'charge_sessions', amount: 'energy_added_kwh' },
 };
 
 export const KINDS = Object.keys(TABLES);
 
 // Naming every value lets SQLite use the index by start, which has `left_out` first.
-const STORED = `vin = ? AND left_out IN (${Object.values(REASON)})`;
+export const STORED = `vin = ? AND left_out IN (${Object.values(REASON)})`;
 const LEFT_OUT = `vin = ? AND left_out IN (${Object.values(REASON).slice(1)})`;
-const STARTS_BETWEEN = 'started_at >= ? AND started_at < ?';
-const IS_LONG = `ended_at - started_at >= ${LONG_RECORD}`;
+export const STARTS_BETWEEN = 'started_at >= ? AND started_at < ?';
 
 /** The stored records that start in `range` or have one of `ids`, counted or not. */
 export async function readKnownRecords(reader, vin, kind, { from, to }, ids) {
-  const { table, amount, position } = TABLES[kind];
-  const row = `json_array(id, started_at, ended_at, absence, ${amount}, ${position}) AS row`;
+  const { table, amount } = TABLES[kind];
+  const row = `json_array(id, started_at, ended_at, absence, ${amount}) AS row`;
   const rows = await reader.json(
     `SELECT json_group_array(json(row)) AS json FROM (
       SELECT ${row} FROM ${table} WHERE ${STORED} AND ${STARTS_BETWEEN} UNION ALL
@@ -38,43 +33,14 @@ export async function readKnownRecords(reader, vin, kind, { from, to }, ids) {
     endedAt: fields[2],
     absence: fields[3],
     amount: fields[4],
-    lat: fields[5],
-    lon: fields[6],
   }));
 }
 
-/** Every record that may overlap `range`, and all long ones, as judgeRecords takes them. */
-export async function readRecordsToJudge(reader, vin, kind, { from, to }) {
-  const { table, amount } = TABLES[kind];
-  const columns = `vin, id, started_at, ended_at, absence, left_out, ${amount} AS amount`;
-  const near = [from - LONG_RECORD, to + LONG_RECORD];
-  const rows = await reader.json(
-    `SELECT json_group_array(json_array(id, started_at, ended_at, absence, left_out, amount, counts)) AS json
-    FROM (
-      SELECT ${columns} FROM ${table} WHERE ${STORED} AND ${STARTS_BETWEEN} UNION ALL
-      SELECT ${columns} FROM ${table} INDEXED BY long_${table}
-      WHERE vin = ? AND ${IS_LONG} AND NOT (${STARTS_BETWEEN})) record
-    LEFT JOIN counting_choices choice ON (choice.vin, kind, record_id) = (record.vin, ?, id)`,
-    [vin, ...near, vin, ...near, kind],
-  );
-  return rows.map(fields => ({
-    id: fields[0],
-    startedAt: fields[1],
-    endedAt: fields[2],
-    absence: fields[3],
-    reason: fields[4],
-    amount: fields[5],
-    choice: fields[6] === null ? null : fields[6] === 1,
-  }));
-}
-
-/** The missing records that start between two others which Tessie holds. */
-export const readMissingBetween = (reader, vin, kind, { first, last }) =>
+export const readMissing = (reader, vin, kind) =>
   reader.json(
-    `SELECT json_group_array(json_object('id', id, 'startedAt', started_at, 'endedAt', ended_at)) AS json
-    FROM ${TABLES[kind].table}
-    WHERE vin = ? AND absence = ${ABSENCE.missing} AND started_at > ? AND started_at < ?`,
-    [vin, first, last],
+    `SELECT json_group_array(json_object('id', id, 'startedAt', started_at, 'endedAt', ended_at, 'reason', left_out)) AS json
+    FROM ${TABLES[kind].table} WHERE vin = ? AND absence = ${ABSENCE.missing}`,
+    [vin],
   );
 
 const putColumn = (column, field) => (vin, kind, records) => [
@@ -95,9 +61,9 @@ export const putChoice = (kind, { vin, id }, counts) => [
   [[vin, kind, id, Number(counts)]],
 ];
 
-export const dropChoice = (kind, { vin, id }) => [
+export const dropChoices = (kind, vin, ids) => [
   'DELETE FROM counting_choices WHERE vin = ? AND kind = ? AND record_id = ?',
-  [[vin, kind, id]],
+  ids.map(id => [vin, kind, id]),
 ];
 
 export const readRecord = (reader, kind, { vin, id }) =>

@@ -47,4 +47,23 @@ export const putSyncNote = (key, value) =>
     [{ key, json: JSON.stringify(value) }],
   );
 
-export const dropSyncNotes = () => ['DELETE FROM sync_notes WHERE true', [[]]];
+const NEW_TOKEN = 'new token: ';
+
+export const dropSyncNotes = () => [
+  'DELETE FROM sync_notes WHERE key NOT LIKE ?',
+  [[`${NEW_TOKEN}%`]],
+];
+
+/** Each vehicle keeps this note until it has been read whole. */
+export const noteNewToken = () => [
+  "INSERT OR IGNORE INTO sync_notes (key, json) SELECT ? || vin, 'true' FROM vehicles",
+  [[NEW_TOKEN]],
+];
+
+export const readHasNewToken = async (reader, vin) =>
+  NEW_TOKEN + vin in (await readSyncNotes(reader));
+
+export const dropNewTokenNote = vin => [
+  'DELETE FROM sync_notes WHERE key = ?',
+  [[NEW_TOKEN + vin]],
+];

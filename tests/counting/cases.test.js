@@ -108,22 +108,22 @@ test('an impossible drive is listed, covers nothing, and counts once it is corre
 test('the limits of the impossible are themselves possible', async () => {
   const owner = await world.synced({
     drives: [
-      drive(daysAgo(9), 1000, { hours: 0 }),
+      drive(daysAgo(9), 600, { hours: 0 }),
       drive(daysAgo(8), 1200, { hours: 6 }),
       drive(daysAgo(7), 1200.01, { hours: 6 }),
-      drive(daysAgo(6), 1000.01, { hours: 0 }),
+      drive(daysAgo(6), 600.01, { hours: 0 }),
     ],
-    charges: [charge(daysAgo(5), 2000), charge(daysAgo(4), 2000.01)],
+    charges: [charge(daysAgo(5), 1000), charge(daysAgo(4), 1000.01)],
   });
   expect((await reasonsOf(owner)).map(([amount]) => amount)).toEqual([
-    2000.01, 1000.01, 1200.01,
+    1000.01, 600.01, 1200.01,
   ]);
 });
 
 test('a stuck session covers nothing but its own repeat', async () => {
   const owner = await world.synced({
     charges: [
-      charge(daysAgo(300), 1, { hours: 200 * 24 }),
+      charge(daysAgo(300), 2, { hours: 200 * 24 }),
       charge(daysAgo(300) + 7 * SECOND, 2, { hours: 200 * 24 }),
       charge(daysAgo(150), 3),
     ],

@@ -40,10 +40,10 @@ function writeFirstFormat(path) {
   });
   const addSession = raw.prepare(
     `INSERT INTO charge_sessions (vin, id, started_at, ended_at, energy_added_kwh, is_supercharger,
-      source_cost, cost_cents, cost_origin) VALUES ('${VIN}', ?, ?, ?, 20, 0, 4, ?, ?)`,
+      source_cost, cost_cents, cost_origin) VALUES ('${VIN}', ?, ?, ?, ?, 0, 4, ?, ?)`,
   );
-  addSession.run('whole', daysAgo(3), daysAgo(3) + 4 * HOUR, 400, 'source');
-  addSession.run('part', daysAgo(3), daysAgo(3) + HOUR, 900, 'owner');
+  addSession.run('whole', daysAgo(3), daysAgo(3) + 4 * HOUR, 20, 400, 'source');
+  addSession.run('part', daysAgo(3), daysAgo(3) + HOUR, 5, 900, 'owner');
   raw.exec(`INSERT INTO cost_overrides VALUES ('${VIN}', 'part', 900); COMMIT`);
   raw.close();
 }
@@ -53,9 +53,10 @@ test("a file of the first format gets today's rules and gaps as it opens, offlin
   writeFirstFormat(join(file.location, file.name));
   const owner = await world.owner({ file });
   expect(await owner.report()).toMatchObject({
-    miles: DRIVES * 10,
+    // Nothing took the place of the drive that was held to be merged.
+    miles: DRIVES * 10 + 9,
     evCents: 400,
-    leftOut: DRIVES + 3,
+    leftOut: DRIVES + 2,
     unloggedMiles: 70,
   });
   expect((await owner.overview()).sessionsToReview).toEqual([

@@ -285,7 +285,7 @@ test('a figure from before today says through which day it runs', async () => {
   await phone.launch();
   await tab('Savings');
   await see(/^Read only through Jun 30, 2026/);
-  expect(await see(/^July 2026 .*Read only through/)).toBeOnTheScreen();
+  expect(await see(/^July 2026 .*not fully read/)).toBeOnTheScreen();
 });
 
 test('a whole month is not called partial', async () => {

@@ -45,15 +45,18 @@ describe('a cap that appears after the first sync', () => {
   const syncedAt = days =>
     world.synced(history(), { clock: testClock(daysAgo(days)) });
 
-  test('is found by an everyday sync if it is a round number', async () => {
-    const owner = await syncedAt(10);
-    Object.assign(world.providers, { cap: 100, order: 'oldest' });
-    owner.clock.time = NOW;
-    await owner.sync.run();
-    await expectAllStored(owner, world.car);
-  });
+  test.each([100, 128])(
+    'is found by an everyday sync if it is %d',
+    async cap => {
+      const owner = await syncedAt(10);
+      Object.assign(world.providers, { cap, order: 'oldest' });
+      owner.clock.time = NOW;
+      await owner.sync.run();
+      await expectAllStored(owner, world.car);
+    },
+  );
 
-  test('is found by a longer sync if it is not, which reads its first chunk again', async () => {
+  test('is found by a longer sync ', async () => {
     const owner = await syncedAt(100);
     world.providers.cap = 128;
     owner.clock.time = NOW;
@@ -62,12 +65,12 @@ describe('a cap that appears after the first sync', () => {
   });
 });
 
-test('an everyday sync of a busy car needs no check for a cap', async () => {
+test('an everyday sync of a busy car rules out a cap with one more pair of requests', async () => {
   const owner = await world.synced(dailyHistory(200, 12));
   world.providers.requests = [];
   owner.clock.time += DAY;
   await owner.sync.run();
-  expect(tessieRequests().filter(isHistory)).toHaveLength(2);
+  expect(tessieRequests().filter(isHistory)).toHaveLength(4);
 });
 
 test.each([50, 1000])(

@@ -84,7 +84,7 @@ test.each([
     [A, COPY],
     'A',
     [[COPY]],
-    { C: [900] },
+    {},
   ],
   [
     'the edited one turns out impossible',
@@ -150,6 +150,21 @@ test('a cost that is confirmed on a cover stays confirmed', async () => {
   await owner.reread();
   expect((await owner.overview()).sessionsToReview).toEqual([]);
 });
+
+test.each([
+  ['its position moves by a metre', { latitude: WHOLE.latitude + 1e-5 }],
+  ['it gets a new id', { id: 'D' }],
+])(
+  'a confirmed cost is not questioned again when %s',
+  async (_name, change) => {
+    const { owner, flags } = await flagsAfter([A, B], 'A', [WHOLE]);
+    expect(flags).toEqual({ C: [900] });
+    await owner.costEdits.confirmCost(keyOf(WHOLE));
+    world.car.charges = [{ ...WHOLE, ...change }];
+    await owner.sync.run();
+    expect((await owner.overview()).sessionsToReview).toEqual([]);
+  },
+);
 
 test('the parts of a session that the owner leaves out show what was typed on it', async () => {
   const { owner } = await flagsAfter([A, B, WHOLE], 'C');

@@ -48,7 +48,7 @@ test.each([0, MINUTE, DAY])(
     owner.clock.time = NOW;
     const progress = [];
     for (let sync = 0; sync < 3; sync++) {
-      world.providers.intercept = dropsAfter(2);
+      world.providers.intercept = dropsAfter(4);
       expect((await owner.sync.run()).outcome).toBe('offline');
       const report = await owner.report('1Y');
       progress.push({

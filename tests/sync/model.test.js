@@ -20,15 +20,13 @@ const TIME_LIMIT = HISTORIES * 3000 + SHRINKING_TIME;
 const PERIODS = ['3M', '1Y', 'forever'];
 
 function newCar(game, number) {
-  const overrides = new Map();
   return {
     ...numberedVehicle(number),
     lists: [new ChangingList('drives'), new ChangingList('charges')],
     selected: true,
     lastTriedAt: 0,
-    overrides,
-    centsOf: ({ id, energy_added: kwh }) =>
-      overrides.get(id) ?? Math.round(kwh * game.centsPerKwh),
+    centsOf: ({ typedCents, energy_added: kwh }) =>
+      typedCents ?? Math.round(kwh * game.centsPerKwh),
   };
 }
 
@@ -173,25 +171,30 @@ const PLAY = {
   },
 
   async override({ owner, carAt }, { car, pick, usd }) {
-    const { vin, stored, overrides } = carAt(car);
+    const { vin, stored } = carAt(car);
     const sessions = stored.charges.filter(row => !row.reason);
     if (sessions.length > 0) {
       const { id } = sessions[pick % sessions.length];
       await owner.costEdits.setOverride({ vin, id: String(id) }, usd);
-      overrides.set(id, usd * 100);
+      expect(
+        (await owner.lists.session({ vin, id: String(id) })).costCents,
+      ).toBe(usd * 100);
     }
   },
 
   async removeOverride({ owner, cars }, { pick }) {
     const all = cars.flatMap(car =>
       car.stored.charges
-        .filter(row => !row.reason && car.overrides.has(row.id))
+        .filter(row => !row.reason && row.typedCents !== null)
         .map(({ id }) => ({ car, id })),
     );
     if (all.length > 0) {
       const { car, id } = all[pick % all.length];
       await owner.costEdits.removeOverride({ vin: car.vin, id: String(id) });
-      car.overrides.delete(id);
+      expect(
+        (await owner.lists.session({ vin: car.vin, id: String(id) }))
+          .costOrigin,
+      ).toBe('estimated');
     }
   },
 
@@ -209,6 +212,7 @@ async function play(game, step) {
   // A step at Tessie alone changes no row and no figure, so the last checks stand.
   if (changedTables.size > 0 || step.type === 'wait') {
     for (const car of cars) {
+      car.stored.charges = (await readStored(owner, car.vin)).charges;
       const choice = PERIODS[game.turn % PERIODS.length];
       await expectFiguresOfTheRows(owner, car, car.stored, choice);
     }

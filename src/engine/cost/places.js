@@ -1,6 +1,7 @@
 const SAME_PLACE_METRES = 50;
 const RADIANS = Math.PI / 180;
-const SAME_PLACE_DEGREES = SAME_PLACE_METRES / (6371008.8 * RADIANS);
+const METRES_IN_A_DEGREE = 6371008.8 * RADIANS;
+const SAME_PLACE_DEGREES = SAME_PLACE_METRES / METRES_IN_A_DEGREE;
 
 export const hasPosition = ({ lat, lon }) => lat !== null && lon !== null;
 
@@ -10,6 +11,9 @@ function squaredDistance(a, b) {
   const east = (a.lon - b.lon) * Math.cos(a.lat * RADIANS);
   return north * north + east * east;
 }
+
+export const metresBetween = (a, b) =>
+  Math.sqrt(squaredDistance(a, b)) * METRES_IN_A_DEGREE;
 
 const SAME_PLACE_SQUARED = SAME_PLACE_DEGREES ** 2;
 

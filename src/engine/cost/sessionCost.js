@@ -8,9 +8,16 @@ export const preparePricing = (pins, { defaultKwhPrice, fastKwhPrice }) => ({
   fastShares: fastKwhPrice === null ? null : flatShares(fastKwhPrice),
 });
 
+// A cold battery on a slow outlet can lose more than it gains, but not this much more.
+const MOST_KWH_LOST = 50;
+
+/** The energy from the wall, or null where Tessie's figure is no reading. */
+export const wallReadingOf = ({ energyAddedKwh, energyUsedKwh }) =>
+  energyUsedKwh > 2 * energyAddedKwh + MOST_KWH_LOST ? null : energyUsedKwh;
+
 /** What a meter would show: wall energy where Tessie knows it. */
-export const wallKwhOf = ({ energyAddedKwh, energyUsedKwh }) =>
-  Math.max(energyAddedKwh, energyUsedKwh ?? 0, 0);
+export const wallKwhOf = session =>
+  Math.max(session.energyAddedKwh, wallReadingOf(session) ?? 0, 0);
 
 function tariffFor(session, pin) {
   if (pin === null || (session.isSupercharger && session.sourceCost > 0)) {

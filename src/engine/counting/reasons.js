@@ -1,44 +1,130 @@
-import { HOUR } from '@/config/constants';
-import { ABSENCE, IMPOSSIBLE, REASON } from '@/config/counting';
-import { copiesAmong } from './copies';
-import { durationOf } from './spans';
+import { ascending, least } from 'd3-array';
+import { ABSENCE, REASON } from '@/config/counting';
+import {
+  areTwins,
+  isHeldBy,
+  isImpossible,
+  isLeftOpen,
+  shareAny,
+  shareByOdometer,
+  startsNear,
+} from './evidence';
 
-const IS_IMPOSSIBLE = {
-  drive: drive =>
-    drive.amount > IMPOSSIBLE.miles &&
-    drive.amount * HOUR > IMPOSSIBLE.mph * durationOf(drive),
-  session: session => session.amount > IMPOSSIBLE.kwh,
-};
+const MOST_PRESENT_FIRST = [
+  ABSENCE.none,
+  ABSENCE.missing,
+  ABSENCE.lost,
+  ABSENCE.deleted,
+  ABSENCE.merged,
+];
+const absenceRank = ({ absence }) => MOST_PRESENT_FIRST.indexOf(absence);
 
-const REASON_FOR_ABSENCE = {
-  [ABSENCE.merged]: REASON.merged,
-  [ABSENCE.deleted]: REASON.deleted,
-};
+// An import is logged after what it repeats. Ids are text, so length puts 9 before 10.
+const byWeight = (a, b) =>
+  b.amount - a.amount || a.id.length - b.id.length || ascending(a.id, b.id);
+
+const bestTwinFirst = (a, b) =>
+  b.hasBill - a.hasBill ||
+  absenceRank(a) - absenceRank(b) ||
+  isLeftOpen(a) - isLeftOpen(b) ||
+  byWeight(a, b);
+
+const firstToCount = ({ lead: a }, { lead: b }) =>
+  isLeftOpen(a) - isLeftOpen(b) || b.hasBill - a.hasBill || byWeight(a, b);
+
+/** Gives each entry its `event`: all its `twins`, and the `lead` that stands for them. */
+function gatherEvents(entries) {
+  const events = [];
+  for (const entry of entries) {
+    if (!entry.event) {
+      const found = new Set([entry]);
+      // One night's top-up is just like the next, so a chain of shifted twins could run on for days.
+      const mayJoin = other =>
+        !found.has(other) && (!other.isSession || startsNear(entry, other));
+      found.forEach(twin =>
+        twin.neighbours.forEach(
+          other => mayJoin(other) && areTwins(twin, other) && found.add(other),
+        ),
+      );
+      const twins = [...found].sort(bestTwinFirst);
+      const event = {
+        twins,
+        lead: twins[0],
+        absence: least(twins, absenceRank).absence,
+      };
+      twins.forEach(twin => Object.assign(twin, { event }));
+      events.push(event);
+    }
+  }
+  return events;
+}
+
+// Once settled, a merge stands even if what took its place is gone too.
+const isReplaced = ({ lead, absence }) =>
+  absence !== ABSENCE.none &&
+  lead.neighbours.some(
+    other =>
+      (absence === ABSENCE.merged
+        ? other.event.absence !== absence
+        : other.event.absence === ABSENCE.none) &&
+      !isImpossible(other) &&
+      shareAny(lead, other),
+  );
+
+function ownReasonOf(event) {
+  if (isReplaced(event)) {
+    return REASON.merged;
+  }
+  if (event.twins.some(twin => twin.choice === false)) {
+    return REASON.owner;
+  }
+  if (event.absence === ABSENCE.deleted) {
+    return REASON.deleted;
+  }
+  return isImpossible(event.lead) ? REASON.impossible : REASON.none;
+}
+
+function markCopies(events) {
+  const counted = new Set();
+  for (const event of events.sort(firstToCount)) {
+    const { lead } = event;
+    const others = lead.neighbours.filter(other => counted.has(other));
+    const copies = isHeldBy(others, lead)
+      ? [lead]
+      : others.filter(other => shareByOdometer(lead, other) > 0.5);
+    counted.add(lead);
+    for (const copy of copies) {
+      counted.delete(copy);
+      copy.event.reason = REASON.copy;
+    }
+  }
+}
+
+function reasonOf(entry) {
+  const { lead, twins, reason } = entry.event;
+  const hasNewId = twin => twin !== lead && twin.absence !== ABSENCE.none;
+  if (reason === REASON.merged || hasNewId(entry)) {
+    return REASON.merged;
+  }
+  if (
+    entry.choice ||
+    (entry === lead &&
+      entry.choice === null &&
+      twins.some(twin => twin.choice && hasNewId(twin)))
+  ) {
+    return REASON.none;
+  }
+  return reason || (entry === lead ? REASON.none : REASON.copy);
+}
 
 /**
- * Gives a function from each of `records` to its REASON. They are one vehicle's
- * drives or its sessions, each with its times, `id`, `absence`, `amount` (miles
- * or kWh added) and the owner's `choice`: whether it counts, or null.
+ * The REASON for each of `entries`, which are of one vehicle and kind. Each also
+ * has its `neighbours`, `id`, `positions`, whether it `hasBill`, and the owner's
+ * `choice`: whether it counts, or null.
  */
-export function judgeRecords(kind, records) {
-  const isImpossible = IS_IMPOSSIBLE[kind];
-  const faults = new Map();
-  const sound = records.filter(record => {
-    const fault =
-      REASON_FOR_ABSENCE[record.absence] ??
-      (isImpossible(record) && REASON.impossible);
-    if (fault) {
-      faults.set(record, fault);
-    }
-    return !fault;
-  });
-  for (const copy of copiesAmong(sound)) {
-    faults.set(copy, REASON.copy);
-  }
-  return record => {
-    if (record.choice === null) {
-      return faults.get(record) ?? REASON.none;
-    }
-    return record.choice ? REASON.none : REASON.owner;
-  };
+export function judge(entries) {
+  const events = gatherEvents(entries);
+  events.forEach(event => Object.assign(event, { reason: ownReasonOf(event) }));
+  markCopies(events.filter(event => event.reason === REASON.none));
+  return entries.map(reasonOf);
 }

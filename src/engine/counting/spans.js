@@ -1,24 +1,26 @@
-import { STUCK_AFTER } from '@/config/counting';
+import { DAY } from '@/config/constants';
 
-export const durationOf = record => record.endedAt - record.startedAt;
+// A record that was left open may end years later. Only this much of it bears on others.
+export const LONGEST_BEARING = 31 * DAY;
 
-export const middleOf = record => (record.startedAt + record.endedAt) / 2;
+export const endOf = ({ startedAt, endedAt }) =>
+  Math.min(endedAt, startedAt + LONGEST_BEARING);
+
+export const durationOf = record => endOf(record) - record.startedAt;
+
+/** How long both were under way: 0 where they touch, and less where they are apart. */
+export const timeShared = (a, b) =>
+  Math.min(endOf(a), endOf(b)) - Math.max(a.startedAt, b.startedAt);
 
 /** Touching ends do not overlap. */
 export const overlap = (a, b) =>
   a.startedAt < b.endedAt && b.startedAt < a.endedAt;
 
-export const byStart = (a, b) => a.startedAt - b.startedAt;
-
-/** The range in which records bear on others. A stuck one may end years later, and needs only its start. */
 export function rangeTouchedBy(records) {
   let [from, last] = [Infinity, -Infinity];
-  for (const { startedAt, endedAt } of records) {
-    from = Math.min(from, startedAt);
-    last = Math.max(
-      last,
-      endedAt - startedAt > STUCK_AFTER ? startedAt : endedAt,
-    );
+  for (const record of records) {
+    from = Math.min(from, record.startedAt);
+    last = Math.max(last, endOf(record));
   }
   return { from, to: last + 1 };
 }

@@ -1,29 +1,10 @@
-import { bisector, max, min } from 'd3-array';
-import { ABSENCE } from '@/config/counting';
-import { byStart, durationOf, overlap } from '../counting/spans';
-
-const sameTimes = (a, b) =>
-  a.startedAt === b.startedAt && a.endedAt === b.endedAt;
-const starts = bisector(record => record.startedAt);
-
-function overlapFinder(records) {
-  let sorted, longest;
-  return target => {
-    sorted ??= [...records].sort(byStart);
-    longest ??= max(records, durationOf) ?? 0;
-    return sorted
-      .slice(
-        starts.left(sorted, target.startedAt - longest),
-        starts.left(sorted, target.endedAt),
-      )
-      .filter(record => record.id !== target.id && overlap(record, target));
-  };
-}
+import { max, min } from 'd3-array';
+import { ABSENCE, MOST_DELETIONS, REASON } from '@/config/counting';
 
 /** The span of starts that Tessie has shown, once `reply` is added to it. */
 export const widenHeld = (held, reply) => ({
-  first: min([held?.first, reply.firstStart]) ?? null,
-  last: max([held?.last, reply.lastStart]) ?? null,
+  first: min([held?.first, reply.firstStart]),
+  last: max([held?.last, reply.lastStart]),
 });
 
 /**
@@ -32,51 +13,65 @@ export const widenHeld = (held, reply) => ({
  *
  * - `absences`: stored records, each with an `absence` that it did not have.
  * - `added`: returned records that were not stored.
- * - `kept`: the others, as `{ before, after }`.
- * - `moves`: those of them whose times changed, with the `others` that now
- *   cover time which they have given up.
+ * - `moves`: those whose times changed, as `{ before, after }`.
  */
 export function reconcile({ stored, reply, chunk }) {
   const unmatched = new Map(stored.map(record => [record.id, record]));
-  const added = [];
-  const kept = [];
+  const [absences, added, moves] = [[], [], []];
+  const note = (record, absence) =>
+    absence !== record.absence && absences.push({ ...record, absence });
+
   for (const after of reply.records) {
     const before = unmatched.get(after.id);
-    if (before) {
-      unmatched.delete(after.id);
-      kept.push({ before, after });
-    } else {
+    if (!before) {
       added.push(after);
+      continue;
+    }
+    unmatched.delete(after.id);
+    note(before, ABSENCE.none);
+    if (
+      before.startedAt !== after.startedAt ||
+      before.endedAt !== after.endedAt
+    ) {
+      moves.push({ before, after });
     }
   }
 
-  const overlapping = overlapFinder(reply.records);
   const malformedStarts = new Set(reply.malformed.map(one => one.startedAt));
-  function absenceOf(record) {
+  for (const record of unmatched.values()) {
     const { id, startedAt, endedAt, absence } = record;
-    if (reply.withheldIds.has(id) || malformedStarts.has(startedAt)) {
-      return absence === ABSENCE.missing ? ABSENCE.none : absence;
-    }
     // Which end of a record Tessie holds against the chunk is not known.
-    if (startedAt <= chunk.from || endedAt >= chunk.to || !reply.count) {
-      return absence;
+    const isInside = startedAt > chunk.from && endedAt < chunk.to;
+    if (reply.withheldIds.has(id) || malformedStarts.has(startedAt)) {
+      note(record, absence === ABSENCE.missing ? ABSENCE.none : absence);
+    } else if (isInside && reply.count > 0) {
+      note(record, absence || ABSENCE.missing);
     }
-    return overlapping(record).length > 0
-      ? ABSENCE.merged
-      : absence || ABSENCE.missing;
   }
-  const absences = [
-    ...kept.map(({ before }) => [before, ABSENCE.none]),
-    ...[...unmatched.values()].map(record => [record, absenceOf(record)]),
-  ]
-    .filter(([record, absence]) => absence !== record.absence)
-    .map(([record, absence]) => ({ ...record, absence }));
-  const moves = kept
-    .filter(({ before, after }) => !sameTimes(before, after))
-    .map(({ before, after }) => ({
-      before,
-      after,
-      others: overlapping(before).filter(other => !overlap(other, after)),
-    }));
-  return { absences, added, kept, moves };
+  return { absences, added, moves };
+}
+
+/**
+ * What became of the records of one kind that a sync found missing. A deletion is
+ * believed only of a few, between records that Tessie `held`, and never of a new token.
+ */
+export function settleMissing(missing, held, isNewToken) {
+  const isReplaced = record => record.reason === REASON.merged;
+  const areLost =
+    isNewToken ||
+    missing.filter(record => !isReplaced(record)).length > MOST_DELETIONS;
+  function fateOf(record) {
+    if (isReplaced(record)) {
+      return ABSENCE.merged;
+    }
+    if (areLost) {
+      return ABSENCE.lost;
+    }
+    return held?.first < record.startedAt && record.startedAt < held?.last
+      ? ABSENCE.deleted
+      : ABSENCE.missing;
+  }
+  return missing
+    .map(record => ({ ...record, absence: fateOf(record) }))
+    .filter(record => record.absence !== ABSENCE.missing);
 }

@@ -1,4 +1,5 @@
 import { group } from 'd3-array';
+import { shareAny } from '../counting/evidence';
 import { overlap } from '../counting/spans';
 
 // In both functions, `overrides` holds each session's own override and those
@@ -9,43 +10,67 @@ const handTo = (sessions, overrides) =>
     sessions.map(({ id }) => ({ ...override, sessionId: id })),
   );
 
-// A session whose times moved by a minute, with the same energy, is the same session.
-const isMergeOrSplit = ({ before, after, others }) =>
-  others.length > 0 || after.energyAddedKwh !== before.amount;
-
 /** A merge or split that keeps an id: each part shows every cost typed on any of them. */
-export const reviewsAfterMoves = (moves, overrides) =>
-  moves.filter(isMergeOrSplit).flatMap(({ after, others }) => {
-    const parts = [after, ...others];
-    return handTo(
-      parts,
-      overrides.filter(({ sessionId }) =>
-        parts.some(part => part.id === sessionId),
+export const reviewsAfterMoves = (moves, sessions, overrides) =>
+  moves.flatMap(({ before, after }) => {
+    const parts = [
+      after,
+      ...sessions.filter(
+        other =>
+          other !== after && overlap(other, before) && !overlap(other, after),
       ),
-    );
+    ];
+    // A session whose times moved by a minute, with the same energy, is the same session.
+    const isSame = parts.length === 1 && after.energyAddedKwh === before.amount;
+    return isSame
+      ? []
+      : handTo(
+          parts,
+          overrides.filter(({ sessionId }) =>
+            parts.some(part => part.id === sessionId),
+          ),
+        );
   });
 
 /**
- * A session that counts where a left-out one lies shows what was typed on that
- * one. It is told once, when either gets there, so a confirmed cost stays confirmed.
+ * A session that counts in the place of a left-out one shows what was typed on that
+ * one. It is told once, when either `isNewlyThere`, so a confirmed cost stays
+ * confirmed, also under a new id. A twin has the typed cost itself.
  */
-export function reviewsForHeirs(sessions, overrides, isNewlyThere) {
+export function reviewsForHeirs(entries, overrides) {
   const overridesOf = group(overrides, override => override.sessionId);
-  return sessions
-    .filter(session => session.reason && overridesOf.has(session.id))
-    .flatMap(gone => {
-      const heirs = sessions.filter(
-        heir =>
-          !heir.reason &&
-          overlap(heir, gone) &&
-          (isNewlyThere(gone) || isNewlyThere(heir)),
-      );
-      // An override that is back in force on its own session was not lost.
-      const lost = overridesOf
-        .get(gone.id)
-        .filter(({ overriddenSessionId }) =>
-          heirs.every(heir => heir.id !== overriddenSessionId),
-        );
-      return handTo(heirs, lost);
-    });
+  const wasThere = ({ event }) => event.twins.some(twin => twin.didCount);
+  return entries
+    .filter(gone => gone.reason && overridesOf.has(gone.id))
+    .flatMap(gone =>
+      gone.neighbours
+        .filter(
+          heir =>
+            !heir.reason &&
+            (heir.event === gone.event || shareAny(gone, heir)) &&
+            (gone.didCount || !wasThere(heir)),
+        )
+        .flatMap(heir =>
+          handTo(
+            [heir],
+            overridesOf.get(gone.id).filter(
+              ({ overriddenSessionId: typedOn, isReview }) =>
+                // An override that is back in force on its own session was not lost.
+                !gone.neighbours.some(
+                  other => other.id === typedOn && !other.reason,
+                ) &&
+                (isReview || heir.event !== gone.event),
+            ),
+          ),
+        ),
+    );
 }
+
+/** The sessions that lack the typed cost which a twin has, each with its `cents`. */
+export const costsFromTwins = entries =>
+  entries
+    .filter(entry => entry.overrideCents === null)
+    .flatMap(({ id, event }) => {
+      const typed = event.twins.find(twin => twin.overrideCents !== null);
+      return typed ? { id, cents: typed.overrideCents } : [];
+    });

@@ -47,6 +47,19 @@ export const united = (ranges, others) =>
     to,
   }));
 
+/** Ranges that lie less than `distance` apart become one, which is quicker to read. */
+export function bridged(ranges, distance) {
+  const result = [];
+  for (const { from, to } of [...ranges].sort((a, b) => a.from - b.from)) {
+    if (from - result.at(-1)?.to < distance) {
+      result.at(-1).to = Math.max(result.at(-1).to, to);
+    } else {
+      result.push({ from, to });
+    }
+  }
+  return result;
+}
+
 const isDue = (stretch, now) => stretch.dueAt <= now;
 
 // Each sync adds a sliver. Left apart, each would fall due on a day of its own.

@@ -6,16 +6,12 @@ import {
   MAX_RECORD_LIMIT,
   RECORD_LIMIT,
   SHORTEST_CHUNK,
-  TARGET_CHUNK_RECORDS,
   CHUNK_OVERLAP,
 } from '@/config/syncLimits';
 import { united, without } from './stretches';
 
-const QUICK_GROWTH = 3;
+const QUICK_GROWTH = 4;
 const WARY_GROWTH = 1.25;
-
-// Only the longest replies need a check for a cap, so one walk makes its early ones longer.
-const EARLY_TARGET = 1.1 * TARGET_CHUNK_RECORDS;
 
 // How much to pass over after each failure of a shortest chunk in a row. One
 // bad day fails three of them. After the last, the rest of the range is left.
@@ -37,7 +33,6 @@ export function createWalk({
   historyStart,
   firstLength = FIRST_CHUNK,
   leadWith = null,
-  aimsHigh = false,
 }) {
   let planned = wanted;
   let pending = wanted;
@@ -77,7 +72,6 @@ export function createWalk({
       stretch,
       isShortest,
       takesTheRest,
-      isFirst: batches === 1 || to === now,
     };
   }
 
@@ -106,20 +100,6 @@ export function createWalk({
     restBefore = restBefore.slice(takesTheRest ? 1 : 0);
   }
 
-  // Growth is bounded, since a quiet stretch may be a gap in a busy history.
-  function lengthToFit(read) {
-    const target =
-      aimsHigh && batches === 1 ? EARLY_TARGET : TARGET_CHUNK_RECORDS;
-    const fitting = read.map(
-      ({ chunk, records }) =>
-        ((chunk.to - chunk.from) * target) / Math.max(records, 1),
-    );
-    return Math.max(
-      SHORTEST_CHUNK,
-      Math.floor(Math.min(...fitting, growth * length, LONGEST_CHUNK)),
-    );
-  }
-
   return {
     pending: () => pending,
     planned: () => planned,
@@ -141,10 +121,13 @@ export function createWalk({
       isFailing = failed.length > 0;
       if (read.length > 0) {
         holesInARow = 0;
-        isQuiet = read.at(-1).records < TARGET_CHUNK_RECORDS / 2;
+        isQuiet = read.at(-1).records < RECORD_LIMIT / 8;
       }
-      if (read.length > 0 && !isFailing) {
-        length = lengthToFit(read);
+      if (
+        !isFailing &&
+        read.every(({ records }) => records < RECORD_LIMIT / 2)
+      ) {
+        length = Math.min(Math.floor(growth * length), LONGEST_CHUNK);
       }
       failed.forEach(chunk =>
         chunk.isShortest ? leaveHole(chunk) : retryShorter(chunk),

@@ -5,6 +5,7 @@ import FactLine from '@/components/common/FactLine';
 import FailureText from '@/components/common/FailureText';
 import Notice from '@/components/common/Notice';
 import { hasPosition } from '@/engine/cost/places';
+import { wallReadingOf } from '@/engine/cost/sessionCost';
 import { useCostEdits } from '@/hooks/charges/useCharges';
 import useAction from '@/hooks/common/useAction';
 import LeaveOutButton from '@/screens/Counting/LeaveOutButton';
@@ -57,7 +58,7 @@ export default function SessionDetails({ session, onEdit, onClose }) {
         label="Energy added"
         value={show.energy(session.energyAddedKwh)}
       />
-      {session.energyUsedKwh > 0 && (
+      {wallReadingOf(session) > 0 && (
         <FactLine
           label="From the wall"
           value={show.energy(session.energyUsedKwh)}

@@ -33,13 +33,15 @@ export default function LeftOutList({ vin, period }) {
         REASON_WORDS[record.reason].name,
       ]}
     >
-      <ActionButton
-        mode="text"
-        accessibilityHint={recordName(record, units)}
-        onPress={() => setAsked(record)}
-      >
-        Count it
-      </ActionButton>
+      {REASON_WORDS[record.reason].caution && (
+        <ActionButton
+          mode="text"
+          accessibilityHint={recordName(record, units)}
+          onPress={() => setAsked(record)}
+        >
+          Count it
+        </ActionButton>
+      )}
     </CountingRow>
   );
 

@@ -3,13 +3,10 @@ import * as show from '@/utils/wording/format';
 
 export const KIND_ICONS = { drive: 'steering', session: 'power-plug-outline' };
 
-const STILL_COUNTS = 'so the same time would count twice.';
-
-/** For each reason: its name, and what to know before counting such a record. */
+/** For each reason: its name, and what to know before counting such a record. A merged one cannot be counted. */
 export const REASON_WORDS = {
   [REASON.merged]: {
     name: 'Merged or split at Tessie',
-    caution: `Another record has taken its place, ${STILL_COUNTS}`,
   },
   [REASON.deleted]: {
     name: 'Deleted at Tessie',
@@ -17,7 +14,7 @@ export const REASON_WORDS = {
   },
   [REASON.copy]: {
     name: 'A copy of another',
-    caution: `Another record covers it, ${STILL_COUNTS}`,
+    caution: 'Another record holds the same, so it would count twice.',
   },
   [REASON.impossible]: {
     name: 'Impossible for a car',

@@ -5,17 +5,24 @@ import { SCOPES } from '@/db/sessionCosts';
 import { putSettings } from '@/db/settings';
 import { toCents } from '@/engine/money';
 import { ExpectedError } from '@/utils/wording/failures';
+import { readTwinIds } from '../counting/judging';
 import { createPlaceEdits } from './placeEdits';
-import { reprice, storeSessions } from './pricing';
+import { reprice, repriceSessions } from './pricing';
 
-const planOverride = (key, command) => async reader => {
-  const session = await readSession(reader, key);
-  if (!session) {
+/** Twins share a typed cost, so `commandFor` is asked about each. */
+const planOverride = (key, commandFor) => async reader => {
+  if (!(await readSession(reader, key))) {
     throw new ExpectedError(
       'This session no longer counts. “How this was worked out” says why.',
     );
   }
-  return [command, dropReviews(key), storeSessions(key.vin, [session])];
+  const { vin } = key;
+  const ids = await readTwinIds(reader, 'session', key);
+  return [
+    ...ids.map(id => commandFor({ vin, id })),
+    dropReviews(key),
+    repriceSessions(vin, ids),
+  ];
 };
 
 /** The owner's edits. Each is stored together with the costs that it changes. */
@@ -26,9 +33,9 @@ export function createCostEditService({ db, clock }) {
     ...createPlaceEdits({ db, clock }),
 
     setOverride: (key, usd) =>
-      db.write(planOverride(key, putOverride(key, toCents(usd)))),
+      db.write(planOverride(key, twin => putOverride(twin, toCents(usd)))),
 
-    removeOverride: key => db.write(planOverride(key, dropOverride(key))),
+    removeOverride: key => db.write(planOverride(key, dropOverride)),
 
     confirmCost: key => db.write(() => [dropReviews(key)]),
 

@@ -6,6 +6,7 @@ import {
   putSessions,
   readIsDriver,
   readSessionsAfter,
+  readSessionsById,
 } from '@/db/chargeSessions';
 import { readOverrideCents } from '@/db/costOverrides';
 import { readPins } from '@/db/places';
@@ -51,6 +52,10 @@ export const storeSessions = (vin, sessions) => async reader => {
   });
   return [putSessions(vin, priced)];
 };
+
+export const repriceSessions = (vin, ids) => async reader => [
+  storeSessions(vin, await readSessionsById(reader, vin, ids)),
+];
 
 const storeAgainAfter = rowId => async reader => {
   const sessions = await readSessionsAfter(

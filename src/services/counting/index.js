@@ -1,5 +1,6 @@
+import { REASON } from '@/config/counting';
 import {
-  dropChoice,
+  dropChoices,
   putChoice,
   readLeftOutPage,
   readRecord,
@@ -8,20 +9,46 @@ import { readGapPage } from '@/db/shortfalls';
 import { rangeTouchedBy } from '@/engine/counting/spans';
 import { ExpectedError } from '@/utils/wording/failures';
 import { readCoverage } from '../totals/periods';
+import { readTwinIds } from './judging';
 import { recount } from './recount';
 
 import { inReach } from '../totals';
 
-/** A plan that makes a record count or not, unless it already is so. */
-const planIfNeeded = (kind, key, counts, command) => async reader => {
+/** `choose` gives the commands for a record's present reason. */
+const planChoice = (kind, key, choose) => async reader => {
   const record = await readRecord(reader, kind, key);
   if (!record) {
     throw new ExpectedError(`This ${kind} is no longer stored.`);
   }
-  return Boolean(record.reason) === counts
-    ? [command, recount(key.vin, rangeTouchedBy([record]), { kinds: [kind] })]
-    : [];
+  const undo = dropChoices(kind, key.vin, await readTwinIds(reader, kind, key));
+  return [
+    ...choose(record.reason, undo),
+    recount(key.vin, rangeTouchedBy([record])),
+  ];
 };
+
+// A copy that the owner had counted only goes back to being a copy, and its twin stays.
+const leaveOut = (kind, key) => () =>
+  [dropChoices(kind, key.vin, [key.id]), putChoice(kind, key, false)].map(
+    command =>
+      planChoice(kind, key, reason =>
+        reason === REASON.none ? [command] : [],
+      ),
+  );
+
+const countIt = (kind, key) =>
+  planChoice(kind, key, (reason, undo) => {
+    if (reason === REASON.merged) {
+      throw new ExpectedError(
+        `Tessie merged this ${kind} into another, which takes its place.`,
+      );
+    }
+    // Undoing "Leave out" is not a choice to count it whatever else holds the same miles.
+    if (reason === REASON.owner) {
+      return [undo];
+    }
+    return reason === REASON.none ? [] : [putChoice(kind, key, true)];
+  });
 
 /** What is left out and what was never logged. `kind` is 'drive' or 'session'. */
 export function createCountingService({ db, clock }) {
@@ -38,14 +65,8 @@ export function createCountingService({ db, clock }) {
       ),
     ),
 
-    leaveOut: (kind, key) =>
-      db.write(planIfNeeded(kind, key, false, putChoice(kind, key, false))),
+    leaveOut: (kind, key) => db.write(leaveOut(kind, key)),
 
-    // Undoing "Leave out" is not a choice to count it for ever: a later merge would then count twice.
-    countIt: (kind, key) =>
-      db.write(() => [
-        planIfNeeded(kind, key, true, dropChoice(kind, key)),
-        planIfNeeded(kind, key, true, putChoice(kind, key, true)),
-      ]),
+    countIt: (kind, key) => db.write(countIt(kind, key)),
   };
 }

@@ -1,21 +1,20 @@
-import { extent } from 'd3-array';
-import { GAP_REACH, LONG_RECORD, RECORDS_PER_STEP } from '@/config/counting';
-import { readOverrides } from '@/db/costOverrides';
-import { putReviews, readReviews } from '@/db/costReviews';
+import { REASON, RECORDS_PER_STEP } from '@/config/counting';
+import { putOverride, readOverrides } from '@/db/costOverrides';
+import { dropReviewsAbout, putReviews, readReviews } from '@/db/costReviews';
 import {
   KINDS,
   putReasons,
-  readRecordsToJudge,
   readStartAfter,
   readVinsWithRecords,
 } from '@/db/counting';
-import { readTrail, readTrailEnds, replaceGaps } from '@/db/gaps';
-import { gapsIn } from '@/engine/counting/gaps';
-import { judgeRecords } from '@/engine/counting/reasons';
-import { durationOf, middleOf } from '@/engine/counting/spans';
+import { replaceGaps } from '@/db/gaps';
+import { readWidened } from '@/db/trail';
+import { GAP_REACH, gapsIn } from '@/engine/counting/gaps';
 import { ALL_TIME } from '@/engine/periods';
-import { reviewsForHeirs } from '@/engine/sync/reviews';
+import { costsFromTwins, reviewsForHeirs } from '@/engine/sync/reviews';
+import { repriceSessions } from '../costs/pricing';
 import { relocateSessions } from '../reports/regionBlocks';
+import { readJudged, readReach, widened } from './judging';
 
 /** Each session's own override, and those that it already needs review for. */
 export const readTypedCosts = async (reader, vin) => [
@@ -37,102 +36,79 @@ async function readSteps(reader, vin, range) {
 
 const isIn = ({ from, to }, instant) => instant >= from && instant < to;
 
-async function readReviewsDue(reader, vin, sessions, isNewlyThere) {
-  return sessions.some(session => session.reason)
-    ? reviewsForHeirs(sessions, await readTypedCosts(reader, vin), isNewlyThere)
-    : [];
-}
-
-/**
- * Whatever covers a record holds its middle and is at least as long. So those
- * with their middle in `range`, and the long ones, are read with all their covers.
- */
-async function judgeStep(reader, vin, kind, range, arrivedIds) {
-  const records = await readRecordsToJudge(reader, vin, kind, range);
-  const reasonFor = judgeRecords(kind, records);
-  const changed = [];
-  const turned = new Set();
-  for (const record of records) {
-    const reason = reasonFor(record);
-    if (
-      reason !== record.reason &&
-      (isIn(range, middleOf(record)) || durationOf(record) >= LONG_RECORD)
-    ) {
-      if (!reason || !record.reason) {
-        turned.add(record);
-      }
-      record.reason = reason;
-      changed.push(record);
-    }
+/** What follows for typed costs from the sessions that were judged. */
+const planTypedCosts = (vin, judged) => async reader => {
+  if (judged.length === 0) {
+    return [];
   }
-  const isNewlyThere = one => turned.has(one) || arrivedIds.has(one.id);
-  const reviews =
-    kind === 'session'
-      ? await readReviewsDue(reader, vin, records, isNewlyThere)
-      : [];
-  return {
-    commands: [putReasons(vin, kind, changed), putReviews(vin, reviews)],
-    changedStarts: changed.map(record => record.startedAt),
-    turnedStarts: [...turned].map(record => record.startedAt),
-  };
-}
-
-/** Finds again every gap that a record which starts in `range` can bear on. */
-const planGaps = (vin, range) => async reader => {
-  // With no record beyond an end, there is nothing more to read on that side.
-  const { first, last } = await readTrailEnds(reader, vin, {
-    from: range.from,
-    to: range.to + GAP_REACH,
-  });
-  const affected = {
-    from: range.from,
-    to: last === null ? ALL_TIME.to : last + 1,
-  };
-  const trail = await readTrail(reader, vin, {
-    from: first === null ? ALL_TIME.from : first - GAP_REACH,
-    to: affected.to,
-  });
-  const gaps = gapsIn(trail).filter(gap => isIn(affected, gap.endedAt));
-  return replaceGaps(vin, affected, gaps);
+  const back = judged.filter(
+    entry => entry.wasLeftOut && !entry.reason && entry.overrideCents !== null,
+  );
+  return [
+    putReviews(vin, reviewsForHeirs(judged, await readTypedCosts(reader, vin))),
+    dropReviewsAbout(
+      vin,
+      back.map(entry => entry.id),
+    ),
+    ...costsFromTwins(judged).flatMap(({ id, cents }) => [
+      putOverride({ vin, id }, cents),
+      repriceSessions(vin, [id]),
+    ]),
+  ];
 };
 
 /**
- * A plan that works out again what counts, and the gaps, after records changed
- * within `range`. Of a long record only the start need be in it. `arrivals` are
- * the sessions that were added or moved, in their old and new forms.
+ * A change in `step` bears on the records within reach, and those on the gaps
+ * beside them. As much again is read, so that each is seen with its neighbours.
+ */
+const planStep = (vin, step, newcomerIds) => async reader => {
+  const reach = await readReach(reader, vin, step);
+  const widen = range =>
+    readWidened(reader, vin, widened(range, reach), GAP_REACH + 3);
+  const affected = await widen(step);
+  const known = await widen(affected);
+  const [drives, sessions] = await Promise.all(
+    KINDS.map(kind => readJudged(reader, vin, kind, known)),
+  );
+
+  function settle(kind, { judged }) {
+    const changed = judged.filter(
+      entry =>
+        entry.verdict !== entry.reason && isIn(affected, entry.startedAt),
+    );
+    for (const entry of judged) {
+      entry.wasLeftOut = entry.reason !== REASON.none;
+      entry.didCount = !entry.wasLeftOut && !newcomerIds.has(entry.id);
+    }
+    changed.forEach(entry => Object.assign(entry, { reason: entry.verdict }));
+    return putReasons(vin, kind, changed);
+  }
+
+  const reasons = [settle('drive', drives), settle('session', sessions)];
+  const trail = drives.entries
+    .concat(sessions.entries)
+    .filter(({ reason }) => reason === REASON.none || reason === REASON.owner)
+    .sort((a, b) => a.startedAt - b.startedAt);
+  const gaps = gapsIn(trail).filter(gap => isIn(affected, gap.endedAt));
+  return [
+    ...reasons,
+    ...replaceGaps(vin, affected, gaps),
+    planTypedCosts(vin, sessions.judged),
+    relocateSessions(vin, affected),
+  ];
+};
+
+/**
+ * A plan that works out again what counts, and all that rests on that, after
+ * records changed within `range`. `newcomers` are the sessions that were added or moved.
  */
 export const recount =
-  (vin, range, { kinds = KINDS, arrivals = [] } = {}) =>
+  (vin, range, newcomers = []) =>
   async reader => {
-    const steps = await readSteps(reader, vin, range);
-    const arrivedIds = new Set(arrivals.map(session => session.id));
-    const sessionStarts = arrivals.map(session => session.startedAt);
-    const startsOutside = new Set();
-
-    const judging = (kind, step) => async stepReader => {
-      const judged = await judgeStep(stepReader, vin, kind, step, arrivedIds);
-      judged.changedStarts
-        .filter(start => !isIn(range, start))
-        .forEach(start => startsOutside.add(start));
-      if (kind === 'session') {
-        sessionStarts.push(...extent(judged.turnedStarts));
-      }
-      return judged.commands;
-    };
-    const following = () => {
-      const outside = [...startsOutside].map(from => ({ from, to: from + 1 }));
-      const [first, last] = extent(sessionStarts);
-      return [
-        ...[...steps, ...outside].map(step => planGaps(vin, step)),
-        ...(first === undefined
-          ? []
-          : [relocateSessions(vin, { from: first, to: last + 1 })]),
-      ];
-    };
-    return [
-      ...kinds.flatMap(kind => steps.map(step => judging(kind, step))),
-      following,
-    ];
+    const newcomerIds = new Set(newcomers.map(session => session.id));
+    return (await readSteps(reader, vin, range)).map(step =>
+      planStep(vin, step, newcomerIds),
+    );
   };
 
 /** A plan that does so for all that is stored. */

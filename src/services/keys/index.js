@@ -1,8 +1,17 @@
 import ProviderError from '@/api/ProviderError';
 import { putSettings } from '@/db/settings';
-import { dropSyncNotes, makeRereadDue } from '@/db/syncProgress';
+import {
+  dropSyncNotes,
+  makeRereadDue,
+  noteNewToken,
+  putSyncNote,
+  readSyncNotes,
+} from '@/db/syncProgress';
 import { readVehicles } from '@/db/vehicles';
 import { storeAccountVehicles } from '../sync/accountSync';
+
+// Another account may hold other records for the same car.
+const planNewToken = () => [makeRereadDue(), noteNewToken()];
 
 async function planNewAccount(reader, listed, now) {
   const known = (await readVehicles(reader)).filter(
@@ -15,8 +24,7 @@ async function planNewAccount(reader, listed, now) {
       .join();
   return [
     storeAccountVehicles(listed, now),
-    // Another account may hold other records for the same car.
-    makeRereadDue(),
+    ...planNewToken(),
     putSettings(
       vins(known) === vins(listed) ? {} : { needsVehicleChoice: true },
     ),
@@ -66,13 +74,23 @@ export const createKeyService = ({
         ...(vehicleToken
           ? await planNewAccount(reader, listed, clock.now())
           : []),
-        // A wait or a cap that held for the old key may not hold for this one.
+        // A wait that held for the old key may not hold for this one.
         dropSyncNotes(),
         putSettings(fuelKey ? { fuelKeyRefused: false } : {}),
       ]);
     });
     return failures;
   },
+
+  /** For a token that is not saved here, as the report command's. `mark` differs from one token to the next. */
+  noticeToken: mark =>
+    db.write(async reader => {
+      const { tokenMark = mark } = await readSyncNotes(reader);
+      return [
+        putSyncNote('tokenMark', mark),
+        ...(tokenMark === mark ? [] : planNewToken()),
+      ];
+    }),
 
   async remove(name) {
     await sync.pausedFor(() => secrets.remove(name));

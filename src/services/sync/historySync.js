@@ -5,18 +5,22 @@ import {
   LONGEST_CHUNK,
   CHUNK_OVERLAP,
 } from '@/config/syncLimits';
+import { markGapsReread, readNewGaps } from '@/db/gaps';
 import { putStretches } from '@/db/syncProgress';
+import { widenHeld } from '@/engine/sync/reconcile';
 import {
+  bridged,
   holesIn,
   lastGoodRead,
   toBeRead,
   withDue,
+  within,
   without,
   withRead,
 } from '@/engine/sync/stretches';
 import { createWalk, expectedStart } from '@/engine/sync/walk';
 import { readBelievedStretches } from '../totals';
-import { planChunk } from './planChunk';
+import { planChunk, planSettling } from './planChunk';
 import { createWholeReader } from './wholeReplies';
 
 // Enough to keep every request slot busy while one chunk is stored, and few
@@ -26,7 +30,7 @@ const CHUNKS_AT_ONCE = 3;
 /** Unlike Promise.all, leaves nothing running when it rejects. */
 async function both(first, second) {
   await Promise.allSettled([first, second]);
-  return { drives: await first, charges: await second };
+  return { drive: await first, session: await second };
 }
 
 /** The other half of a merge or split at a chunk's older edge may lie just beyond it. */
@@ -39,15 +43,12 @@ const beyondEdge = ({ from }, earliestChange) =>
 export function createHistorySync(context, source) {
   const { now } = context;
   const inTurn = pLimit(CHUNKS_AT_ONCE);
-  const lists = [
-    createWholeReader(context, source.getDrives, 'mostDrives'),
-    createWholeReader(context, source.getCharges, 'mostCharges'),
-  ];
-  const [readDrives, readCharges] = lists.map(list => list.read);
-  // What planChunk carries from each of a vehicle's chunks to the next.
-  const heldByVin = new Map();
+  const openLists = () =>
+    [source.getDrives, source.getCharges].map(getList =>
+      createWholeReader(context, getList),
+    );
+  const lists = openLists();
   let loadingByVin = {};
-  let vehiclesBegun = 0;
   let wasReread = false;
 
   function showLoading(vin, instant) {
@@ -57,57 +58,90 @@ export function createHistorySync(context, source) {
     }
   }
 
-  async function plan(reader, vin, replies) {
-    const held = heldByVin.get(vin);
-    const planned = await planChunk(reader, vin, { ...replies, held });
-    heldByVin.set(vin, planned.held);
-    return planned;
+  const planStretches = (vin, change) => async reader =>
+    putStretches(
+      vin,
+      change(await readBelievedStretches(reader, vin, context.clock.now())),
+    );
+
+  /** The records and what they prove are one commit, so miles never lack their cost. */
+  async function store({ vin, held }, chunk, replies, changeStretches) {
+    await context.write(async reader => {
+      const { commands, earliestChange } = await planChunk(
+        reader,
+        vin,
+        chunk,
+        replies,
+      );
+      return [
+        ...commands,
+        planStretches(vin, before => changeStretches(before, earliestChange)),
+      ];
+    });
+    for (const [kind, reply] of Object.entries(replies)) {
+      held[kind] = widenHeld(held[kind], reply);
+    }
+    return Math.max(...Object.values(replies).map(reply => reply.count));
   }
 
-  /** The records and their stretch are one commit, so miles never lack their cost. */
-  async function readChunk(vin, chunk, walk) {
+  async function readChunk(car, chunk, walk, [readDrives, readCharges]) {
+    const { vin } = car;
     // After a failure, a second request would most likely only fail too.
-    const { drives, charges } = walk.isFailing()
+    const replies = walk.isFailing()
       ? {
-          drives: await readDrives(vin, chunk),
-          charges: await readCharges(vin, chunk),
+          drive: await readDrives(vin, chunk),
+          session: await readCharges(vin, chunk),
         }
       : await both(readDrives(vin, chunk), readCharges(vin, chunk));
-    await context.write(async reader => {
-      const { commands, earliestChange } = await plan(reader, vin, {
-        chunk,
-        drives,
-        charges,
-      });
+    const unfinished = Object.values(replies).flatMap(
+      reply => reply.unfinishedStarts,
+    );
+    return store(car, chunk, replies, (before, earliestChange) => {
       const edge = without(
         beyondEdge(chunk.stretch, earliestChange),
         walk.planned(),
       );
       walk.add(edge);
-      const before = await readBelievedStretches(
-        reader,
-        vin,
-        context.clock.now(),
-      );
       wasReread ||= chunk.stretch.from === 0 && before[0]?.from === 0;
-      const after = withRead(
+      return withRead(
         withDue(before, edge, now),
         chunk.stretch,
-        [...drives.unfinishedStarts, ...charges.unfinishedStarts],
+        unfinished,
         now,
       );
-      return [...commands, ...putStretches(vin, after)];
     });
-    return Math.max(drives.count, charges.count);
   }
 
-  async function readChargesChunk(vin, chunk) {
-    const charges = await readCharges(vin, chunk);
-    await context.write(
-      async reader =>
-        (await plan(reader, vin, { chunk, drives: null, charges })).commands,
+  /** A new session in old history means new drives there too. */
+  const readOnlyCharges = async (car, chunk) =>
+    store(
+      car,
+      chunk,
+      { session: await lists[1](car.vin, chunk) },
+      (before, earliestChange) => {
+        const doubted = earliestChange < Infinity ? [chunk.stretch] : [];
+        car.doubted.push(...doubted);
+        return withDue(before, doubted, now);
+      },
     );
-    return charges.count;
+
+  /** What is to be read once more, because a gap or such a session casts doubt on it. It is due until then. */
+  async function takeDoubted(car) {
+    let doubted;
+    await context.write(async reader => {
+      doubted = bridged(
+        within([...car.doubted, ...(await readNewGaps(reader, car.vin))], {
+          from: 0,
+          to: now,
+        }),
+        FIRST_CHUNK,
+      );
+      return [
+        markGapsReread(car.vin),
+        planStretches(car.vin, before => withDue(before, doubted, now)),
+      ];
+    });
+    return doubted;
   }
 
   /** Resolves to the error that left a hole, if any. Any other error ends the walk. */
@@ -141,42 +175,49 @@ export function createHistorySync(context, source) {
   }
 
   async function readVehicle({ vin, year }, stretches, { allCharges }) {
-    const historyStart = expectedStart(year);
-    const walk = createWalk({
-      wanted: toBeRead(stretches, now),
-      now,
-      historyStart,
-      aimsHigh: vehiclesBegun++ === 0,
+    const car = { vin, held: {}, doubted: [] };
+    const walkOf = (wanted, options) =>
+      createWalk({
+        wanted,
+        now,
+        historyStart: expectedStart(year),
+        ...options,
+      });
+
+    const readAll = (walk, readers) =>
+      follow(
+        walk,
+        chunk => readChunk(car, chunk, walk, readers),
+        () => {
+          const pending = walk.pending();
+          const isLong = ({ from, to }) => to - from > FIRST_CHUNK;
+          showLoading(vin, pending.some(isLong) ? pending.at(-1).to : null);
+        },
+      ).finally(() => showLoading(vin, null));
+
+    const walk = walkOf(toBeRead(stretches, now), {
       // Or a connection that never lasts would be spent on the same recent days.
       leadWith:
         now - lastGoodRead(stretches) < LATE_RECORD_MARGIN &&
         holesIn(stretches).at(-1),
     });
-    const holeError = await follow(
-      walk,
-      chunk => readChunk(vin, chunk, walk),
-      () => {
-        lists.forEach(list => walk.add(list.takeDoubts(vin)));
-        const pending = walk.pending();
-        const isLong = ({ from, to }) => to - from > FIRST_CHUNK;
-        showLoading(vin, pending.some(isLong) ? pending.at(-1).to : null);
-      },
-    ).finally(() => showLoading(vin, null));
-
-    const chargesError =
-      allCharges &&
-      (await follow(
-        createWalk({
-          wanted: without([{ from: 0, to: now }], walk.planned()),
-          now,
-          historyStart,
-          firstLength: LONGEST_CHUNK,
-        }),
-        chunk => readChargesChunk(vin, chunk),
-      ));
-    if (holeError || chargesError) {
-      throw holeError || chargesError;
+    const holeError = await readAll(walk, lists);
+    const rest = allCharges
+      ? without([{ from: 0, to: now }], walk.planned())
+      : [];
+    const chargesError = await follow(
+      walkOf(rest, { firstLength: LONGEST_CHUNK }),
+      chunk => readOnlyCharges(car, chunk),
+    );
+    // New readers trust no reply for being short, in case a cap that came meanwhile made the gap.
+    const error =
+      holeError ??
+      chargesError ??
+      (await readAll(walkOf(await takeDoubted(car)), openLists()));
+    if (error) {
+      throw error;
     }
+    await context.write(planSettling(vin, car.held));
   }
 
   return {

@@ -20,6 +20,8 @@ export function createSyncService(parts) {
   let isStopped = false;
   let vinOnScreen = null;
   let failuresInARow = 0;
+  // A pull is owed until a sync has done it, whoever starts that one.
+  let isPullOwed = false;
 
   /** When to try again unasked, or null. A refused fuel key waits for the owner. */
   function planRetry({ problem, fuelProblem }) {
@@ -40,6 +42,7 @@ export function createSyncService(parts) {
       { allCharges, vinOnScreen },
     ).catch(error => resultOf([asProblem(error)]));
     current = null;
+    isPullOwed &&= !allCharges || result.outcome !== 'ok' || signal.aborted;
     if (signal.aborted) {
       onSyncStatus({ ...IDLE, ...CANCELLED });
       return CANCELLED;
@@ -48,7 +51,7 @@ export function createSyncService(parts) {
     return result;
   }
 
-  async function startOrJoin(allCharges) {
+  async function startOrJoin() {
     while (pauses > 0) {
       await changes;
     }
@@ -57,26 +60,26 @@ export function createSyncService(parts) {
     }
     if (!current) {
       const controller = new AbortController();
-      const result = runOnce(controller.signal, allCharges);
-      current = { controller, result, allCharges };
+      current = { controller, result: runOnce(controller.signal, isPullOwed) };
     }
     return current.result;
   }
 
   /** A sync that was already running is only the answer if it did all that is asked. */
   async function run({ allCharges = false } = {}) {
+    isPullOwed ||= allCharges;
     const joined = current;
     if (joined) {
       const result = await joined.result;
       const wasDying = ['offline', 'failed', 'cancelled'].includes(
         result.outcome,
       );
-      const didLess = result.outcome === 'ok' && allCharges > joined.allCharges;
+      const didLess = result.outcome === 'ok' && allCharges && isPullOwed;
       if (!wasDying && !didLess) {
         return result;
       }
     }
-    return startOrJoin(allCharges);
+    return startOrJoin();
   }
 
   async function cancel() {
@@ -99,9 +102,8 @@ export function createSyncService(parts) {
     pausedFor,
     /** Resolves when the new sync has begun, not when it ends. */
     async restart() {
-      const allCharges = current?.allCharges ?? false;
       await pausedFor(() => {});
-      startOrJoin(allCharges);
+      startOrJoin();
     },
     /** For good: nothing is written after it resolves. */
     stop() {

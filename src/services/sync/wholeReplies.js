@@ -3,8 +3,6 @@ import { TESSIE } from '@/api/vehicleSource';
 import { SECOND } from '@/config/constants';
 import { SMALLEST_CAP, CHUNK_OVERLAP } from '@/config/syncLimits';
 
-const ROUND_COUNT = 50;
-
 const tooMany = ({ limit, isShortest }) =>
   new ProviderError(
     TESSIE,
@@ -56,10 +54,8 @@ const ENDS = [
  * `limit`. A reply that is shorter than another was not cut, so only the
  * longest are checked, by asking for what lies beyond their ends.
  */
-export function createWholeReader(context, getList, noteKey) {
-  let remembered = context.notes[noteKey] ?? 0;
+export function createWholeReader(context, getList) {
   let longest = 0;
-  let takenOnTrust = [];
 
   async function ask(vin, { from, to }, limit) {
     const reply = await context.tessie.ask(() => getList(vin, from, to, limit));
@@ -69,11 +65,6 @@ export function createWholeReader(context, getList, noteKey) {
 
   const mayBeCut = ({ count, firstStart }) =>
     count >= Math.max(SMALLEST_CAP, longest) && firstStart !== null;
-
-  // Saves an everyday sync the check. A cap that is new since then shows in
-  // any other chunk, and here too if it is a round number.
-  const isKnownToFit = ({ count }) =>
-    count < remembered && count % ROUND_COUNT !== 0;
 
   async function readBeyond({ beyond, getsFurther }, vin, chunk, first) {
     const pages = [];
@@ -95,7 +86,7 @@ export function createWholeReader(context, getList, noteKey) {
     }
   }
 
-  async function read(vin, chunk) {
+  return async function read(vin, chunk) {
     const first = await ask(vin, chunk, chunk.limit);
     checkFiltered(first, chunk);
     if (first.count >= chunk.limit) {
@@ -104,28 +95,10 @@ export function createWholeReader(context, getList, noteKey) {
     if (!mayBeCut(first)) {
       return first;
     }
-    if (chunk.isFirst && isKnownToFit(first)) {
-      takenOnTrust.push({ vin, count: first.count, stretch: chunk.stretch });
-      return first;
-    }
+
     const pages = await Promise.all(
       ENDS.map(end => readBeyond(end, vin, chunk, first)),
     );
-    const whole = first.joinedWith(pages.flat());
-    if (whole !== first || longest > remembered) {
-      remembered = longest;
-      await context.keepNote(noteKey, remembered);
-    }
-    return whole;
-  }
-
-  /** The stretches that were taken on trust before a new cap came to light. */
-  function takeDoubts(vin) {
-    const isDoubted = one => one.vin === vin && one.count >= remembered;
-    const doubted = takenOnTrust.filter(isDoubted);
-    takenOnTrust = takenOnTrust.filter(one => !isDoubted(one));
-    return doubted.map(({ stretch }) => stretch);
-  }
-
-  return { read, takeDoubts };
+    return first.joinedWith(pages.flat());
+  };
 }

@@ -1,7 +1,11 @@
 import dayjs from 'dayjs';
 import { PERIODS } from '@/config/constants';
 import { windowSchema } from '@/utils/input/rateSchema';
-import { priceSchema, settingsSchema } from '@/utils/input/schemas';
+import {
+  monthlyAmount,
+  priceSchema,
+  settingsSchema,
+} from '@/utils/input/schemas';
 
 // Each reader takes a flag's text, and gives its value or throws the cause.
 
@@ -48,9 +52,16 @@ export function readInstant(typed) {
 export const readPrice = usdPerKwh =>
   priceSchema.validateSync({ usdPerKwh }).usdPerKwh;
 
+const isAutomatic = typed => /^\s*auto(matic)?\s*$/i.test(typed);
+
+export const readDefaultPrice = typed =>
+  isAutomatic(typed) ? null : readPrice(typed);
+
+export const readMonthly = typed => monthlyAmount.validateSync(typed);
+
 export const readRegion = typed =>
   settingsSchema.validateSync({
-    fuelRegion: /^\s*auto(matic)?\s*$/i.test(typed) ? null : typed,
+    fuelRegion: isAutomatic(typed) ? null : typed,
   });
 
 export const readGrade = fuelGrade =>

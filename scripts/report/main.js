@@ -43,6 +43,7 @@ async function synchronise(workspace, { full, keys }) {
     await sync.requestReread();
   }
   const { outcome, problem, problems, fuelProblem } = await sync.run();
+  await sync.finish();
   if (outcome === 'unauthorized') {
     console.error(
       keys.vehicleToken

@@ -1,5 +1,6 @@
 import { FUEL_REGIONS } from '@/config/fuelRegions';
-import { EIA_WEEKLY_PRICES_PATH } from './paths';
+import { STATES } from '@/config/states';
+import { EIA_ELECTRICITY_PATH, EIA_WEEKLY_PRICES_PATH } from './paths';
 import ProviderError from './ProviderError';
 import { numberBetween } from './values';
 
@@ -33,16 +34,37 @@ const readPrices = (rows, grade) =>
     }))
     .filter(price => price.usdPerGallon !== null);
 
+function readElectricityPrice(row) {
+  const cents = numberBetween(row?.price, 1, 200);
+  return cents &&
+    Object.keys(STATES).includes(row.stateid) &&
+    /^20\d\d$/.test(row.period)
+    ? {
+        state: STATES[row.stateid],
+        year: Number(row.period),
+        usdPerKwh: Math.round(cents * 1e4) / 1e6,
+      }
+    : [];
+}
+
 /**
  * The FuelSource, over a function that GETs the EIA's JSON. Every request is
  * for all areas, so that none tells the EIA where the owner is.
  */
 export function createFuelSource(getJson) {
-  async function getPage(grade, direction, query) {
-    const reply = await getJson(EIA_WEEKLY_PRICES_PATH, {
+  async function getResponse(path, query) {
+    const reply = await getJson(path, query);
+    if (!Array.isArray(reply?.response?.data)) {
+      throw ProviderError.unreadable(EIA);
+    }
+    return reply.response;
+  }
+
+  const getPage = (grade, direction, query) =>
+    getResponse(EIA_WEEKLY_PRICES_PATH, {
       frequency: 'weekly',
       'data[0]': 'value',
-      'facets[duoarea][]': AREAS,
+
       'facets[product][]': PRODUCTS[grade],
       'sort[0][column]': 'period',
       'sort[0][direction]': direction,
@@ -51,11 +73,6 @@ export function createFuelSource(getJson) {
       'sort[1][direction]': 'asc',
       ...query,
     });
-    if (!Array.isArray(reply?.response?.data)) {
-      throw ProviderError.unreadable(EIA);
-    }
-    return reply.response;
-  }
 
   async function getPages(grade, direction, query, isEnough = () => false) {
     let prices = [];
@@ -85,6 +102,21 @@ export function createFuelSource(getJson) {
   return {
     async verify() {
       await getPage('regular', 'desc', { length: 1 });
+    },
+
+    /** Each state's average residential price, by year. They fit in one page. */
+    async getElectricityPrices() {
+      const { data } = await getResponse(EIA_ELECTRICITY_PATH, {
+        frequency: 'annual',
+        'data[0]': 'price',
+        'facets[sectorid][]': 'RES',
+        start: 2012,
+        'sort[0][column]': 'period',
+        'sort[0][direction]': 'asc',
+        offset: 0,
+        length: PAGE_LENGTH,
+      });
+      return data.slice(0, PAGE_LENGTH).flatMap(readElectricityPrice);
     },
 
     /** A grade's prices from the day `start`, through the day `end` if there is one. */

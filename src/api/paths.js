@@ -9,3 +9,5 @@ export const TESSIE_PATHS = {
 };
 
 export const EIA_WEEKLY_PRICES_PATH = '/v2/petroleum/pri/gnd/data/';
+
+export const EIA_ELECTRICITY_PATH = '/v2/electricity/retail-sales/data/';

@@ -1,4 +1,4 @@
-import { townOf } from './address';
+import { maskedIfAddress, townOf } from './address';
 import { nameOf, numberBetween, positionOf } from './values';
 
 // Far beyond any real record, and small enough to keep every sum finite.
@@ -68,7 +68,7 @@ function toSession(raw, id, startedAt, endedAt) {
     odometerMi: odometer(raw.odometer),
     isSupercharger: raw.is_supercharger === true,
     isFastCharger: raw.is_fast_charger === true || raw.is_supercharger === true,
-    savedLocation: nameOf(raw.saved_location),
+    savedLocation: maskedIfAddress(nameOf(raw.saved_location)),
     town: townOf(raw.location),
     sourceCost: cost,
   };

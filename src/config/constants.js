@@ -27,6 +27,13 @@ export const FUEL_GRADES = {
   premium: 'Premium',
 };
 
+/** As a spot and a pin store it. No two kinds are ever one place. */
+export const CHARGER = { slow: 0, supercharger: 1, fast: 2 };
+
+// Dollars a kWh. The first holds until the EIA's prices have come, and the second is from surveys.
+export const STARTING_PRICE = 0.15;
+export const TYPICAL_FAST_PRICE = 0.45;
+
 export const MAX_RATE_WINDOWS = 6;
 export const ALL_MONTHS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];
 export const WINDOW_DAYS = {
@@ -39,10 +46,9 @@ export const DEFAULT_SETTINGS = {
   fuelRegion: null,
   fuelGrade: 'regular',
   fuelKeyRefused: false,
-  defaultKwhPrice: 0.15,
-  hasOwnDefaultPrice: false,
+  defaultKwhPrice: null,
   fastKwhPrice: null,
-  priceQuestionsDismissed: false,
+  passedQuestions: [],
   units: 'mi',
   needsVehicleChoice: false,
   sampleSince: null,

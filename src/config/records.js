@@ -43,7 +43,7 @@
  * @property {?number} odometerMi
  * @property {boolean} isSupercharger
  * @property {boolean} isFastCharger Every Supercharger is one.
- * @property {?string} savedLocation The owner's label for the place in Tessie.
+ * @property {?string} savedLocation The owner's label for the place in Tessie. A street address is masked.
  * @property {?string} town
  * @property {?number} sourceCost Dollars, as sent.
  */
@@ -57,6 +57,7 @@
  * @property {string} vin
  * @property {boolean} isDriver Its vehicle's.
  * @property {number} spot Its position to four decimals and its kind, as one number.
+ * @property {?string} state Its name, or null outside the US.
  * @property {?number} pinId The Pin that it belongs to.
  * @property {number} wallKwh The larger of its two energies, and never negative.
  * @property {?number} overrideCents What the owner typed.
@@ -74,13 +75,17 @@
  * @property {number} pinId
  * @property {number} lat
  * @property {number} lon
- * @property {boolean} isSupercharger
+ * @property {number} kind Its CHARGER.
+ * @property {Array<{ lat: number, lon: number }>} outposts Its further centres, where places were joined.
+ * @property {string[]} labels Tessie's, which draw in sessions from further away.
+ * @property {string} zone Its time zone's name.
  * @property {?string} ownName
  * @property {Rate[]} rates Oldest first.
  *
  * @typedef {object} Rate
  * @property {?string} firstDay In the place's time zone. One rate for each.
  * @property {number} usdPerKwh To six decimals. It holds outside the windows.
+ * @property {number} usdPerMonth A fee, or a credit if negative.
  * @property {RateWindow[]} windows Where two hold an instant, the later wins.
  *
  * @typedef {object} RateWindow

@@ -17,6 +17,7 @@ const COLUMNS = {
   saved_location: 'savedLocation',
   town: 'town',
   source_cost: 'sourceCost',
+  state: 'state',
   spot: 'spot',
   pin_id: 'pinId',
   wall_kwh: 'wallKwh',
@@ -86,8 +87,15 @@ export const readSessionsById = (reader, vin, ids) =>
     JSON.stringify(ids),
   ]);
 
-export const readSessions = (reader, vin, { from, to }) =>
-  readWhole(reader, COUNTED_IN_RANGE, [vin, from, to]);
+export function readSessions(reader, vin, { from, to }, filter) {
+  const [condition, params] = matching(filter);
+  return readWhole(reader, `${condition} AND ${COUNTED_IN_RANGE}`, [
+    ...params,
+    vin,
+    from,
+    to,
+  ]);
+}
 
 export function readSessionPage(reader, vin, range, page, filter) {
   const [condition, params] = matching(filter);

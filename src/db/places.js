@@ -5,27 +5,49 @@ import { COUNTS } from './history';
 export const readPins = reader =>
   reader.json(
     `SELECT json_group_array(json_object('pinId', id, 'lat', lat, 'lon', lon, 'ownName', name,
-      'isSupercharger', json(iif(is_supercharger, 'true', 'false')),
+      'kind', kind, 'outposts', json(outposts), 'labels', json(labels), 'zone', zone,
       'rates', json((SELECT json_group_array(json_object('firstDay', nullif(first_day, ''),
-          'usdPerKwh', usd_per_kwh, 'windows', json(windows)) ORDER BY first_day)
+          'usdPerKwh', usd_per_kwh, 'usdPerMonth', monthly_usd, 'windows', json(windows)) ORDER BY first_day)
         FROM rates WHERE pin_id = pins.id))) ORDER BY id) AS json
     FROM pins`,
   );
 
 const dropRates = pinId => ['DELETE FROM rates WHERE pin_id = ?', [[pinId]]];
 
-export const putPin = ({ pinId, lat, lon, isSupercharger, ownName, rates }) => [
+export const putPin = ({
+  pinId,
+  lat,
+  lon,
+  kind,
+  outposts,
+  labels,
+  zone,
+  ownName,
+  rates,
+}) => [
   [
-    'INSERT OR REPLACE INTO pins (id, lat, lon, is_supercharger, name) VALUES (?, ?, ?, ?, ?)',
-    [[pinId, lat, lon, Number(isSupercharger), ownName]],
+    'INSERT OR REPLACE INTO pins (id, lat, lon, kind, outposts, labels, zone, name) VALUES (?, ?, ?, ?, ?, ?, ?, ?)',
+    [
+      [
+        pinId,
+        lat,
+        lon,
+        kind,
+        JSON.stringify(outposts),
+        JSON.stringify(labels),
+        zone,
+        ownName,
+      ],
+    ],
   ],
   dropRates(pinId),
   [
-    'INSERT INTO rates (pin_id, first_day, usd_per_kwh, windows) VALUES (?, ?, ?, ?)',
-    rates.map(({ firstDay, usdPerKwh, windows }) => [
+    'INSERT INTO rates (pin_id, first_day, usd_per_kwh, monthly_usd, windows) VALUES (?, ?, ?, ?, ?)',
+    rates.map(({ firstDay, usdPerKwh, usdPerMonth, windows }) => [
       pinId,
       firstDay ?? '',
       usdPerKwh,
+      usdPerMonth,
       JSON.stringify(windows),
     ]),
   ],
@@ -36,25 +58,23 @@ export const dropPin = pinId => [
   ['DELETE FROM pins WHERE id = ?', [[pinId]]],
 ];
 
-/** Where all vehicles have ever charged: lists of `spots` in order, `pinIds` and `counts`. */
-export const readSpots = reader =>
-  reader.json(
-    `SELECT printf('{"spots":%s,"pinIds":%s,"counts":%s}', json_group_array(spot),
-      json_group_array(pin_id), json_group_array(sessions)) AS json
-    FROM (SELECT spot, pin_id, count(*) AS sessions
+/** A tally of where all vehicles have ever charged, and what Tessie called it, in order of spot. */
+export async function readSpots(reader) {
+  const rows = await reader.json(
+    `SELECT json_group_array(json_array(spot, pin_id, saved_location, town, sessions, latest)) AS json
+    FROM (SELECT spot, pin_id, saved_location, town, count(*) AS sessions, max(started_at) AS latest
       FROM charge_sessions INDEXED BY charge_sessions_by_spot
-      WHERE ${COUNTS} GROUP BY spot, pin_id ORDER BY spot)`,
+      WHERE ${COUNTS} GROUP BY 1, 2, 3, 4 ORDER BY 1, 2, 3, 4)`,
   );
-
-/** For each spot, what Tessie last called it: `[savedLocation, town]`, either of which may be null. */
-export const readLabels = (reader, spots) =>
-  reader.json(
-    `SELECT json_group_array(json((
-      SELECT json_array(saved_location, town) FROM charge_sessions WHERE spot = wanted.value
-      ORDER BY saved_location IS NOT NULL DESC, town IS NOT NULL DESC, started_at DESC LIMIT 1))) AS json
-    FROM json_each(?) wanted`,
-    [JSON.stringify(spots)],
-  );
+  return rows.map(fields => ({
+    spot: fields[0],
+    pinId: fields[1],
+    savedLocation: fields[2],
+    town: fields[3],
+    sessions: fields[4],
+    latest: fields[5],
+  }));
+}
 
 export const readMiddleOfSpot = (reader, spot) =>
   reader.one(
@@ -62,9 +82,23 @@ export const readMiddleOfSpot = (reader, spot) =>
     [spot],
   );
 
-/** The spots, of any vehicle, at which Tessie has reported fast charging. */
-export const readFastSpots = reader =>
+/** Those of `pinIds` that no session belongs to. */
+export const readEmptyPins = (reader, pinIds) =>
   reader.json(
-    `SELECT json_group_array(DISTINCT spot) AS json FROM charge_sessions
-    WHERE is_fast_charger`,
+    `SELECT json_group_array(value) AS json FROM json_each(?)
+    WHERE NOT EXISTS (SELECT 1 FROM charge_sessions WHERE pin_id = value)`,
+    [JSON.stringify(pinIds)],
   );
+
+/** A plan that passes each text in the column `saved_location` or `town` through `clean`. */
+export const planCleaning = (column, clean) => async reader => {
+  const texts = await reader.json(
+    `SELECT json_group_array(DISTINCT ${column}) AS json FROM charge_sessions WHERE ${column} IS NOT NULL`,
+  );
+  const changes = texts
+    .map(text => [clean(text), text])
+    .filter(([after, before]) => after !== before);
+  return [
+    [`UPDATE charge_sessions SET ${column} = ? WHERE ${column} = ?`, changes],
+  ];
+};

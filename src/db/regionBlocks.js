@@ -15,11 +15,11 @@ export const readBlocksIn = (reader, vin, { from, to }) =>
     [vin, from, to, vin, Math.floor(from / BLOCK), Math.floor(to / BLOCK)],
   );
 
-/** [startedAt, lat, lon] of a block's sessions that have a position, oldest first. */
-export const readPositionsIn = (reader, vin, block) =>
+/** [startedAt, state] of a block's sessions that have a position, oldest first. */
+export const readStatesIn = (reader, vin, block) =>
   reader.json(
-    `SELECT json_group_array(json_array(started_at, lat, lon)) AS json FROM (
-      SELECT started_at, lat, lon FROM charge_sessions
+    `SELECT json_group_array(json_array(started_at, state)) AS json FROM (
+      SELECT started_at, state FROM charge_sessions
       WHERE ${COUNTED_IN_RANGE} AND lat IS NOT NULL ORDER BY started_at, id)`,
     [vin, block * BLOCK, (block + 1) * BLOCK],
   );

@@ -7,7 +7,7 @@ import { COUNTS } from './history';
 const ORIGINS = ['override', 'rate', 'source', 'estimated'];
 const SCALE = 1e8;
 // Few enough that no step holds the thread for long.
-const RUN_LENGTH = 1500;
+export const RUN_LENGTH = 1500;
 
 const scaled = column => `CAST(round(${column} * ${SCALE}) AS INTEGER)`;
 const ORIGIN_CODES = ORIGINS.map((name, code) => `WHEN '${name}' THEN ${code}`);
@@ -27,35 +27,51 @@ const LISTS = {
   assumed: scaled('assumed_price'),
   pinIds: 'pin_id',
   facts: FACTS,
+  states: 'state',
+  vins: 'vin',
 };
-const POSITIONS = { lats: scaled('lat'), lons: scaled('lon') };
+const WHEREABOUTS = {
+  lats: scaled('lat'),
+  lons: scaled('lon'),
+  labels: 'saved_location',
+};
 
-/** What an edit can reach. Only sessions near a new or removed pin need their positions. */
+/**
+ * What an edit can reach. Each holds whole months of any pin with a monthly amount.
+ * Only where a pin comes, goes or grows can sessions change their place.
+ */
 export const SCOPES = {
   near: ({ first, last }) => ({
-    condition: 'spot BETWEEN ? AND ?',
+    condition: `(spot BETWEEN ? AND ? OR pin_id IN (SELECT pin_id FROM rates WHERE monthly_usd <> 0))`,
     params: [first, last],
-    hasPositions: true,
+    movesPlaces: true,
   }),
   atPin: (pinId, since) => ({
     condition: 'pin_id = ? AND started_at >= ?',
     params: [pinId, since],
   }),
+  // Found by the index, since every sync asks.
+  monthsAtPin: (pinId, { from, to }) => ({
+    condition: `rowid IN (SELECT rowid FROM charge_sessions WHERE vin IN (SELECT vin FROM vehicles)
+      AND ${COUNTS} AND started_at >= ? AND started_at < ? AND pin_id = ?)`,
+    params: [from, to, pinId],
+  }),
   estimated: { condition: IS_ESTIMATED, params: [] },
-  unbilledSupercharging: {
-    condition: 'is_supercharger AND source_cost = 0',
-    params: [],
-  },
+  supercharging: { condition: 'is_supercharger', params: [] },
 };
 
 /* eslint-disable no-bitwise */
 function visitEach(lists, visit) {
   const { starts, lengths, added, used, sourceCosts } = lists;
-  const { rowIds, cents, assumed, pinIds, facts, lats, lons } = lists;
+  const { rowIds, cents, assumed, pinIds, facts } = lists;
+  const { states, vins, lats, lons, labels } = lists;
   const session = {};
   for (let index = 0; index < rowIds.length; index++) {
     const fact = facts[index];
     session.rowId = rowIds[index];
+    session.vin = vins[index];
+    session.state = states[index];
+    session.savedLocation = labels && labels[index];
     session.startedAt = starts[index];
     session.endedAt = starts[index] + lengths[index];
     session.lat = lats && lats[index] / SCALE;
@@ -85,7 +101,7 @@ function visitEach(lists, visit) {
 export async function visitCostInputs(reader, scope, afterRowId, visit) {
   const fields = Object.entries({
     ...LISTS,
-    ...(scope.hasPositions && POSITIONS),
+    ...(scope.movesPlaces && WHEREABOUTS),
   });
   const row = await reader.one(
     `SELECT ${fields.map(([name]) => `json_group_array(${name}) AS ${name}`)}

@@ -43,19 +43,18 @@ export async function readSumsInSpans(reader, vin, edges, filter) {
   );
 }
 
-/** The Sums of each `spot` and `pinId`, fast and slow sessions apart. */
+/** The Sums of each `spot` and `pinId`. */
 export async function readSumsBySpot(reader, vin, { from, to }) {
   const rows = await reader.json(
     `SELECT json_group_array(json(row)) AS json FROM (
-      SELECT json_array(${SUMS}, spot, pin_id, is_fast_charger) AS row
-      FROM charge_sessions WHERE ${COUNTED_IN_RANGE} GROUP BY spot, pin_id, is_fast_charger)`,
+      SELECT json_array(${SUMS}, spot, pin_id) AS row
+      FROM charge_sessions WHERE ${COUNTED_IN_RANGE} GROUP BY spot, pin_id)`,
     [vin, from, to],
   );
   return rows.map(fields =>
     Object.assign(asSums(fields), {
       spot: fields[6],
       pinId: fields[7],
-      isFast: fields[8] === 1,
     }),
   );
 }

@@ -190,7 +190,7 @@ test('a price is no preference, and an unknown setting is refused', async () => 
     );
   }
   expect(() => putSettings({ colour: 'red' })).toThrow('no setting called');
-  expect((await owner.overview()).settings.defaultKwhPrice).toBe(0.15);
+  expect((await owner.overview()).settings.defaultKwhPrice).toBeNull();
 });
 
 test('costs that an earlier rule stored are worked out again when the file is opened', async () => {

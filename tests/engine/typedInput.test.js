@@ -1,6 +1,7 @@
 import {
   carSchema,
   keysSchema,
+  monthlyAmount,
   overrideSchema,
   priceSchema,
 } from '@/utils/input/schemas';
@@ -120,4 +121,24 @@ test.each([
   [' ', /empty/],
 ])('the time %j is refused, with the cause', (typed, cause) => {
   expect(readTypedTime(typed).problem).toMatch(cause);
+});
+
+test.each([
+  ['25', 25],
+  [' $25,50 ', 25.5],
+  ['-10', -10],
+  ['−$10', -10],
+  ['$-10/mo', -10],
+  ['(10.00)', -10],
+  [' ', 0],
+])('the monthly amount %j is %d', (typed, value) => {
+  expect(monthlyAmount.validateSync(typed)).toBe(value);
+});
+
+test.each([
+  ['-500.01', /too low/],
+  ['501', /too high/],
+  ['--5', /not a number/],
+])('the monthly amount %j is refused', (typed, cause) => {
+  expect(() => monthlyAmount.validateSync(typed)).toThrow(cause);
 });

@@ -41,9 +41,9 @@ test('the Dashboard asks one question at a time, dearest first, until little is 
     charges: [
       atHome(1),
       charge(daysAgo(2), 30, { ...AWAY, saved_location: 'Work' }),
-      charge(daysAgo(3), 20, { ...metresFromHome(900), is_fast_charger: true }),
+      charge(daysAgo(3), 8, { ...metresFromHome(900), is_fast_charger: true }),
     ],
-    drives: [drive(daysAgo(4), 300)],
+    drives: [drive(daysAgo(4), 150)],
   });
   await see('What do you pay at Home?');
   expect(screen.getAllByText(/^What do you pay/)).toHaveLength(1);
@@ -63,19 +63,30 @@ test('the Dashboard asks one question at a time, dearest first, until little is 
   await tap('Set price');
   await type('Dollars per kWh', '1,5');
   await tap('Save');
-  await see('$43.79');
+  await see('$25.79');
   await gone(/^What do you pay/);
   await tab('Savings');
-  expect(await see('−$8.79')).toHaveStyle({ color: lightTheme.colors.error });
+  expect(await see('−$8.29')).toHaveStyle({ color: lightTheme.colors.error });
 });
 
-test('a dismissed question stays away', async () => {
-  await phone.connect(history());
+test('“Don’t ask” passes over one question for good, and a backup is suggested only after the last', async () => {
+  const { charges, drives } = history();
+  charges.push(
+    charge(daysAgo(3), 30, { ...AWAY, saved_location: 'Work' }),
+    charge(daysAgo(4), 20, { ...metresFromHome(900), saved_location: 'Gym' }),
+  );
+  await phone.connect({ charges, drives });
+  await see('What do you pay at Home?');
   await tap('Don’t ask');
-  await gone(/^What do you pay/);
+  await see('What do you pay at Work?');
   await phone.launch();
-  await see('$11.00');
-  expect(screen.queryByText(/^What do you pay/)).toBeNull();
+  await see('What do you pay at Work?');
+  await tap('Set price');
+  await saveRate('0.1', /^Reprices 1 session/);
+  await see('What do you pay at Gym?');
+  expect(screen.queryByText(/only on this phone/)).toBeNull();
+  await tap('Don’t ask');
+  await see('Your edits are only on this phone.');
 });
 
 test('a rate says what it replaces, a second one starts today, and removing one asks first', async () => {
@@ -211,9 +222,9 @@ test('what is estimated opens as a list, whose receipts are typed one after anot
   await tap(/Jun 29/);
   await type('Cost in dollars', '2');
   await tap('Save and next');
-  await see(/^Home · Sat, Jun 27/);
+  await see(/^Home · Jun 27, 2026/);
   await tap('Skip');
-  await see(/^Home · Fri, Jun 26/);
+  await see(/^Home · Jun 26, 2026/);
   await type('Cost in dollars', '4');
   await tap('Save and next');
   await gone('Type a receipt');

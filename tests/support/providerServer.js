@@ -1,9 +1,10 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { parse } from 'node:querystring';
-import { answerAsEia } from '@/api/local/eiaReplies';
+import { answerAsEia, answerOnElectricity } from '@/api/local/eiaReplies';
 import { answerAsTessie } from '@/api/local/replies';
 
+export const ELECTRICITY_PATH = '/v2/electricity/retail-sales/data/';
 export const TOKEN = 'tessie-token-MARK-7f3a91';
 export const FUEL_KEY = 'eiakeyMARK4c1d77e2b0';
 
@@ -57,6 +58,13 @@ function tessieReply(world, { path, query, headers }) {
 function eiaReply(world, { path, query }) {
   if (query.api_key !== world.fuelKey) {
     return 403;
+  }
+  if (path === ELECTRICITY_PATH) {
+    const isSound =
+      query.frequency === 'annual' &&
+      query['data[0]'] === 'price' &&
+      query['facets[sectorid][]'] === 'RES';
+    return isSound ? { json: answerOnElectricity(world.electricity) } : 400;
   }
   if (
     path !== '/v2/petroleum/pri/gnd/data/' ||
@@ -137,6 +145,7 @@ const defaults = () => ({
   fuelKey: FUEL_KEY,
   vehicles: [],
   prices: () => [],
+  electricity: [],
   order: 'newest',
   chunkTests: 'start',
   inclusive: true,

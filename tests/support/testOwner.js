@@ -95,6 +95,7 @@ export function setUpWorld() {
       Object.assign(world.providers, { vehicles: [world.car], prices });
       const owner = await world.owner(options);
       expect((await owner.sync.run()).problem).toBeNull();
+      await owner.sync.finish();
       return owner;
     },
   };

@@ -106,7 +106,8 @@ export function setUpPhone() {
       world.providers.vehicles = [phone.car, ...world.providers.vehicles];
       await phone.launch(parts);
       await verify(TOKEN, fuelKey);
-      for (const box of await screen.findAllByRole('checkbox')) {
+      await screen.findAllByRole('checkbox');
+      for (const box of screen.queryAllByRole('checkbox', { checked: false })) {
         fireEvent.press(box);
       }
       await tap('Save');

@@ -1,9 +1,11 @@
+import { FUEL_REGIONS } from '@/config/fuelRegions';
+
 /** The EIA's reply to a GET. `getPrices` gives a series' [Monday, value] pairs. */
 export function answerAsEia(getPrices, query) {
   const product = query['facets[product][]'];
   const { start = '', end = '9999' } = query;
   const areasByWeek = new Map();
-  for (const duoarea of [query['facets[duoarea][]']].flat().sort()) {
+  for (const duoarea of Object.keys(FUEL_REGIONS).sort()) {
     for (const [period, value] of getPrices(duoarea, product)) {
       if (period >= start && period <= end) {
         if (!areasByWeek.has(period)) {
@@ -28,3 +30,16 @@ export function answerAsEia(getPrices, query) {
     },
   };
 }
+
+/** Its reply about electricity, from rows of [state's code, year, cents]. */
+export const answerOnElectricity = rows => ({
+  response: {
+    total: String(rows.length),
+    data: rows.map(([stateid, year, price]) => ({
+      period: String(year),
+      stateid,
+      sectorid: 'RES',
+      price,
+    })),
+  },
+});

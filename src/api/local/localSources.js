@@ -1,7 +1,8 @@
 import { createFuelSource, EIA } from '../fuelSource';
+import { EIA_ELECTRICITY_PATH } from '../paths';
 import ProviderError from '../ProviderError';
 import { createVehicleSource, TESSIE } from '../vehicleSource';
-import { answerAsEia } from './eiaReplies';
+import { answerAsEia, answerOnElectricity } from './eiaReplies';
 import { answerAsTessie } from './replies';
 
 // A fault is an HTTP status, 'timeout' or 'no-network'.
@@ -24,6 +25,7 @@ function raise(provider, fault) {
 export const createLocalSources = ({
   getVehicles,
   getPrices,
+  electricity = [],
   faults = {},
 }) => ({
   vehicles: () =>
@@ -32,8 +34,10 @@ export const createLocalSources = ({
       return answerAsTessie(await getVehicles(), path, query);
     }),
   fuel: () =>
-    createFuelSource(async (_path, query) => {
+    createFuelSource(async (path, query) => {
       raise(EIA, faults.eia);
-      return answerAsEia(getPrices, query);
+      return path === EIA_ELECTRICITY_PATH
+        ? answerOnElectricity(electricity)
+        : answerAsEia(getPrices, query);
     }),
 });

@@ -27,3 +27,11 @@ export function samplePrices(region, product, since, now) {
   }
   return prices;
 }
+
+/** Made up too: [state, year, cents a kWh]. */
+export const SAMPLE_ELECTRICITY = [
+  ['TX', 2020, 14.2],
+  ['TX', 2025, 15.5],
+  ['US', 2020, 16],
+  ['US', 2025, 17.3],
+];

@@ -1,7 +1,7 @@
 import { DAY } from '@/config/constants';
 import { createLocalSources } from './localSources';
 import { SAMPLE_MODELS, simulateVehicle } from './sampleHistory';
-import { samplePrices } from './samplePrices';
+import { SAMPLE_ELECTRICITY, samplePrices } from './samplePrices';
 
 const SAMPLE_LENGTH = 3 * 365 * DAY;
 
@@ -24,6 +24,7 @@ export function createSampleSources(startedAt, clock) {
       }
       return simulated.vehicles;
     },
+    electricity: SAMPLE_ELECTRICITY,
     getPrices: (region, product) =>
       samplePrices(region, product, since, clock.now()),
   });

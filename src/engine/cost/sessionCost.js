@@ -1,11 +1,18 @@
 import { centsForEnergy, toCents } from '../money';
-import { flatShares, tariffsOf } from './tariffs';
+import { createEstimator } from './estimates';
+import { tariffsOf } from './tariffs';
+
+export const hasMonthlyAmount = pin =>
+  pin.rates.some(rate => rate.usdPerMonth !== 0);
 
 /** All that a cost depends on besides the session, made ready once for many. */
-export const preparePricing = (pins, { defaultKwhPrice, fastKwhPrice }) => ({
-  pins: pins.map(pin => ({ ...pin, tariffs: tariffsOf(pin) })),
-  defaultShares: flatShares(defaultKwhPrice),
-  fastShares: fastKwhPrice === null ? null : flatShares(fastKwhPrice),
+export const preparePricing = (pins, settings, averages) => ({
+  pins: pins.map(pin => ({
+    ...pin,
+    tariffs: tariffsOf(pin),
+    hasMonthlyAmount: hasMonthlyAmount(pin),
+  })),
+  assumptionFor: createEstimator(settings, averages),
 });
 
 // A cold battery on a slow outlet can lose more than it gains, but not this much more.
@@ -20,7 +27,11 @@ export const wallKwhOf = session =>
   Math.max(session.energyAddedKwh, wallReadingOf(session) ?? 0, 0);
 
 function tariffFor(session, pin) {
-  if (pin === null || (session.isSupercharger && session.sourceCost > 0)) {
+  // Where the account only drives the car, Tessie's figure is no bill but a guess.
+  if (
+    pin === null ||
+    (session.isSupercharger && session.sourceCost > 0 && !session.isDriver)
+  ) {
     return null;
   }
   for (let index = 0; index < pin.tariffs.length; index++) {
@@ -36,17 +47,18 @@ function tariffFor(session, pin) {
 const hasSourceCost = ({ sourceCost, isSupercharger, isDriver }) =>
   sourceCost === 0 ? isSupercharger && !isDriver : sourceCost !== null;
 
-const metered = (origin, kwh, shares) => ({
+const metered = (origin, kwh, shares, assumption) => ({
   origin,
   cents: centsForEnergy(kwh, shares),
   kwh,
   shares,
-  assumedPrice: origin === 'estimated' ? shares[0].usdPerKwh : null,
+  assumption,
+  assumedPrice: assumption ? assumption.usdPerKwh : null,
 });
 
 const billed = (origin, cents) => ({ origin, cents, assumedPrice: null });
 
-/** The first cost that applies. `pin` is the session's among `pricing.pins`, or null. */
+/** The first cost that applies, less any monthly amount. `pin` is the session's among `pricing.pins`, or null. */
 export function sessionCost(session, pin, pricing) {
   if (session.overrideCents !== null) {
     return billed('override', session.overrideCents);
@@ -58,11 +70,11 @@ export function sessionCost(session, pin, pricing) {
   if (hasSourceCost(session)) {
     return billed('source', toCents(session.sourceCost));
   }
-  const addedKwh = Math.max(session.energyAddedKwh, 0);
-  return pricing.fastShares && session.isFastCharger
-    ? {
-        ...metered('estimated', addedKwh, pricing.fastShares),
-        isFastPrice: true,
-      }
-    : metered('estimated', addedKwh, pricing.defaultShares);
+  const assumption = pricing.assumptionFor(session);
+  return metered(
+    'estimated',
+    Math.max(session.energyAddedKwh, 0),
+    assumption.shares,
+    assumption,
+  );
 }

@@ -1,8 +1,8 @@
-import zoneNameAt from '@photostructure/tz-lookup';
 import { DAY, MINUTE } from '@/config/constants';
+import { toCents } from '../money';
 import { zoneNamed } from '../zones';
 
-const zoneAt = ({ lat, lon }) => zoneNamed(zoneNameAt(lat, lon));
+const zoneAt = place => zoneNamed(place.zone);
 
 /** The day that it is at a place. */
 export const dayAt = (place, instant) =>
@@ -12,6 +12,17 @@ export const dayAt = (place, instant) =>
 
 export const rateStart = (place, firstDay) =>
   firstDay === null ? 0 : zoneAt(place).startOfDay(firstDay);
+
+/** The calendar month at a place that holds an instant, as a Range. */
+export function monthAt(place, instant) {
+  const [year, month] = dayAt(place, instant).split('-').map(Number);
+  const startOf = index =>
+    rateStart(
+      place,
+      new Date(Date.UTC(year, index)).toISOString().slice(0, 10),
+    );
+  return { from: startOf(month - 1), to: startOf(month) };
+}
 
 // Hours that end where they start are the whole day.
 const holdsMinute = ({ fromMinute, toMinute }, minute) =>
@@ -88,6 +99,7 @@ export const tariffsOf = place =>
       const shares = flatShares(rate.usdPerKwh);
       return {
         startsAt: rateStart(place, rate.firstDay),
+        monthlyCents: toCents(rate.usdPerMonth),
         sharesOf:
           rate.windows.length > 0
             ? byTimeOfUse(rate, zoneAt(place))

@@ -1,6 +1,6 @@
 // What the car's meters and position say of two records of one kind. Time alone is no evidence.
 import { DAY, HOUR, MINUTE } from '@/config/constants';
-import { metresBetween } from '../cost/places';
+import { metresBetween } from '../places/spots';
 import { durationOf, endOf, timeShared } from './spans';
 
 /**

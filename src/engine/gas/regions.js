@@ -1,6 +1,5 @@
 import { bisectRight } from 'd3-array';
 import { FUEL_REGIONS, US_AVERAGE } from '@/config/fuelRegions';
-import { stateAt } from './states';
 
 /**
  * The regions that price one vehicle's drives, in order. A drive takes the
@@ -15,30 +14,19 @@ const REGIONS_BY_STATE = new Map(
   ),
 );
 
-/** The narrowest region at a position, or null outside the US. */
-export function regionAt(position) {
-  const state = stateAt(position);
-  return state && (REGIONS_BY_STATE.get(state) ?? US_AVERAGE);
-}
-
-// To about 100 m, far finer than the outlines, so that a home is looked up once.
-const coarse = degrees => Math.round(degrees * 1000) / 1000;
+/** The narrowest region that holds a state, or null for none. */
+export const regionOf = state =>
+  state && (REGIONS_BY_STATE.get(state) ?? US_AVERAGE);
 
 /**
- * Of sessions given as [startedAt, lat, lon], oldest first: how many are in the
+ * Of sessions given as [startedAt, state], oldest first: how many are in the
  * US and abroad, and the `crossings`, a flat list of the start and region of the
  * first one in the US and of each that changes the region.
  */
 export function locateSessions(sessions) {
-  const known = new Map();
   const located = { crossings: [], inUs: 0, abroad: 0 };
-  for (const [startedAt, exactLat, exactLon] of sessions) {
-    const [lat, lon] = [coarse(exactLat), coarse(exactLon)];
-    const position = `${lat},${lon}`;
-    if (!known.has(position)) {
-      known.set(position, regionAt({ lat, lon }));
-    }
-    const region = known.get(position);
+  for (const [startedAt, state] of sessions) {
+    const region = regionOf(state);
     located[region === null ? 'abroad' : 'inUs']++;
     if (region !== null && region !== located.crossings.at(-1)) {
       located.crossings.push(startedAt, region);

@@ -3,7 +3,7 @@ import useServices from '@/hooks/common/useServices';
 import useTransfers from './useTransfers';
 
 /** `start` exports at once, unless the period has a `shortfall` for the owner to accept first. */
-export default function useExport(kind, vin, choice) {
+export default function useExport(kind, vin, choice, filter) {
   const { lists } = useServices();
   const { perform, busy, failure } = useTransfers();
   const [shortfall, setShortfall] = useState(null);
@@ -15,7 +15,7 @@ export default function useExport(kind, vin, choice) {
       setFailureSeen(false);
       const { shortfalls } = await lists.period(vin, choice);
       if (isAccepted || shortfalls.length === 0) {
-        await transfers.saveExport(kind, vin, choice);
+        await transfers.saveExport(kind, vin, choice, filter);
       } else {
         setShortfall(shortfalls[0]);
       }

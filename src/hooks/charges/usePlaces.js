@@ -1,3 +1,4 @@
+import useServices from '@/hooks/common/useServices';
 import useStoredData from '@/hooks/common/useStoredData';
 
 export const usePlaceList = (vin, period) =>
@@ -19,19 +20,25 @@ export const usePriceQuestion = (vin, period, isWanted) =>
     { keepsWhile: [vin, isWanted] },
   );
 
-/** What saving `rate` would change. The last answer stands in, with `isCurrent` false, so the form keeps still. */
-export function useRateEffect(id, rate) {
-  const terms = JSON.stringify(rate);
+/** What `saveRate(id, ...edit)` would change. The last answer stands in, with `isCurrent` false, so the form keeps still. */
+export function useRateEffect(id, edit) {
+  const terms = JSON.stringify(edit);
   const { data, error } = useStoredData(
     [id, terms],
     async ({ costEdits }) =>
-      rate && { terms, ...(await costEdits.previewRate(id, rate)) },
+      edit && { terms, ...(await costEdits.previewRate(id, ...edit)) },
     { keepsWhile: id },
   );
-  return { data, error, isCurrent: Boolean(error) || data?.terms === terms };
+  return {
+    data,
+    error,
+    isCurrent: !edit || Boolean(error) || data?.terms === terms,
+  };
 }
 
 export const useRemovalEffect = (id, firstDay) =>
   useStoredData([id, firstDay], ({ costEdits }) =>
     costEdits.previewRemoval(id, firstDay),
   );
+
+export const usePassOver = () => useServices().places.passOver;

@@ -44,12 +44,16 @@ const SCREENS = Object.entries(TABS).map(([name, { component, icon }]) => (
 ));
 
 function framed({ state, children }) {
-  const { name } = state.routes[state.index];
+  const { name, params } = state.routes[state.index];
   // Both stay mounted, so an export that fails after a change of tab still says so.
   const exportButtons = (
     <>
       <ExportButton kind="drives" isOffered={name === 'Drives'} />
-      <ExportButton kind="charges" isOffered={name === 'Charges'} />
+      <ExportButton
+        kind="charges"
+        filter={{ estimated: params?.view === 'estimated' }}
+        isOffered={name === 'Charges'}
+      />
     </>
   );
   return (

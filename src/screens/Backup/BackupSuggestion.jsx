@@ -1,13 +1,11 @@
 import Notice from '@/components/common/Notice';
 import { BACKUP_IS_PRIVATE } from '@/config/backup';
-import useIsBackupDue from '@/hooks/backup/useIsBackupDue';
 import useTransfers from '@/hooks/backup/useTransfers';
 
 /** Shown once there are edits to lose, until the owner answers. */
 export default function BackupSuggestion() {
-  const isDue = useIsBackupDue();
   const { perform, failure } = useTransfers();
-  return isDue ? (
+  return (
     <Notice
       icon="content-save-outline"
       detail={failure ?? BACKUP_IS_PRIVATE}
@@ -18,5 +16,5 @@ export default function BackupSuggestion() {
     >
       Your edits are only on this phone.
     </Notice>
-  ) : null;
+  );
 }

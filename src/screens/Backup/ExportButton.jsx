@@ -4,14 +4,15 @@ import useExport from '@/hooks/backup/useExport';
 import { usePeriodChoice, useVehicleChoice } from '@/hooks/view/useView';
 import { shortfallSentence } from '@/utils/wording/shortfalls';
 
-/** Exports the shown vehicle and period. `kind` is charges or drives. */
-export default function ExportButton({ kind, isOffered }) {
+/** Exports the shown vehicle, period and `filter`. `kind` is charges or drives. */
+export default function ExportButton({ kind, filter, isOffered }) {
   const { vehicle } = useVehicleChoice();
   const { period } = usePeriodChoice();
   const { start, accept, dismiss, busy, shortfall, failure } = useExport(
     kind,
     vehicle?.vin,
     period,
+    filter,
   );
   return (
     <>

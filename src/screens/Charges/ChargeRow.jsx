@@ -15,7 +15,7 @@ export default function ChargeRow({
   onPress,
 }) {
   const kind = session.isSupercharger ? 'lightning-bolt' : 'power-plug-outline';
-  const figures = `${energy(session.energyAddedKwh)} · ${batteryChange(session)} · ${duration(session)}`;
+  const figures = `${energy(session.wallKwh)} · ${batteryChange(session)} · ${duration(session)}`;
   return (
     <ListRow
       icon={session.needsReview ? 'flag-outline' : kind}

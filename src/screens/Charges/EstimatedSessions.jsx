@@ -5,7 +5,7 @@ import Notice from '@/components/common/Notice';
 import Sheet from '@/components/layout/Sheet';
 import { GUTTER } from '@/config/theme';
 import { useNextEstimated } from '@/hooks/charges/useCharges';
-import { dayTime, energy } from '@/utils/wording/format';
+import { dateTime, energy } from '@/utils/wording/format';
 import OverrideForm from './OverrideForm';
 import SessionList from './SessionList';
 
@@ -36,8 +36,8 @@ export default function EstimatedSessions({ vin, period, onShowAll }) {
       {session && (
         <Sheet hasForm title="Type a receipt" onClose={() => setSession()}>
           <Caption variant="bodyMedium">
-            {session.placeName} · {dayTime(session.startedAt)} ·{' '}
-            {energy(session.energyAddedKwh)}
+            {session.placeName} · {dateTime(session.startedAt)} ·{' '}
+            {energy(session.wallKwh)}
           </Caption>
           <OverrideForm
             key={session.id}

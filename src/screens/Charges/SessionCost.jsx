@@ -2,10 +2,11 @@ import { sum } from 'd3-array';
 import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import Caption from '@/components/common/Caption';
+import { WHOLE_US } from '@/config/states';
 import { COST_ORIGINS } from '@/config/wording';
 import * as show from '@/utils/wording/format';
 
-function rateWorking({ kwh, shares }, session) {
+function rateWorking({ kwh, shares, cents }, session) {
   const whole = sum(shares, share => share.weight);
   const split = shares.map(({ usdPerKwh, weight }) => {
     const part =
@@ -16,16 +17,30 @@ function rateWorking({ kwh, shares }, session) {
     kwh > session.energyAddedKwh && kwh === session.energyUsedKwh
       ? ', charging losses included'
       : '';
-  return split.join('\n+ ') + losses;
+  const monthly = session.costCents - cents;
+  const ofMonth =
+    monthly === 0
+      ? ''
+      : `\n${monthly > 0 ? '+' : '−'} ${show.dollars(Math.abs(monthly))} of the monthly ${monthly > 0 ? 'fee' : 'credit'}`;
+  return split.join('\n+ ') + losses + ofMonth;
 }
+
+const BASES = {
+  default: () => 'your default price',
+  fast: () => 'your fast-charging price',
+  typicalFast: () => 'a typical fast-charging price',
+  starting: () => 'until the EIA’s prices are downloaded',
+  average: state =>
+    state === WHOLE_US ? 'the US average' : `${state}’s average`,
+};
 
 const WORKINGS = {
   override: () => 'As you typed it',
   rate: rateWorking,
   source: ({ cents }) =>
     cents === 0 ? 'Tessie billed $0' : 'As Tessie sent it',
-  estimated: ({ kwh, shares, isFastPrice }) =>
-    `${show.exactEnergy(kwh)} added × ${show.kwhPrice(shares[0].usdPerKwh)}, your ${isFastPrice ? 'fast-charging' : 'default'} price`,
+  estimated: ({ kwh, assumption: { usdPerKwh, basis, state } }) =>
+    `${show.exactEnergy(kwh)} added × ${show.kwhPrice(usdPerKwh)}, ${BASES[basis](state)}`,
 };
 
 export default function SessionCost({ session }) {
@@ -38,7 +53,7 @@ export default function SessionCost({ session }) {
         maxFontSizeMultiplier={1.3}
         style={{ color: colors.primary }}
       >
-        {show.dollars(cost.cents)}
+        {show.dollars(session.costCents)}
       </Text>
       <Text variant="titleSmall">{COST_ORIGINS[cost.origin]}</Text>
       <Caption style={styles.centred}>

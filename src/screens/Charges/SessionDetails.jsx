@@ -4,7 +4,7 @@ import Caption from '@/components/common/Caption';
 import FactLine from '@/components/common/FactLine';
 import FailureText from '@/components/common/FailureText';
 import Notice from '@/components/common/Notice';
-import { hasPosition } from '@/engine/cost/places';
+import { hasPosition } from '@/engine/places/spots';
 import { wallReadingOf } from '@/engine/cost/sessionCost';
 import { useCostEdits } from '@/hooks/charges/useCharges';
 import useAction from '@/hooks/common/useAction';
@@ -20,16 +20,6 @@ const overridesBefore = reviews =>
     )
     .join('\n');
 
-const mayBeHome = ({
-  isSupercharger,
-  isFastCharger,
-  savedLocation,
-  placeName,
-}) =>
-  !isSupercharger &&
-  !isFastCharger &&
-  (!savedLocation || /home/i.test(placeName));
-
 export default function SessionDetails({ session, onEdit, onClose }) {
   const edits = useCostEdits();
   const { perform, failure } = useAction();
@@ -41,7 +31,7 @@ export default function SessionDetails({ session, onEdit, onClose }) {
           icon="flag-outline"
           detail={overridesBefore(session.reviews)}
           actions={{
-            [`Confirm ${show.dollars(session.cost.cents)}`]: () =>
+            [`Confirm ${show.dollars(session.costCents)}`]: () =>
               perform(() => edits.confirmCost(session)),
           }}
         >
@@ -78,7 +68,7 @@ export default function SessionDetails({ session, onEdit, onClose }) {
       )}
       {hasPosition(session) ? (
         <ActionButton mode="outlined" onPress={() => onEdit('rate')}>
-          {mayBeHome(session) ? 'Set home rate' : 'Set a rate here'}
+          {session.mayBeHome ? 'Set home rate' : 'Set a rate here'}
         </ActionButton>
       ) : (
         <Caption>

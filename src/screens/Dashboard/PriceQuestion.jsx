@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import Notice from '@/components/common/Notice';
+import { usePassOver } from '@/hooks/charges/usePlaces';
 import useAction from '@/hooks/common/useAction';
-import useSettingsEdits from '@/hooks/settings/useSettingsEdits';
 import { counted, dollars } from '@/utils/wording/format';
 
 const QUESTIONS = {
@@ -14,7 +14,7 @@ const QUESTIONS = {
 function PriceQuestion({ question, onAnswerAt }) {
   const { subject, place, estimatedCents } = question;
   const navigation = useNavigation();
-  const { update } = useSettingsEdits();
+  const passOver = usePassOver();
   const { perform, failure } = useAction();
   const sessions =
     subject === 'place'
@@ -25,8 +25,7 @@ function PriceQuestion({ question, onAnswerAt }) {
       icon="flash-outline"
       detail={failure ?? `${sessions}${dollars(estimatedCents)} estimated.`}
       actions={{
-        'Don’t ask': () =>
-          perform(() => update({ priceQuestionsDismissed: true })),
+        'Don’t ask': () => perform(() => passOver(question)),
         'Set price': () =>
           subject === 'place'
             ? onAnswerAt(place)

@@ -6,7 +6,6 @@ import { BLOCKER_REASONS } from '@/config/wording';
 import { isWorthAsking } from '@/engine/cost/priceQuestion';
 import useIsBackupDue from '@/hooks/backup/useIsBackupDue';
 import { usePriceQuestion } from '@/hooks/charges/usePlaces';
-import { useSettings } from '@/hooks/storage/useOverview';
 import useStatusNotice from '@/hooks/sync/useStatusNotice';
 import BackupSuggestion from '@/screens/Backup/BackupSuggestion';
 import RateSheet from '@/screens/Places/RateSheet';
@@ -17,14 +16,11 @@ const FROM_THE_START = { firstDay: null };
 
 /** The one thing that the Dashboard asks or points out. A dash keeps its reason beside any of them. */
 export default function Prompt({ vin, period, report }) {
-  const { priceQuestionsDismissed } = useSettings();
   const mayAsk =
-    !priceQuestionsDismissed &&
-    report.complete &&
-    isWorthAsking(report.estimatedCents, report.evCents);
+    report.complete && isWorthAsking(report.estimatedCents, report.evCents);
   const { data: question, error } = usePriceQuestion(vin, period, mayAsk);
   const [answeredAt, setAnsweredAt] = useState(null);
-  const isBackupDue = useIsBackupDue();
+  const isBackupDue = useIsBackupDue(period);
   const hasNoticeAbove = Boolean(useStatusNotice());
   const { blocker } = report;
 
@@ -36,7 +32,7 @@ export default function Prompt({ vin, period, report }) {
         )
       );
     }
-    return isBackupDue && <BackupSuggestion />;
+    return isBackupDue && report.complete && <BackupSuggestion />;
   }
 
   const chosen = !hasNoticeAbove && choose();

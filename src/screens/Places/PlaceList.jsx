@@ -6,6 +6,7 @@ import EmptyState from '@/components/common/EmptyState';
 import ListRow from '@/components/common/ListRow';
 import WhenRead from '@/components/common/WhenRead';
 import TotalLine from '@/components/totals/TotalLine';
+import { CHARGER } from '@/config/constants';
 import { GUTTER } from '@/config/theme';
 import { addUp } from '@/engine/cost/totals';
 import { isUnread } from '@/engine/shortfalls';
@@ -14,9 +15,11 @@ import { usePullToRefresh } from '@/hooks/sync/useSync';
 import { counted, dollars, energy } from '@/utils/wording/format';
 import { averageKwhPrice } from '@/utils/wording/rates';
 
+const isSupercharger = place => place.kind === CHARGER.supercharger;
+
 /** Several Superchargers are one row, in its place by their total, with them beneath when open. */
 function rowsOf(places, isOpen) {
-  const folded = places.filter(place => place.isSupercharger);
+  const folded = places.filter(isSupercharger);
   if (folded.length < 2) {
     return places;
   }
@@ -28,7 +31,7 @@ function rowsOf(places, isOpen) {
   const inside = isOpen
     ? folded.map(place => ({ ...place, isInside: true }))
     : [];
-  return [...places.filter(place => !place.isSupercharger), fold]
+  return [...places.filter(place => !isSupercharger(place)), fold]
     .sort((a, b) => b.cents - a.cents)
     .flatMap(row => (row === fold ? [fold, ...inside] : [row]));
 }
@@ -44,7 +47,9 @@ function Places({ places, total }) {
 
   function renderRow({ item: place }) {
     const isFold = place.id === 'fold';
-    const kind = place.isSupercharger ? 'lightning-bolt' : 'map-marker-outline';
+    const kind = isSupercharger(place)
+      ? 'lightning-bolt'
+      : 'map-marker-outline';
     const estimate =
       place.estimatedCents > 0
         ? `\n${dollars(place.estimatedCents)} estimated`

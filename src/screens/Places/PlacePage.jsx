@@ -13,6 +13,7 @@ import { monthOf } from '@/engine/calendar';
 import { useSessionPages } from '@/hooks/charges/useCharges';
 import { usePlace } from '@/hooks/charges/usePlaces';
 import { usePeriodChoice, useVehicleChoice } from '@/hooks/view/useView';
+import ExportButton from '@/screens/Backup/ExportButton';
 import ChargeRow from '@/screens/Charges/ChargeRow';
 import SessionSheet from '@/screens/Charges/SessionSheet';
 import { monthName } from '@/utils/wording/format';
@@ -30,7 +31,15 @@ function PlaceSessions({ place }) {
     <>
       <View style={styles.controls}>
         <VehicleSwitch />
-        <PeriodSwitch />
+        <PeriodSwitch
+          after={
+            <ExportButton
+              isOffered
+              kind="charges"
+              filter={{ placeId: place.id }}
+            />
+          }
+        />
       </View>
       <GroupedList
         pages={pages}

@@ -7,19 +7,19 @@ import Caption from '@/components/common/Caption';
 import FailureText from '@/components/common/FailureText';
 import FormButtons from '@/components/common/FormButtons';
 import FormField from '@/components/common/FormField';
-import Notice from '@/components/common/Notice';
 import WhenRead from '@/components/common/WhenRead';
-import Shortfalls from '@/components/totals/Shortfalls';
 import { ALL_MONTHS, MAX_RATE_WINDOWS } from '@/config/constants';
 import { GAP } from '@/config/theme';
 import { useCostEdits } from '@/hooks/charges/useCharges';
 import { usePlace, useRateEffect } from '@/hooks/charges/usePlaces';
 import useSchemaForm from '@/hooks/common/useSchemaForm';
-import { rateTitle } from '@/utils/wording/rates';
+import { describeLowRate, rateTitle, zoneTitle } from '@/utils/wording/rates';
 import { asTyped, rateSchema } from '@/utils/input/rateSchema';
-import { describeEffect, describeReplacedBills } from './effectWording';
+
+import EditEffect from './EditEffect';
 import FirstDayField from './FirstDayField';
 import RateList from './RateList';
+import Toggles from './Toggles';
 import WindowFields from './WindowFields';
 
 const NEW_WINDOW = {
@@ -30,58 +30,56 @@ const NEW_WINDOW = {
   months: ALL_MONTHS,
 };
 
-// A new price leaves the past alone, and most often keeps the plan's hours.
+// A new price leaves the past alone, and most often keeps the rest of the plan.
 const nextRateAt = ({ rates, today }) =>
   rates.length === 0
     ? { firstDay: null }
-    : { firstDay: today, windows: rates.at(-1).windows };
-
-function Effect({ read: { data, error }, replaced }) {
-  if (!data) {
-    return <FailureText>{error}</FailureText>;
-  }
-  const cautions = [
-    replaced && `It takes the place of ${rateTitle(replaced)}.`,
-    describeReplacedBills(data),
-  ];
-  return (
-    <View testID="total: Effect">
-      <Notice
-        icon="calculator-variant-outline"
-        detail={cautions.filter(Boolean).join(' ')}
-      >
-        {describeEffect(data)}
-      </Notice>
-      <Shortfalls of={data} />
-    </View>
-  );
-}
+    : { ...rates.at(-1), usdPerKwh: '', firstDay: today };
 
 function RateForm({ place, draft = nextRateAt(place), onDone }) {
   const { saveRate } = useCostEdits();
+  const [edited, setEdited] = useState(
+    place.rates.find(other => JSON.stringify(other) === JSON.stringify(draft)),
+  );
+  const [zone, setZone] = useState(place.zone);
+  const terms = { replaces: edited, zone };
   const form = useSchemaForm({
     schema: rateSchema,
     defaultValues: asTyped(draft),
-    save: rate => saveRate(place.id, rate).then(onDone),
+    save: rate => saveRate(place.id, rate, terms).then(onDone),
   });
   const windows = useFieldArray({ control: form.control, name: 'windows' });
-  const [wantsFirstDay, setWantsFirstDay] = useState(place.rates.length > 0);
+  const [wants, setWants] = useState({ firstDay: place.rates.length > 0 });
   const typed = useWatch({ control: form.control });
   const rate = rateSchema.isValidSync(typed) ? rateSchema.cast(typed) : null;
-  const effect = useRateEffect(place.id, rate);
-  const replaced = place.rates.find(other => other.firstDay === typed.firstDay);
+  const effect = useRateEffect(place.id, rate && [rate, terms]);
+  const replaced = place.rates.filter(
+    ({ firstDay }) =>
+      firstDay === typed.firstDay || firstDay === edited?.firstDay,
+  );
   // A rate is saved only once its effect is on show.
-  const isUnseen = rate !== null && !effect.isCurrent;
-  const guarded = { ...form, submit: () => isUnseen || form.submit() };
+  const guarded = { ...form, submit: () => effect.isCurrent && form.submit() };
+  const hasMonthly =
+    wants.monthly || Boolean(form.formState.defaultValues.usdPerMonth);
+  const isFull = windows.fields.length === MAX_RATE_WINDOWS;
+  const extras = {
+    'Add a time window': !isFull && (() => windows.append(NEW_WINDOW)),
+    'Add a monthly fee':
+      !hasMonthly && (() => setWants({ ...wants, monthly: true })),
+    'Set a first day':
+      !wants.firstDay && (() => setWants({ ...wants, firstDay: true })),
+  };
+
+  function edit(chosen) {
+    setEdited(chosen);
+    form.reset(asTyped(chosen));
+  }
 
   return (
     <>
       {place.rates.length > 0 && (
         <>
-          <RateList
-            place={place}
-            onEdit={edited => form.reset(asTyped(edited))}
-          />
+          <RateList place={place} onEdit={edit} />
           <Divider />
         </>
       )}
@@ -99,18 +97,27 @@ function RateForm({ place, draft = nextRateAt(place), onDone }) {
           compact
           style={styles.free}
           onPress={() =>
-            form.reset(asTyped({ usdPerKwh: 0, firstDay: typed.firstDay }))
+            form.setValue('usdPerKwh', '0', { shouldValidate: true })
           }
         >
           Free
         </ActionButton>
       </View>
       <Caption>
-        {windows.fields.length > 0
-          ? 'The price outside the windows below.'
-          : 'For all your vehicles here, on energy from the wall where Tessie knows it.'}
+        All that one more kWh costs
+        {windows.fields.length > 0 && ' outside the windows'}: with delivery,
+        fuel and taxes, at your top tier.
       </Caption>
-      {wantsFirstDay && <FirstDayField form={form} today={place.today} />}
+      {hasMonthly && (
+        <FormField
+          form={guarded}
+          name="usdPerMonth"
+          label="Dollars per month"
+          hint="A charging plan’s fee, or a credit such as -10."
+          keyboardType="numbers-and-punctuation"
+        />
+      )}
+      {wants.firstDay && <FirstDayField form={form} today={place.today} />}
       {windows.fields.map(({ id }, index) => (
         <WindowFields
           key={id}
@@ -120,32 +127,46 @@ function RateForm({ place, draft = nextRateAt(place), onDone }) {
         />
       ))}
       {windows.fields.length > 1 && (
-        <Caption>Where windows overlap, the later one wins.</Caption>
+        <Caption>
+          Where windows overlap, the later one wins.
+          {isFull && ` A rate has up to ${MAX_RATE_WINDOWS} windows.`}
+        </Caption>
+      )}
+      {place.zones.length > 1 && (
+        <Toggles
+          role="radio"
+          choices={place.zones.map(name => [
+            name,
+            zoneTitle(name, place.today),
+          ])}
+          isOn={name => name === zone}
+          onPress={setZone}
+        />
       )}
       <View style={styles.more}>
-        {windows.fields.length < MAX_RATE_WINDOWS && (
-          <ActionButton
-            mode="text"
-            compact
-            onPress={() => windows.append(NEW_WINDOW)}
-          >
-            Add a time window
-          </ActionButton>
-        )}
-        {!wantsFirstDay && (
-          <ActionButton
-            mode="text"
-            compact
-            onPress={() => setWantsFirstDay(true)}
-          >
-            Set a first day
-          </ActionButton>
+        {Object.entries(extras).map(
+          ([label, onPress]) =>
+            onPress && (
+              <ActionButton key={label} mode="text" compact onPress={onPress}>
+                {label}
+              </ActionButton>
+            ),
         )}
       </View>
-      <Effect read={effect} replaced={replaced} />
+      <FailureText>{effect.error}</FailureText>
+      {effect.data && (
+        <EditEffect
+          effect={effect.data}
+          cautions={[
+            replaced.length > 0 &&
+              `It takes the place of ${replaced.map(rateTitle).join(' and ')}.`,
+            rate && describeLowRate(rate, effect.data),
+          ]}
+        />
+      )}
       <FormButtons
         form={guarded}
-        submitLabel={replaced ? 'Replace rate' : 'Save rate'}
+        submitLabel={replaced.length > 0 ? 'Replace rate' : 'Save rate'}
         onCancel={onDone}
       />
     </>

@@ -8,9 +8,13 @@ import IconAction from '@/components/common/IconAction';
 import { useCostEdits } from '@/hooks/charges/useCharges';
 import { useRemovalEffect } from '@/hooks/charges/usePlaces';
 import useAction from '@/hooks/common/useAction';
-import { rateDetail, rateStartOf, rateTitle } from '@/utils/wording/rates';
+import {
+  describeEffect,
+  rateDetail,
+  rateStartOf,
+  rateTitle,
+} from '@/utils/wording/rates';
 import { shortfallSentence } from '@/utils/wording/shortfalls';
-import { describeEffect } from './effectWording';
 
 function RemovalDialog({ place, rate, onConfirm, onCancel }) {
   const { data, error } = useRemovalEffect(place.id, rate.firstDay);
@@ -45,7 +49,7 @@ export default function RateList({ place, onEdit }) {
         <View key={rate.firstDay ?? ''} style={styles.row}>
           <View accessible style={styles.words}>
             <Text variant="titleSmall">{rateTitle(rate)}</Text>
-            {rate.windows.length > 0 && <Caption>{rateDetail(rate)}</Caption>}
+            {rateDetail(rate) !== '' && <Caption>{rateDetail(rate)}</Caption>}
           </View>
           <IconAction
             icon="pencil-outline"

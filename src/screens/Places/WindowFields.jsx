@@ -21,9 +21,9 @@ function Months({ form, name }) {
   const [isOpen, setOpen] = useState(field.value.length < ALL_MONTHS.length);
   const isOn = month => field.value.includes(month);
 
-  function open() {
-    field.onChange([]);
-    setOpen(true);
+  function show(months) {
+    field.onChange(months);
+    setOpen(!isOpen);
   }
 
   return isOpen ? (
@@ -39,9 +39,12 @@ function Months({ form, name }) {
         }
       />
       <FailureText>{fieldState.error?.message}</FailureText>
+      <ActionButton mode="text" onPress={() => show(ALL_MONTHS)}>
+        All year
+      </ActionButton>
     </>
   ) : (
-    <ActionButton mode="text" onPress={open}>
+    <ActionButton mode="text" onPress={() => show([])}>
       Only in some months
     </ActionButton>
   );

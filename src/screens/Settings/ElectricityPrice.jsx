@@ -30,7 +30,8 @@ const PRICES = {
 export default function ElectricityPrice({ navigation, route }) {
   const { price } = route.params;
   const { title, setting, edit, hint, advice } = PRICES[price];
-  const stored = useSettings()[setting];
+  const settings = useSettings();
+  const stored = settings[setting];
   const setPrice = useCostEdits()[edit];
   const close = () => navigation.goBack();
   const form = useSchemaForm({
@@ -51,12 +52,14 @@ export default function ElectricityPrice({ navigation, route }) {
         <FormButtons form={form} onCancel={close} />
       </Panel>
       <Caption variant="bodyMedium">{advice}</Caption>
-      {price === 'fast' && stored !== null && (
+      {stored !== null && (
         <ActionButton
           mode="text"
           onPress={() => form.perform(() => setPrice(null).then(close))}
         >
-          Use the default price instead
+          {price === 'fast' && settings.defaultKwhPrice !== null
+            ? 'Use the default price instead'
+            : 'Use Automatic instead'}
         </ActionButton>
       )}
     </StackPage>

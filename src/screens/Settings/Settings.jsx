@@ -4,7 +4,7 @@ import FailureText from '@/components/common/FailureText';
 import ListRow from '@/components/common/ListRow';
 import RadioGroup from '@/components/common/RadioGroup';
 import StackPage from '@/components/layout/StackPage';
-import { FUEL_GRADES } from '@/config/constants';
+import { FUEL_GRADES, TYPICAL_FAST_PRICE } from '@/config/constants';
 import useAction from '@/hooks/common/useAction';
 import useSettingsEdits from '@/hooks/settings/useSettingsEdits';
 import {
@@ -33,6 +33,10 @@ export default function Settings({ navigation }) {
   const { update, chooseFuel, rereadHistory } = useSettingsEdits();
   const { perform, failure } = useAction();
   const [overlay, setOverlay] = useState(null);
+  const isAutomatic = settings.defaultKwhPrice === null;
+  const usualFastPrice = isAutomatic
+    ? `Automatic, ${kwhPrice(TYPICAL_FAST_PRICE)}`
+    : 'Same as the default';
   const open = (screen, params) => () => navigation.navigate(screen, params);
 
   return (
@@ -53,7 +57,11 @@ export default function Settings({ navigation }) {
         <ListRow
           icon="flash-outline"
           title="Default electricity price"
-          detail={kwhPrice(settings.defaultKwhPrice)}
+          detail={
+            isAutomatic
+              ? 'Automatic, your state’s average'
+              : kwhPrice(settings.defaultKwhPrice)
+          }
           onPress={open('ElectricityPrice', { price: 'default' })}
         />
         <ListRow
@@ -61,7 +69,7 @@ export default function Settings({ navigation }) {
           title="Fast-charging price"
           detail={
             settings.fastKwhPrice === null
-              ? 'Same as the default'
+              ? usualFastPrice
               : kwhPrice(settings.fastKwhPrice)
           }
           onPress={open('ElectricityPrice', { price: 'fast' })}

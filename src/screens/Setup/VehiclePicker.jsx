@@ -49,12 +49,13 @@ function NoVehicles() {
   );
 }
 
-/** After a change of account, its first car is ticked beside the old ones. */
+/** An account's only car comes ticked, and so does a new account's first, beside the old ones. */
 function tickedAtFirst(vehicles) {
   const selected = vehicles.filter(vehicle => vehicle.selected);
-  const allHaveLeft =
-    selected.length > 0 && !selected.some(vehicle => vehicle.inAccount);
-  const newcomer = allHaveLeft && vehicles.find(vehicle => vehicle.inAccount);
+  const needsOne =
+    (selected.length > 0 || vehicles.length === 1) &&
+    !selected.some(vehicle => vehicle.inAccount);
+  const newcomer = needsOne && vehicles.find(vehicle => vehicle.inAccount);
   return [...selected, ...(newcomer ? [newcomer] : [])]
     .slice(0, MAX_VEHICLES)
     .map(vehicle => vehicle.vin);

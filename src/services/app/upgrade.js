@@ -1,5 +1,9 @@
+import { maskedIfAddress, unlessStreet } from '@/api/address';
 import { openDatabase } from '@/db/database';
+import { planCleaning, putPin, readPins } from '@/db/places';
 import { putSettings, readSettings } from '@/db/settings';
+import { phoneZone } from '@/engine/calendar';
+import { startingZone } from '@/engine/places/placeZones';
 import { repriceAll } from '../costs/pricing';
 import { recountAll } from '../counting/recount';
 import { relocateAll } from '../reports/regionBlocks';
@@ -7,7 +11,21 @@ import { relocateAll } from '../reports/regionBlocks';
 // Raise this with any change to a rule whose results are stored.
 const RULES_VERSION = 2;
 
-const REBUILDS = [repriceAll, recountAll, relocateAll];
+const giveZones = async reader =>
+  (await readPins(reader))
+    .filter(pin => pin.zone === null)
+    .flatMap(pin =>
+      putPin({ ...pin, zone: startingZone(pin, phoneZone(), Date.now()) }),
+    );
+
+const REBUILDS = [
+  planCleaning('saved_location', maskedIfAddress),
+  planCleaning('town', unlessStreet),
+  giveZones,
+  repriceAll,
+  recountAll,
+  relocateAll,
+];
 
 const isCurrent = async reader =>
   (await readSettings(reader)).rulesVersion === RULES_VERSION;

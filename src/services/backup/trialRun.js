@@ -1,5 +1,5 @@
 import * as yup from 'yup';
-import { DEFAULT_SETTINGS } from '@/config/constants';
+import { CHARGER, DEFAULT_SETTINGS } from '@/config/constants';
 import { readPins } from '@/db/places';
 import { readSettings } from '@/db/settings';
 import { checkStoredRate } from '@/utils/input/rateSchema';
@@ -11,16 +11,28 @@ const price = yup.number().min(0).max(2);
 
 const storedSettings = yup.object({
   ...settingsSchema.fields,
-  defaultKwhPrice: price,
+  defaultKwhPrice: price.nullable(),
+  passedQuestions: yup.array(yup.string().required()),
   fastKwhPrice: price.nullable(),
   lastBackupAt: instant,
   sampleSince: instant,
   tipUnsettledSince: instant,
 });
 
-/** Throws unless the settings and rates, which are JSON, are ones that the app could have saved. */
+const degrees = yup.number().min(-180).max(180).required();
+
+const storedPin = yup.object({
+  kind: yup.number().oneOf(Object.values(CHARGER)),
+  outposts: yup.array(yup.object({ lat: degrees, lon: degrees })),
+  labels: yup.array(yup.string()),
+});
+
+/** Throws unless the settings, pins and rates, which are JSON, are ones that the app could have saved. */
 export async function checkChoices(reader) {
-  (await readPins(reader)).flatMap(pin => pin.rates).forEach(checkStoredRate);
+  for (const pin of await readPins(reader)) {
+    storedPin.validateSync(pin, { strict: true });
+    pin.rates.forEach(checkStoredRate);
+  }
   const settings = await readSettings(reader);
   storedSettings.validateSync(settings, { strict: true });
   for (const [key, usual] of Object.entries(DEFAULT_SETTINGS)) {

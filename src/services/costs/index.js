@@ -7,7 +7,8 @@ import { toCents } from '@/engine/money';
 import { ExpectedError } from '@/utils/wording/failures';
 import { readTwinIds } from '../counting/judging';
 import { createPlaceEdits } from './placeEdits';
-import { reprice, repriceSessions } from './pricing';
+import { repriceSessions } from './pricing';
+import { reprice } from './repricing';
 
 /** Twins share a typed cost, so `commandFor` is asked about each. */
 const planOverride = (key, commandFor) => async reader => {
@@ -39,10 +40,9 @@ export function createCostEditService({ db, clock }) {
 
     confirmCost: key => db.write(() => [dropReviews(key)]),
 
-    setDefaultPrice: defaultKwhPrice =>
-      setPrices({ defaultKwhPrice, hasOwnDefaultPrice: true }),
+    /** With null, it is Automatic again. */
+    setDefaultPrice: defaultKwhPrice => setPrices({ defaultKwhPrice }),
 
-    /** With null, fast charging takes the default price again. */
     setFastPrice: fastKwhPrice => setPrices({ fastKwhPrice }),
   };
 }

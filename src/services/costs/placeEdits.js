@@ -1,111 +1,206 @@
+import { least } from 'd3-array';
+import { readElectricityPrices } from '@/db/electricityPrices';
 import { dropPin, putPin, readMiddleOfSpot, readPins } from '@/db/places';
 import { SCOPES } from '@/db/sessionCosts';
+import { readVehicles } from '@/db/vehicles';
+import { phoneZone } from '@/engine/calendar';
+import { monthAt, rateStart } from '@/engine/cost/tariffs';
+import { ALL_TIME } from '@/engine/periods';
+import { joinPins, metresFromPin } from '@/engine/places/pins';
+import { startingZone } from '@/engine/places/placeZones';
 import {
   isLocatedSpot,
   positionOfSpot,
+  SAME_LABEL_METRES,
   spotOf,
   spotsAround,
-} from '@/engine/cost/places';
-import { dayAt, rateStart } from '@/engine/cost/tariffs';
-import { ALL_TIME } from '@/engine/periods';
+} from '@/engine/places/spots';
+import { stateAt } from '@/engine/states';
 import { ExpectedError } from '@/utils/wording/failures';
-import { readDirectory, readNames } from '../places/names';
+import { readDirectory } from '../places/directory';
 import { readUnreadOfFleet } from '../totals';
-import { readEffect, readPricing, reprice } from './pricing';
+import { readEffect, readPricing, reprice } from './repricing';
 
-/** A place as its page and the rate editor show it, or null. `today` is the place's own. */
-export async function readPlace(reader, id, now) {
-  const place = (await readDirectory(reader)).find(id);
-  if (!place) {
-    return null;
-  }
-  const [name] = await readNames(reader, [place]);
-  const hasPosition = isLocatedSpot(place.id);
-  return {
-    id: place.id,
-    name,
-    ownName: place.ownName,
-    isSupercharger: place.isSupercharger,
-    rates: place.rates,
-    hasPosition,
-    today: hasPosition ? dayAt(positionOfSpot(place.id), now) : null,
-  };
-}
-
-async function readAsPin(reader, pins, id) {
-  const place =
-    pins.find(pin => spotOf(pin) === id) ??
-    (await readDirectory(reader)).find(id);
-  if (!place || !isLocatedSpot(id)) {
+/** A place as the Pin that it has, or would get. */
+async function readAsPin(reader, directory, place, { pinId, now }) {
+  if (!place || !isLocatedSpot(place.id)) {
     throw new ExpectedError(
       'No session that counts is at this place any more.',
     );
   }
-  return place.pinId === null
-    ? {
-        ...place,
-        ...(await readMiddleOfSpot(reader, place.id)),
-        pinId: Math.max(0, ...pins.map(pin => pin.pinId)) + 1,
-      }
-    : place;
-}
-
-/** A place is pinned for as long as it has a name or a rate of the owner's. */
-async function readEdit(reader, id, { change, firstDay = null }) {
-  const stored = await readPins(reader);
-  const before = await readAsPin(reader, stored, id);
-  const pin = { ...before, ...change(before) };
-  const others = stored.filter(other => other.pinId !== pin.pinId);
-  const wasPinned = others.length < stored.length;
-  const isPinned = pin.ownName !== null || pin.rates.length > 0;
+  if (place.pin) {
+    return place.pin;
+  }
+  const { centres, labels } = directory.reachOf(place);
+  const [middle, ...outposts] = await Promise.all(
+    [place.id, ...centres].map(spot => readMiddleOfSpot(reader, spot)),
+  );
+  const zone = startingZone(positionOfSpot(place.id), phoneZone(), now);
   return {
-    pins: isPinned
-      ? [...others, pin].sort((a, b) => a.pinId - b.pinId)
-      : others,
-    range: { ...ALL_TIME, from: rateStart(pin, firstDay) },
-    commands: isPinned ? putPin(pin) : dropPin(pin.pinId),
-    scope:
-      wasPinned && isPinned
-        ? SCOPES.atPin(pin.pinId, rateStart(pin, firstDay))
-        : SCOPES.near(spotsAround(pin)),
+    pinId,
+    ...middle,
+    kind: place.kind,
+    outposts,
+    labels,
+    zone,
+    ownName: null,
+    rates: [],
   };
 }
 
-const withoutRate = (rates, firstDay) =>
-  rates.filter(rate => rate.firstDay !== firstDay);
+/** The nearest place of the same kind, within reach, that has this name. */
+function namesakeNear({ places }, place, pin, name) {
+  const metresTo = other => metresFromPin(pin, positionOfSpot(other.id));
+  const isCalled = given => given.toLowerCase() === name?.toLowerCase();
+  return least(
+    places.filter(
+      other =>
+        other !== place &&
+        other.kind === place.kind &&
+        [other.givenName, other.name].some(isCalled) &&
+        metresTo(other) <= SAME_LABEL_METRES,
+    ),
+    metresTo,
+  );
+}
 
-const savingRate = rate => ({
-  firstDay: rate.firstDay,
-  change: ({ rates }) => ({
-    rates: [...withoutRate(rates, rate.firstDay), rate],
-  }),
-});
+// An edit is handed the stored `pins`, and gives the place's pin `before` and `after`.
 
-const removingRate = firstDay => ({
-  firstDay,
-  change: ({ rates }) => ({ rates: withoutRate(rates, firstDay) }),
-});
-
-/** A rate takes the place of one there with the same first day. */
-export function createPlaceEdits({ db, clock }) {
-  const save = (id, edit) =>
-    db.write(async reader => {
-      const { commands, scope } = await readEdit(reader, id, edit);
-      return [...commands, reprice(scope)];
+const naming =
+  (id, ownName) =>
+  async (reader, { pinId, now }) => {
+    const directory = await readDirectory(reader);
+    const place = directory.find(id);
+    const before = await readAsPin(reader, directory, place, { pinId, now });
+    const neighbour = namesakeNear(directory, place, before, ownName);
+    if (!neighbour) {
+      return { before, after: { ...before, ownName } };
+    }
+    const host = await readAsPin(reader, directory, neighbour, {
+      pinId: pinId + 1,
+      now,
     });
-  const preview = (id, edit) =>
-    db.read(async reader => {
-      const { pins, scope, range } = await readEdit(reader, id, edit);
-      return {
-        ...(await readEffect(reader, scope, await readPricing(reader, pins))),
-        shortfalls: await readUnreadOfFleet(reader, range, clock.now()),
-      };
-    });
+    return {
+      before,
+      after: { ...joinPins(host, before), ownName: neighbour.givenName },
+      joins: {
+        name: neighbour.name,
+        losesRates: host.rates.length > 0 && before.rates.length > 0,
+      },
+    };
+  };
+
+const changingRates =
+  (id, { added = [], firstDays, zone }) =>
+  async (reader, { pins, ...newPin }) => {
+    let before = pins.find(pin => spotOf(pin, pin.kind) === id);
+    if (!before) {
+      const directory = await readDirectory(reader);
+      before = await readAsPin(reader, directory, directory.find(id), newPin);
+    }
+    const rates = [
+      ...before.rates.filter(rate => !firstDays.includes(rate.firstDay)),
+      ...added,
+    ];
+    const after = { ...before, rates, zone: zone ?? before.zone };
+    const since = Math.min(
+      ...firstDays.map(firstDay => rateStart(after, firstDay)),
+    );
+    return { before, after, since: after.zone === before.zone ? since : 0 };
+  };
+
+/** A rate takes the place of one with the same first day, and of the one that it `replaces`. */
+const savingRate = (id, rate, { replaces = rate, zone } = {}) =>
+  changingRates(id, {
+    added: [{ usdPerMonth: 0, ...rate }],
+    firstDays: [rate.firstDay, replaces.firstDay],
+    zone,
+  });
+
+const removingRate = (id, firstDay) =>
+  changingRates(id, { firstDays: [firstDay] });
+
+/** A place is pinned for as long as it has a name or a rate of the owner's. */
+async function readOutcome(reader, edit, now) {
+  const pins = await readPins(reader);
+  const pinId = Math.max(0, ...pins.map(pin => pin.pinId)) + 1;
+  const {
+    before,
+    after,
+    joins,
+    since = 0,
+  } = await edit(reader, { pins, pinId, now });
+  const others = pins.filter(
+    pin => pin.pinId !== before.pinId && pin.pinId !== after.pinId,
+  );
+  const kept = after.ownName !== null || after.rates.length > 0 ? [after] : [];
+  const keepsItsSessions =
+    !joins && before.rates.length > 0 && after.rates.length > 0;
   return {
-    rename: (id, ownName) => save(id, { change: () => ({ ownName }) }),
-    previewRate: (id, rate) => preview(id, savingRate(rate)),
-    saveRate: (id, rate) => save(id, savingRate(rate)),
-    previewRemoval: (id, firstDay) => preview(id, removingRate(firstDay)),
-    removeRate: (id, firstDay) => save(id, removingRate(firstDay)),
+    after,
+    joins,
+    since,
+    pins: [...others, ...kept].sort((a, b) => a.pinId - b.pinId),
+    commands: [...dropPin(before.pinId), ...kept.flatMap(putPin)],
+    scope: keepsItsSessions
+      ? SCOPES.atPin(after.pinId, monthAt(after, since).from)
+      : SCOPES.near(spotsAround(after)),
+  };
+}
+
+async function readPreview(reader, edit, now) {
+  const { after, joins, since, pins, scope } = await readOutcome(
+    reader,
+    edit,
+    now,
+  );
+  const { vins, ...effect } = await readEffect(
+    reader,
+    scope,
+    await readPricing(reader, { pins }),
+  );
+  const [average = null] = await readElectricityPrices(reader, [
+    stateAt(after),
+  ]);
+  return {
+    ...effect,
+    joins,
+    average,
+    vehicles: (await readVehicles(reader))
+      .filter(({ vin }) => vins.includes(vin))
+      .map(vehicle => vehicle.displayName),
+    shortfalls: await readUnreadOfFleet(
+      reader,
+      { ...ALL_TIME, from: since },
+      now,
+    ),
+  };
+}
+
+export function createPlaceEdits({ db, clock }) {
+  const saving =
+    editFor =>
+    (...terms) =>
+      db.write(async reader => {
+        const { commands, scope } = await readOutcome(
+          reader,
+          editFor(...terms),
+          clock.now(),
+        );
+        return [...commands, reprice(scope)];
+      });
+
+  const previewing =
+    editFor =>
+    (...terms) =>
+      db.read(reader => readPreview(reader, editFor(...terms), clock.now()));
+
+  return {
+    previewName: previewing(naming),
+    rename: saving(naming),
+    previewRate: previewing(savingRate),
+    saveRate: saving(savingRate),
+    previewRemoval: previewing(removingRate),
+    removeRate: saving(removingRate),
   };
 }

@@ -1,7 +1,7 @@
-// The one owner of what is stored beside a session: its cost, and its place.
-// Whoever changes an input lists one of these plans after it, in the same write.
-
-import { group } from 'd3-array';
+// The one owner of what is stored beside a session: its cost, its place and its state.
+// Whoever changes an input lists one of these plans, or one from repricing.js, after it.
+import { extent, group } from 'd3-array';
+import { CHARGER } from '@/config/constants';
 import {
   putSessions,
   readIsDriver,
@@ -9,53 +9,111 @@ import {
   readSessionsById,
 } from '@/db/chargeSessions';
 import { readOverrideCents } from '@/db/costOverrides';
-import { readPins } from '@/db/places';
-import { createCostChanges, SCOPES, visitCostInputs } from '@/db/sessionCosts';
-import { readSettings } from '@/db/settings';
-import { nearestPin, spotOf } from '@/engine/cost/places';
-import {
-  preparePricing,
-  sessionCost,
-  wallKwhOf,
-} from '@/engine/cost/sessionCost';
+import { dropPin, putPin, readEmptyPins } from '@/db/places';
+import { SCOPES } from '@/db/sessionCosts';
+import { sessionCost, wallKwhOf } from '@/engine/cost/sessionCost';
+import { learnLabels, pinFor } from '@/engine/places/pins';
+import { chargerOf, spotOf, spotsAround } from '@/engine/places/spots';
+import { createStateFinder } from '@/engine/states';
+import { readPricing, reprice, repriceMonths } from './repricing';
 
 // Few enough that no step holds the thread for long.
 const WHOLE_SESSIONS_AT_ONCE = 400;
 
-/** With `pins`, the pricing that those would give in place of the stored ones. */
-export const readPricing = async (reader, pins) =>
-  preparePricing(pins ?? (await readPins(reader)), await readSettings(reader));
+/** Stores changed pins, and moves and prices the sessions around them. */
+const planPins = ({ changed, dropped = [] }) => [
+  ...dropped.flatMap(pin => dropPin(pin.pinId)),
+  ...changed.flatMap(putPin),
+  ...changed.map(pin => reprice(SCOPES.near(spotsAround(pin)))),
+];
 
-/** A session's cost with its working, from its position and not from what is stored. */
-export const costOf = (session, pricing) =>
-  sessionCost(session, nearestPin(session, pricing.pins), pricing);
+// A file of the first format learns only at its next sync which sessions were fast.
+const followFastSessions = (pins, sessions) => async reader => {
+  const fast = sessions.filter(
+    session => chargerOf(session) === CHARGER.fast && session.pinId === null,
+  );
+  const turned = pins
+    .filter(pin => pin.kind === CHARGER.slow)
+    .map(pin => ({ ...pin, kind: CHARGER.fast }))
+    .filter(pin => fast.some(session => pinFor(session, [pin])));
+  const empty =
+    turned.length > 0
+      ? await readEmptyPins(
+          reader,
+          turned.map(pin => pin.pinId),
+        )
+      : [];
+  return planPins({ changed: turned.filter(pin => empty.includes(pin.pinId)) });
+};
 
+/** Until `repriceMonths` has run, a session keeps the share of a monthly amount that it had. */
+async function keepShares(reader, vin, sessions) {
+  const stored =
+    sessions.length > 0
+      ? await readSessionsById(
+          reader,
+          vin,
+          sessions.map(session => session.id),
+        )
+      : [];
+  const centsById = new Map(
+    stored.map(session => [session.id, session.costCents]),
+  );
+  sessions.forEach(session =>
+    Object.assign(session, {
+      costCents: centsById.get(session.id) ?? session.costCents,
+    }),
+  );
+}
+
+/** A recount must follow, which also shares out monthly amounts. */
 export const storeSessions = (vin, sessions) => async reader => {
   if (sessions.length === 0) {
     return [];
   }
-  const pricing = await readPricing(reader);
-  const overrides = await readOverrideCents(reader, vin);
-  const isDriver = await readIsDriver(reader, vin);
-  const priced = sessions.map(session => {
+  const states = sessions.map(createStateFinder());
+  const [pricing, overrides, isDriver] = await Promise.all([
+    readPricing(reader, { states: [...new Set(states)] }),
+    readOverrideCents(reader, vin),
+    readIsDriver(reader, vin),
+  ]);
+  const sharing = [];
+  const priced = sessions.map((session, index) => {
     const overrideCents = overrides.get(session.id) ?? null;
-    const stored = { ...session, isDriver, overrideCents };
-    const pin = nearestPin(stored, pricing.pins);
+    const stored = {
+      ...session,
+      isDriver,
+      overrideCents,
+      state: states[index],
+    };
+    const pin = pinFor(stored, pricing.pins);
     const cost = sessionCost(stored, pin, pricing);
-    stored.spot = spotOf(stored);
+    stored.spot = spotOf(stored, chargerOf(stored));
     stored.pinId = pin && pin.pinId;
     stored.wallKwh = wallKwhOf(stored);
     stored.costCents = cost.cents;
     stored.costOrigin = cost.origin;
     stored.assumedPrice = cost.assumedPrice;
+    if (cost.origin === 'rate' && pin.hasMonthlyAmount) {
+      sharing.push(stored);
+    }
     return stored;
   });
-  return [putSessions(vin, priced)];
+  await keepShares(reader, vin, sharing);
+  return [
+    putSessions(vin, priced),
+    ...planPins(learnLabels(pricing.pins, priced)),
+    followFastSessions(pricing.pins, priced),
+  ];
 };
 
-export const repriceSessions = (vin, ids) => async reader => [
-  storeSessions(vin, await readSessionsById(reader, vin, ids)),
-];
+export const repriceSessions = (vin, ids) => async reader => {
+  const sessions = await readSessionsById(reader, vin, ids);
+  return [
+    storeSessions(vin, sessions),
+    repriceMonths(...extent(sessions, session => session.startedAt)),
+  ];
+};
 
 const storeAgainAfter = rowId => async reader => {
   const sessions = await readSessionsAfter(
@@ -76,70 +134,4 @@ const storeAgainAfter = rowId => async reader => {
 
 export const repriceAll = storeAgainAfter(0);
 
-/** A visitor that passes on each session whose cost or pin `pricing` would change. */
-function whenChanged(scope, pricing, onChange) {
-  const pinsById = new Map(pricing.pins.map(pin => [pin.pinId, pin]));
-  return session => {
-    const pin = scope.hasPositions
-      ? nearestPin(session, pricing.pins)
-      : (pinsById.get(session.pinId) ?? null);
-    const pinId = pin && pin.pinId;
-    const cost = sessionCost(session, pin, pricing);
-    const isRepriced =
-      cost.cents !== session.costCents || cost.origin !== session.costOrigin;
-    if (
-      isRepriced ||
-      pinId !== session.pinId ||
-      cost.assumedPrice !== session.assumedPrice
-    ) {
-      onChange(session, cost, pinId, isRepriced);
-    }
-  };
-}
-
-export const reprice = scope => async reader => {
-  const pricing = await readPricing(reader);
-  const repriceAfter = rowId => async () => {
-    const { add, commands } = createCostChanges();
-    const next = await visitCostInputs(
-      reader,
-      scope,
-      rowId,
-      whenChanged(scope, pricing, add),
-    );
-    return [...commands(), ...(next === null ? [] : [repriceAfter(next)])];
-  };
-  return [repriceAfter(0)];
-};
-
-export const repriceDriverBills = reprice(SCOPES.unbilledSupercharging);
-
-/** What `reprice` would do to the totals under another pricing. `source…` were Tessie's own figures. */
-export async function readEffect(reader, scope, pricing) {
-  const effect = {
-    sessions: 0,
-    beforeCents: 0,
-    afterCents: 0,
-    sourceSessions: 0,
-    sourceCents: 0,
-  };
-  const tally = whenChanged(
-    scope,
-    pricing,
-    (session, cost, _pinId, isRepriced) => {
-      if (isRepriced && session.counts) {
-        effect.sessions++;
-        effect.beforeCents += session.costCents;
-        effect.afterCents += cost.cents;
-        if (session.costOrigin === 'source') {
-          effect.sourceSessions++;
-          effect.sourceCents += session.costCents;
-        }
-      }
-    },
-  );
-  for (let rowId = 0; rowId !== null;) {
-    rowId = await visitCostInputs(reader, scope, rowId, tally);
-  }
-  return effect;
-}
+export const repriceDriverBills = reprice(SCOPES.supercharging);

@@ -1,5 +1,5 @@
 import { HOME, OFFICES } from '@/api/local/samplePlaces';
-import { ALL_MONTHS } from '@/config/constants';
+import { ALL_MONTHS, CHARGER } from '@/config/constants';
 import { putPin } from '@/db/places';
 import { repriceAll } from './pricing';
 
@@ -16,9 +16,12 @@ const pin = (pinId, [lat, lon], usdPerKwh, windows) =>
     pinId,
     lat,
     lon,
-    isSupercharger: false,
+    kind: CHARGER.slow,
+    outposts: [],
+    labels: [],
+    zone: 'America/Chicago',
     ownName: null,
-    rates: [{ firstDay: null, usdPerKwh, windows }],
+    rates: [{ firstDay: null, usdPerKwh, usdPerMonth: 0, windows }],
   });
 
 /** The sample's owner pays by time of use at home, and nothing at work. */

@@ -1,3 +1,4 @@
+import { extent } from 'd3-array';
 import { REASON, RECORDS_PER_STEP } from '@/config/counting';
 import { putOverride, readOverrides } from '@/db/costOverrides';
 import { dropReviewsAbout, putReviews, readReviews } from '@/db/costReviews';
@@ -13,6 +14,7 @@ import { GAP_REACH, gapsIn } from '@/engine/counting/gaps';
 import { ALL_TIME } from '@/engine/periods';
 import { costsFromTwins, reviewsForHeirs } from '@/engine/sync/reviews';
 import { repriceSessions } from '../costs/pricing';
+import { repriceMonths } from '../costs/repricing';
 import { relocateSessions } from '../reports/regionBlocks';
 import { readJudged, readReach, widened } from './judging';
 
@@ -61,7 +63,8 @@ const planTypedCosts = (vin, judged) => async reader => {
  * A change in `step` bears on the records within reach, and those on the gaps
  * beside them. As much again is read, so that each is seen with its neighbours.
  */
-const planStep = (vin, step, newcomerIds) => async reader => {
+const planStep = (vin, step, newcomers) => async reader => {
+  const newcomerIds = new Set(newcomers.map(session => session.id));
   const reach = await readReach(reader, vin, step);
   const widen = range =>
     readWidened(reader, vin, widened(range, reach), GAP_REACH + 3);
@@ -89,12 +92,21 @@ const planStep = (vin, step, newcomerIds) => async reader => {
     .concat(sessions.entries)
     .filter(({ reason }) => reason === REASON.none || reason === REASON.owner)
     .sort((a, b) => a.startedAt - b.startedAt);
+  // A session that moved has left a month too.
+  const starts = [
+    ...sessions.entries.filter(
+      entry =>
+        isIn(step, entry.startedAt) || entry.wasLeftOut === !entry.reason,
+    ),
+    ...newcomers.filter(session => isIn(step, session.startedAt)),
+  ].map(session => session.startedAt);
   const gaps = gapsIn(trail).filter(gap => isIn(affected, gap.endedAt));
   return [
     ...reasons,
     ...replaceGaps(vin, affected, gaps),
     planTypedCosts(vin, sessions.judged),
     relocateSessions(vin, affected),
+    ...(starts.length > 0 ? [repriceMonths(...extent(starts))] : []),
   ];
 };
 
@@ -104,12 +116,10 @@ const planStep = (vin, step, newcomerIds) => async reader => {
  */
 export const recount =
   (vin, range, newcomers = []) =>
-  async reader => {
-    const newcomerIds = new Set(newcomers.map(session => session.id));
-    return (await readSteps(reader, vin, range)).map(step =>
-      planStep(vin, step, newcomerIds),
+  async reader =>
+    (await readSteps(reader, vin, range)).map(step =>
+      planStep(vin, step, newcomers),
     );
-  };
 
 /** A plan that does so for all that is stored. */
 export const recountAll = async reader =>

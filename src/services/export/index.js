@@ -83,10 +83,12 @@ export async function readCsvPieces(
   kind,
   vins,
   choice,
+  filter,
 ) {
   const layout = LAYOUTS[kind];
   const request = {
     choice,
+    filter,
     now: clock.now(),
     hasFuelKey: await mayUsePrices(secrets),
   };

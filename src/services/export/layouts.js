@@ -1,6 +1,11 @@
 import { readSessions } from '@/db/chargeSessions';
 import { readDriveLog } from '@/db/drives';
-import { readDirectory, withPlaceNames } from '../places/names';
+import { wallReadingOf } from '@/engine/cost/sessionCost';
+import {
+  readDirectory,
+  resolveFilter,
+  withPlaceNames,
+} from '../places/directory';
 import { readPumpPrices } from '../reports/gasPricing';
 
 // Each export's own `columns`, and `open`, which gives a function from a range to its records.
@@ -11,17 +16,22 @@ export const LAYOUTS = {
       place: session => session.placeName,
       odometer_mi: session => session.odometerMi,
       energy_added_kwh: session => session.energyAddedKwh,
-      energy_from_wall_kwh: session => session.energyUsedKwh,
+      energy_from_wall_kwh: wallReadingOf,
       cost_usd: session => session.costCents / 100,
       cost_origin: session => session.costOrigin,
+      energy_kwh: session => session.wallKwh,
     },
-    async open(reader, { vin }) {
+    async open(reader, { vin, filter }) {
       const directory = await readDirectory(reader);
       return async range =>
         withPlaceNames(
-          reader,
-          await readSessions(reader, vin, range),
           directory,
+          await readSessions(
+            reader,
+            vin,
+            range,
+            resolveFilter(directory, filter),
+          ),
         );
     },
   },

@@ -3,47 +3,59 @@ import { readSession, readSessionPage } from '@/db/chargeSessions';
 import { readReviews } from '@/db/costReviews';
 import { readDrivePage } from '@/db/drives';
 import { inOneZone } from '@/engine/calendar';
+import { sessionCost } from '@/engine/cost/sessionCost';
+import { rateStart } from '@/engine/cost/tariffs';
 import { reachOf, resolvePeriod } from '@/engine/periods';
+import { pinFor } from '@/engine/places/pins';
 import { acrossVehicles, isUnread } from '@/engine/shortfalls';
-import { readDirectory, withPlaceNames } from '../places/names';
-import { costOf, readPricing } from '../costs/pricing';
+import { readPricing } from '../costs/repricing';
+import {
+  mayBeHome,
+  readDirectory,
+  resolveFilter,
+  withPlaceNames,
+} from '../places/directory';
+
 import { inReach, readFleet, readMonthTotals, readPeriod } from '../totals';
 import { howFarRead } from '../totals/periods';
-
-const NOWHERE = { spots: [], pinId: null };
 
 async function readSessionDetails(reader, key) {
   const stored = await readSession(reader, key);
   if (!stored) {
     return null;
   }
-  const [session] = await withPlaceNames(reader, [stored]);
+  const directory = await readDirectory(reader);
+  const [session] = withPlaceNames(directory, [stored]);
+  const pricing = await readPricing(reader, { states: [session.state] });
+  const pin = pinFor(session, pricing.pins);
   const reviews = await readReviews(reader, key.vin);
   return {
     ...session,
-    cost: costOf(session, await readPricing(reader)),
+    // From its position, and not from what is stored. Any rest of `costCents` is a monthly amount.
+    cost: sessionCost(session, pin, pricing),
+    rate: pin?.rates.findLast(
+      rate => rateStart(pin, rate.firstDay) <= session.startedAt,
+    ),
+    mayBeHome: mayBeHome(
+      directory,
+      directory.placeOf(session.spot, session.pinId),
+    ),
     reviews: reviews.filter(review => review.sessionId === key.id),
   };
 }
 
-async function readNamedPage(
-  reader,
-  vin,
-  range,
-  page,
-  { placeId, estimated } = {},
-) {
-  if (placeId === undefined) {
-    const [sessions, directory] = await Promise.all([
-      readSessionPage(reader, vin, range, page, { estimated }),
-      readDirectory(reader),
-    ]);
-    return withPlaceNames(reader, sessions, directory);
-  }
+async function readNamedPage(reader, vin, range, page, filter) {
   const directory = await readDirectory(reader);
-  const place = directory.find(placeId) ?? NOWHERE;
-  const sessions = await readSessionPage(reader, vin, range, page, { place });
-  return withPlaceNames(reader, sessions, directory);
+  return withPlaceNames(
+    directory,
+    await readSessionPage(
+      reader,
+      vin,
+      range,
+      page,
+      resolveFilter(directory, filter),
+    ),
+  );
 }
 
 /**
@@ -51,7 +63,7 @@ async function readNamedPage(
  * charged there, or is chosen and may have without its being read.
  */
 async function readMonthsAtPlace(reader, scope, placeId) {
-  const place = (await readDirectory(reader)).find(placeId) ?? NOWHERE;
+  const { place } = resolveFilter(await readDirectory(reader), { placeId });
   const fleet = await readFleet(reader, scope.now);
   // Forever is each vehicle's own history, so here it is all of theirs.
   const period = scope.period.openEnded

@@ -1,69 +1,112 @@
-import { greatest, groups } from 'd3-array';
-import { readFastSpots } from '@/db/places';
-import { readSettings } from '@/db/settings';
+import { groups } from 'd3-array';
+import { putSettings, readSettings } from '@/db/settings';
 import { readSumsBySpot } from '@/db/totals';
-import { isLocatedSpot } from '@/engine/cost/places';
+import { phoneZone } from '@/engine/calendar';
 import { nextPriceQuestion } from '@/engine/cost/priceQuestion';
+import { dayAt } from '@/engine/cost/tariffs';
 import { addUp } from '@/engine/cost/totals';
 import { reachOf } from '@/engine/periods';
+import { startingZone, zonesNear } from '@/engine/places/placeZones';
+import { isLocatedSpot, positionOfSpot } from '@/engine/places/spots';
 import { asTotal } from '@/engine/shortfalls';
-import { readEvidence, readPeriod } from '../totals';
-import { readPlace } from '../costs/placeEdits';
-import { readDirectory, readNames } from './names';
+import { readEvidence } from '../totals';
+import { readPeriod } from '../totals/periods';
+import { homeIn, readDirectory } from './directory';
 
-async function readTotalsByPlace(reader, vin, range) {
-  const { placeOf } = await readDirectory(reader);
-  const parts = groups(
-    await readSumsBySpot(reader, vin, range),
-    ({ spot, pinId }) => placeOf(spot, pinId),
-  );
-  const names = await readNames(
-    reader,
-    parts.map(([place]) => place),
-  );
-  const places = parts.map(([{ id, isSupercharger }, sums], index) => ({
-    ...addUp(sums),
-    id,
-    isSupercharger,
-    name: names[index],
-    fastEstimatedCents: addUp(sums.filter(each => each.isFast)).estimatedCents,
-  }));
-  return places.sort((a, b) => b.cents - a.cents || b.kwh - a.kwh);
+async function readSumsByPlace(reader, { placeOf }, { vin, period }) {
+  const sums = await readSumsBySpot(reader, vin, period.range);
+  return groups(sums, ({ spot, pinId }) => placeOf(spot, pinId))
+    .map(([{ id, kind, name, spots }, parts]) =>
+      Object.assign(parts.length > 1 ? addUp(parts) : parts[0], {
+        id,
+        kind,
+        name,
+        spots,
+      }),
+    )
+    .sort((a, b) => b.cents - a.cents || b.kwh - a.kwh);
 }
 
-async function readHomeId(reader) {
-  const fast = new Set(await readFastSpots(reader));
-  const candidates = [...(await readDirectory(reader)).sessionCounts()].filter(
-    ([{ id, spots }]) =>
-      isLocatedSpot(id) && !spots.every(spot => fast.has(spot)),
-  );
-  return greatest(candidates, ([, sessions]) => sessions)?.[0].id ?? null;
+/** A place as its page and the rate editor show it, or null. `today` is its own, and `zones` are those near it. */
+async function readPlace(reader, id, now) {
+  const place = (await readDirectory(reader)).find(id);
+  if (!place) {
+    return null;
+  }
+  const { pin, name } = place;
+  const facts = {
+    id: place.id,
+    name,
+    ownName: pin?.ownName ?? null,
+    rates: pin?.rates ?? [],
+    hasPosition: isLocatedSpot(place.id),
+  };
+  if (!facts.hasPosition) {
+    return facts;
+  }
+  const position = pin ?? positionOfSpot(place.id);
+  const zone = pin?.zone ?? startingZone(position, phoneZone(), now);
+  return {
+    ...facts,
+    zone,
+    zones: zonesNear(position, now, zone),
+    today: dayAt({ zone }, now),
+  };
 }
 
 export function createPlaceService({ db, clock }) {
-  async function readList(reader, vin, choice) {
-    const scope = await readPeriod(reader, vin, choice, clock.now());
-    const places = await readTotalsByPlace(reader, vin, scope.period.range);
-    const [{ evidence }] = await readEvidence(reader, scope, [
-      reachOf(scope.period),
+  async function readQuestions(reader, vins, choice) {
+    const [directory, settings] = await Promise.all([
+      readDirectory(reader),
+      readSettings(reader),
     ]);
-    return { places, total: asTotal(addUp(places), evidence) };
+    return Promise.all(
+      vins.map(async vin => {
+        const scope = await readPeriod(reader, vin, choice, clock.now());
+        return nextPriceQuestion(
+          await readSumsByPlace(reader, directory, scope),
+          settings,
+        );
+      }),
+    );
   }
+
   return {
     /** The period's places, dearest first. Their `total` says what they lack. */
-    list: (vin, choice) => db.read(reader => readList(reader, vin, choice)),
+    list: (vin, choice) =>
+      db.read(async reader => {
+        const scope = await readPeriod(reader, vin, choice, clock.now());
+        const places = await readSumsByPlace(
+          reader,
+          await readDirectory(reader),
+          scope,
+        );
+        const [{ evidence }] = await readEvidence(reader, scope, [
+          reachOf(scope.period),
+        ]);
+        return { places, total: asTotal(addUp(places), evidence) };
+      }),
 
-    priceQuestion: (vin, choice) =>
-      db.read(async reader =>
-        nextPriceQuestion(
-          (await readList(reader, vin, choice)).places,
-          await readSettings(reader),
-        ),
+    priceQuestion: async (vin, choice) =>
+      (await db.read(reader => readQuestions(reader, [vin], choice)))[0],
+
+    hasQuestions: async (vins, choice) =>
+      (await db.read(reader => readQuestions(reader, vins, choice))).some(
+        Boolean,
       ),
+
+    passOver: ({ key }) =>
+      db.write(async reader => [
+        putSettings({
+          passedQuestions: [
+            ...(await readSettings(reader)).passedQuestions,
+            key,
+          ],
+        }),
+      ]),
 
     one: id => db.read(reader => readPlace(reader, id, clock.now())),
 
-    /** The busiest place that is not a fast charger, or null. */
-    homeId: () => db.read(readHomeId),
+    homeId: async () => homeIn(await db.read(readDirectory))?.id ?? null,
   };
 }

@@ -10,13 +10,13 @@ import {
 } from '@/db/drives';
 import { readSumsBySpot } from '@/db/totals';
 import { dayOf, rangeOfDays } from '@/engine/calendar';
-import { hasPosition } from '@/engine/cost/places';
+import { hasPosition } from '@/engine/places/spots';
 import { addUp } from '@/engine/cost/totals';
 import { distinctDays } from '@/engine/days';
-import { groupIntoDots } from '@/engine/dots';
+import { groupIntoDots } from '@/engine/places/dots';
 import { ALL_TIME, lastDays } from '@/engine/periods';
 import { asTotal } from '@/engine/shortfalls';
-import { withPlaceNames } from '../places/names';
+import { withPlaceNames } from '../places/directory';
 import { openVehicleSource } from '../sync/openVehicleSource';
 import { readCoverage, readEvidence } from '../totals';
 import { howFarRead } from '../totals/periods';

@@ -1,5 +1,6 @@
-import { RETRY_DELAYS } from '@/config/syncLimits';
+import { HEALTH_GRACE, RETRY_DELAYS } from '@/config/syncLimits';
 import { makeRereadDue } from '@/db/syncProgress';
+import { createElectricitySync, makeElectricityDue } from './electricitySync';
 import { asProblem, resultOf } from './problems';
 import { runSync } from './runSync';
 
@@ -14,6 +15,7 @@ const IDLE = {
 /** One sync at a time. `run` never rejects: its result says what happened. */
 export function createSyncService(parts) {
   const { db, clock, onSyncStatus = () => {} } = parts;
+  const electricity = createElectricitySync(parts);
   let current = null;
   let changes = Promise.resolve();
   let pauses = 0;
@@ -37,6 +39,7 @@ export function createSyncService(parts) {
 
   async function runOnce(signal, allCharges) {
     onSyncStatus({ running: true, retryAt: null });
+    electricity.start();
     const result = await runSync(
       { ...parts, signal, onProgress: onSyncStatus },
       { allCharges, vinOnScreen },
@@ -84,7 +87,7 @@ export function createSyncService(parts) {
 
   async function cancel() {
     current?.controller.abort();
-    await current?.result;
+    await Promise.all([current?.result, electricity.stop()]);
   }
 
   /** Cancels any sync, and lets none start, while `change` runs. */
@@ -100,6 +103,9 @@ export function createSyncService(parts) {
   return {
     run,
     pausedFor,
+
+    /** For a program that is about to end: waits a moment for electricity prices that are on their way. */
+    finish: () => electricity.stop(HEALTH_GRACE),
     /** Resolves when the new sync has begun, not when it ends. */
     async restart() {
       await pausedFor(() => {});
@@ -114,6 +120,7 @@ export function createSyncService(parts) {
     putFirst(vin) {
       vinOnScreen = vin;
     },
-    requestReread: () => pausedFor(() => db.write(() => [makeRereadDue()])),
+    requestReread: () =>
+      pausedFor(() => db.write(() => [makeRereadDue(), makeElectricityDue()])),
   };
 }

@@ -1,7 +1,7 @@
 import * as yup from 'yup';
 import { ALL_MONTHS, MAX_RATE_WINDOWS, WINDOW_DAYS } from '@/config/constants';
 import { timeOfDay } from '../wording/rates';
-import { kwhPrice } from './schemas';
+import { kwhPrice, monthlyAmount } from './schemas';
 import { readTypedTime } from './typedTime';
 
 const LONGEST_TIME = 40;
@@ -36,6 +36,7 @@ export const windowSchema = yup.object({
 /** Takes what was typed and gives a Rate. */
 export const rateSchema = yup.object({
   usdPerKwh: kwhPrice,
+  usdPerMonth: monthlyAmount,
   firstDay: yup.string().nullable().default(null),
   windows: yup
     .array(windowSchema)
@@ -44,8 +45,14 @@ export const rateSchema = yup.object({
 });
 
 /** A Rate, or part of one, as the editor's fields hold it. */
-export const asTyped = ({ usdPerKwh = '', firstDay, windows = [] }) => ({
+export const asTyped = ({
+  usdPerKwh = '',
+  usdPerMonth,
+  firstDay,
+  windows = [],
+}) => ({
   usdPerKwh: String(usdPerKwh),
+  usdPerMonth: String(usdPerMonth || ''),
   firstDay,
   windows: windows.map(each => ({
     ...each,

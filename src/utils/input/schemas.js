@@ -9,11 +9,17 @@ const LONGEST_NUMBER = 40;
 const LONGEST_KEY = 2000;
 const LONGEST_LABEL = 40;
 
-function numberProblem(typed, { lowest, highest, decimals }) {
+const readWithin = (typed, { lowest, blank }) =>
+  readTypedNumber(plainText(typed) || blank || '', {
+    mayBeNegative: lowest < 0,
+  });
+
+function numberProblem(typed, limits) {
+  const { lowest, highest, decimals } = limits;
   if (typed.length > LONGEST_NUMBER) {
     return 'That is too long';
   }
-  const read = readTypedNumber(typed);
+  const read = readWithin(typed, limits);
   if (read.problem) {
     return read.problem;
   }
@@ -31,7 +37,7 @@ const typedNumber = (limits, advice) =>
     .mixed()
     .transform(
       typed =>
-        readTypedNumber(String(typed).slice(0, LONGEST_NUMBER)).value ?? NaN,
+        readWithin(String(typed).slice(0, LONGEST_NUMBER), limits).value ?? NaN,
     )
     .test((_value, { originalValue, createError }) => {
       const problem = numberProblem(String(originalValue ?? ''), limits);
@@ -45,6 +51,11 @@ export const kwhPrice = typedNumber(
   { lowest: 0, highest: 2, decimals: 6 },
   'Enter dollars per kWh from 0 to 2, such as 0.15 for 15¢.',
 );
+
+export const monthlyAmount = typedNumber(
+  { lowest: -500, highest: 500, decimals: 2, blank: '0' },
+  'Enter dollars a month from −500 to 500, such as 25.',
+).default(0);
 
 // A pasted key may carry spaces, line ends, quotes or the header's own words.
 const pastedKey = name =>
@@ -117,6 +128,5 @@ export const settingsSchema = yup
       .nullable(),
     fuelGrade: choice('grade', Object.keys(FUEL_GRADES)).lowercase(),
     units: choice('unit', ['mi', 'km']),
-    priceQuestionsDismissed: yup.boolean(),
   })
   .exact('There is no such preference: ${properties}.');

@@ -1,6 +1,6 @@
 import { plainText } from './typedText';
 
-const UNITS = /us\$|usd|\$|(\/|per)\s*kwh$|mpg$/g;
+const UNITS = /us\$|usd|\$|(\/|per)\s*(kwh|month|mo)$|mpg$/g;
 const CENTS = /\s*(¢|c|cents?)$/;
 
 const PLAIN = /^(\d+\.?\d*|\.\d+)$/;
@@ -31,16 +31,17 @@ function readDigits(text) {
  * Reads a number as people type or paste it: with a decimal comma, grouping,
  * spaces or a unit. Gives `{ value, decimals }`, or `{ problem }` with the cause.
  */
-export function readTypedNumber(typed) {
-  const text = plainText(typed.normalize('NFKC'))
+export function readTypedNumber(typed, { mayBeNegative = false } = {}) {
+  const signed = plainText(typed.normalize('NFKC'))
     .toLowerCase()
     .replace(UNITS, '')
     .trim()
     .replace(/^\+/, '');
-  if (text === '') {
+  const text = signed.replace(/^[-−–]\s*|^\((.*)\)$/, '$1');
+  if (signed === '') {
     return { problem: 'This is empty' };
   }
-  if (/^[-−–(]/.test(text)) {
+  if (text !== signed && !mayBeNegative) {
     return { problem: 'It cannot be negative' };
   }
   const { digits, problem } = readDigits(text.replace(CENTS, ''));
@@ -48,7 +49,8 @@ export function readTypedNumber(typed) {
     return { problem };
   }
   const shift = CENTS.test(text) ? 2 : 0;
-  const value = Number(`0${digits}e-${shift}`);
+  const size = Number(`0${digits}e-${shift}`);
+  const value = text === signed ? size : 0 - size;
   const decimals =
     (digits.split('.')[1] ?? '').replace(/0+$/, '').length + shift;
   return { value, decimals };

@@ -5,5 +5,5 @@ export default [
   // Derived, as a session's cost is, and filled in with it.
   'ALTER TABLE charge_sessions ADD COLUMN assumed_price REAL',
   `CREATE INDEX charge_sessions_by_start ON charge_sessions
-    (vin, left_out, started_at, cost_cents, assumed_price, wall_kwh, cost_origin, energy_added_kwh, spot, pin_id, is_fast_charger)`,
+    (vin, left_out, started_at, cost_cents, assumed_price, wall_kwh, cost_origin, energy_added_kwh, spot, pin_id)`,
 ];

@@ -1,11 +1,11 @@
 import { ascending, group, groups, groupSort } from 'd3-array';
-import { hasPosition, joinSpots, positionOfSpot, spotOf } from './cost/places';
-import { addUp } from './cost/totals';
-import { asTotal } from './shortfalls';
+import { CHARGER } from '@/config/constants';
+import { hasPosition, joinSpots, positionOfSpot, spotOf } from './spots';
+import { addUp } from '../cost/totals';
+import { asTotal } from '../shortfalls';
 
-// Unlike a place, a dot holds sessions of both kinds.
-const spotOfAnyKind = ({ lat, lon }) =>
-  spotOf({ lat, lon, isSupercharger: false });
+// Unlike a place, a dot holds sessions of every kind.
+const spotOfAnyKind = session => spotOf(session, CHARGER.slow);
 
 /**
  * One dot for each place, busiest first. Its sessions are newest first, each

@@ -17,6 +17,14 @@ const BORDERLANDS = [
   { south: 25.5, north: 32.6, west: -117.2, east: -97.3 },
 ];
 
+// Waters inside those stretches, with only US shores: Puget Sound, western Lake St. Clair, and Mackinac.
+const US_WATERS = [
+  { south: 47.9, north: 48.7, west: -123.18, east: -122 },
+  { south: 48.7, north: 48.95, west: -122.95, east: -122 },
+  { south: 42.37, north: 42.7, west: -82.93, east: -82.7 },
+  { south: 45.6, north: 46.05, west: -85, east: -84.1 },
+];
+
 const boxHolds = (box, lat, lon) =>
   lat >= box.south && lat <= box.north && lon >= box.west && lon <= box.east;
 
@@ -49,7 +57,8 @@ function stateHolding(lat, lon) {
 /** The US state or territory at a position, or null. */
 export function stateAt({ lat, lon }) {
   const state = stateHolding(lat, lon);
-  if (state || BORDERLANDS.some(box => boxHolds(box, lat, lon))) {
+  const isIn = box => boxHolds(box, lat, lon);
+  if (state || (BORDERLANDS.some(isIn) && !US_WATERS.some(isIn))) {
     return state ?? null;
   }
   return (
@@ -57,4 +66,20 @@ export function stateAt({ lat, lon }) {
       Boolean,
     ) ?? null
   );
+}
+
+/** A `stateAt` for many sessions. It is asked to about 100 m, far finer than the outlines, so a home is looked up once. */
+export function createStateFinder() {
+  const known = new Map();
+  return ({ lat, lon }) => {
+    const [north, east] = [Math.round(lat * 1000), Math.round(lon * 1000)];
+    const key = north * 1e6 + east;
+    if (!known.has(key)) {
+      known.set(
+        key,
+        lat === null ? null : stateAt({ lat: north / 1000, lon: east / 1000 }),
+      );
+    }
+    return known.get(key);
+  };
 }

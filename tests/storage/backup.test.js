@@ -12,7 +12,7 @@ import {
   numberedVehicle,
   VIN,
 } from '../support/records';
-import { runReport } from '../support/reportCommand';
+import { reportFile, runReport } from '../support/reportCommand';
 import { OWN_FILE, setUpApps } from '../support/testApp';
 
 const world = setUpApps();
@@ -181,4 +181,66 @@ test('the report command reads a backup, and offline leaves it as it is', async 
   ]);
   expect(json.vehicles[0].evCost).toBe(evCents / 100);
   expect(readFileSync(backup).equals(before)).toBe(true);
+});
+
+test('a refused fuel key stays behind, from a backup and from a database', async () => {
+  world.providers.fuelKey = 'another';
+  await phone.workspace().sync.requestReread();
+  await phone.workspace().sync.run();
+  const blockerOn = async app =>
+    (await app.workspace().reports.working(VIN, 'forever')).blocker;
+  const backup = await phone.saveBackup();
+  expect(await blockerOn(phone)).toBe('key-refused');
+
+  const other = world.newPhone();
+  await other.launch();
+  other.secrets.keys.fuelKey = 'another';
+  for (const file of [backup, phone.ownPath]) {
+    await other.restore(file);
+    expect(await blockerOn(other)).toBeNull();
+  }
+  const { json } = await runReport(world, [
+    '--db',
+    backup,
+    '--offline',
+    '--json',
+  ]);
+  expect(json.vehicles[0].noSavingsReason).toBeNull();
+});
+
+describe('a file restores after the report command has', () => {
+  async function restoreAfterReport(file, ...flags) {
+    expect((await runReport(world, ['--db', file, ...flags])).status).toBe(0);
+    const { contents } = await phone.pick(file);
+    await phone.transfers.restore(contents);
+    await phone.launch();
+    return contents.vehicles;
+  }
+
+  test('made it', async () => {
+    expect(await restoreAfterReport(reportFile(world))).toMatchObject([
+      { displayName: 'Blue' },
+    ]);
+  });
+
+  test('saved a setting into it', async () => {
+    await restoreAfterReport(
+      await phone.saveBackup(),
+      '--offline',
+      '--kwh-price',
+      '0.33',
+    );
+    expect((await phone.workspace().overview()).settings.defaultKwhPrice).toBe(
+      0.33,
+    );
+  });
+
+  test('synced much more history into it', async () => {
+    const backup = await (await otherPhone()).saveBackup();
+    const [{ drives }] = world.providers.vehicles;
+    drives.push(...dailyHistory(100).drives.slice(drives.length));
+    expect(await restoreAfterReport(backup, '--full')).toMatchObject([
+      { drives: 400 },
+    ]);
+  });
 });

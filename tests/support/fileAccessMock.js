@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import * as fs from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 
@@ -26,6 +27,17 @@ export const FileSystem = {
     fs.copyFile(pathOf(source), target, fs.constants.COPYFILE_EXCL),
   writeFile: (path, data, encoding = 'utf8') =>
     fs.writeFile(path, data.replace(/^\uFEFF/, ''), encoding),
+  // Android pads a read past the end with zeros.
+  async readFileChunk(path, offset, length, encoding) {
+    const bytes = Buffer.alloc(length);
+    const file = await fs.open(path);
+    await file.read(bytes, 0, length, offset).finally(() => file.close());
+    return bytes.toString(encoding);
+  },
+  hash: async (path, algorithm) =>
+    createHash(algorithm)
+      .update(await fs.readFile(path))
+      .digest('hex'),
   async concatFiles(source, target) {
     const bytes = await fs.readFile(source);
     await fs.appendFile(target, bytes);

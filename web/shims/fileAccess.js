@@ -24,6 +24,14 @@ export const readBlob = async path =>
 const writeDatabase = async (path, blob) =>
   inPool('write_file', plain(path), new Uint8Array(await blob.arrayBuffer()));
 
+const asBase64 = blob =>
+  new Promise((resolve, reject) =>
+    Object.assign(new FileReader(), {
+      onload: ({ target }) => resolve(target.result.split(',')[1]),
+      onerror: ({ target }) => reject(target.error),
+    }).readAsDataURL(blob),
+  );
+
 /** Makes a picked file readable by `cp`, and gives its URI. */
 export function lend(file) {
   blobs.set('/picked', file);
@@ -37,7 +45,31 @@ export const FileSystem = {
   stat: async path => ({ size: (await readBlob(path)).size }),
   // A folder is only the start of its files' names.
   mkdir: async path => path,
-  cp: async (source, target) => writeDatabase(target, await readBlob(source)),
+
+  async cp(source, target) {
+    const blob = await readBlob(source);
+    await writeDatabase(target, blob);
+    // The pool keeps only a picked file's pages, and its seal comes after them.
+    if (blobs.has(plain(source))) {
+      blobs.set(plain(target), blob);
+    }
+  },
+
+  /** Always as base64, and only of a database that will not be written again. */
+  async readFileChunk(path, offset, length) {
+    const blob = await readBlob(path);
+    // The pool would copy out the whole file for each chunk.
+    blobs.set(plain(path), blob);
+    return asBase64(blob.slice(offset, offset + length));
+  },
+
+  async hash(path, algorithm) {
+    const bytes = await (await readBlob(path)).arrayBuffer();
+    const digest = new Uint8Array(await crypto.subtle.digest(algorithm, bytes));
+    return Array.from(digest, byte => byte.toString(16).padStart(2, '0')).join(
+      '',
+    );
+  },
 
   async mv(source, target) {
     await FileSystem.cp(source, target);

@@ -44,11 +44,12 @@ async function inspect(reader, size) {
   if ([...tables.values()].flat().some(column => column.hidden)) {
     throw new BackupError('foreign');
   }
-  const { bytes, verdict } = await reader.one(
-    `SELECT page_count * page_size AS bytes, integrity_check AS verdict
+  const { pages, pageSize, verdict } = await reader.one(
+    `SELECT page_count AS pages, page_size AS pageSize, integrity_check AS verdict
     FROM pragma_page_count, pragma_page_size, pragma_integrity_check`,
   );
-  if (bytes > size || verdict !== 'ok') {
+  // Part of a page at the end is what is left of a damaged seal.
+  if (pages * pageSize > size || size % pageSize > 0 || verdict !== 'ok') {
     throw new BackupError('damaged');
   }
   return { format, tables };

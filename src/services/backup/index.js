@@ -6,13 +6,14 @@ import { dayOf } from '@/engine/calendar';
 import { readCsvPieces } from '../export';
 import { handOver, writeMarkedText } from './handOver';
 import { readContents } from './contents';
-import { stageRestore } from './stageRestore';
+import { addSeal } from './seal';
+import { stageRestore, WITHOUT_KEYS } from './stageRestore';
 
 async function writeBackup({ db, sampleSince }, file, lastBackupAt) {
   await db.copyTo(file.path);
   const copy = await openDatabase(file);
   await copy
-    .write(() => [putSettings({ lastBackupAt, sampleSince })])
+    .write(() => [putSettings({ ...WITHOUT_KEYS, lastBackupAt, sampleSince })])
     .finally(copy.close);
 }
 
@@ -32,7 +33,10 @@ export function createTransferService({ shown, own, replaceWith, ...parts }) {
     const wasSaved = await handOver(parts, {
       fileName: `ev-cost-tracker-${dayOf(now)}.sqlite`,
       mimeType: 'application/octet-stream',
-      write: file => writeBackup(source, file, now),
+      async write(file) {
+        await writeBackup(source, file, now);
+        await addSeal(fileSystem, file.path);
+      },
     });
     if (wasSaved) {
       await source.db.write(() => [putSettings({ lastBackupAt: now })]);

@@ -6,7 +6,18 @@ import { putSettings } from '@/db/settings';
 import { dropSyncNotes } from '@/db/syncProgress';
 import { planUpgrade } from '../app/upgrade';
 import { readContents } from './contents';
+import { checkSeal } from './seal';
 import { checkChoices, trialRun } from './trialRun';
+
+// The keys stay behind, so what is known about them does too.
+export const WITHOUT_KEYS = { fuelKeyRefused: false };
+
+// A file that the phone fails to handle may be whole.
+function blamePhone(error) {
+  throw error instanceof BackupError
+    ? error
+    : new BackupError('uncopied', error);
+}
 
 function refuseIfLarge(size) {
   if (size > LARGEST_BACKUP_MB * 1e6) {
@@ -21,7 +32,7 @@ async function rebuild(staged, clock) {
     // What can be worked out or learnt again is not taken on trust.
     await db.write(() => [
       dropSyncNotes(),
-      putSettings({ rulesVersion: null }),
+      putSettings({ ...WITHOUT_KEYS, rulesVersion: null }),
       planUpgrade,
     ]);
     await trialRun(db, clock);
@@ -42,20 +53,19 @@ export async function stageRestore(
   const copy = folder.transitFile('picked.sqlite');
   const wasPicked = await documents.open(async ({ uri, size }) => {
     refuseIfLarge(size);
-    try {
-      await folder.openTransit();
-      await fileSystem.cp(uri, copy.path);
-    } catch (error) {
-      throw new BackupError('uncopied', error);
-    }
+    await folder.openTransit().catch(blamePhone);
+    await fileSystem.cp(uri, copy.path).catch(blamePhone);
   });
   if (!wasPicked) {
     return null;
   }
   try {
     // Android does not always know a document's size beforehand.
-    const { size } = await fileSystem.stat(copy.path);
-    refuseIfLarge(size);
+    const { size: fileSize } = await fileSystem.stat(copy.path);
+    refuseIfLarge(fileSize);
+    const size = await checkSeal(fileSystem, copy.path, fileSize).catch(
+      blamePhone,
+    );
     await importFile({ ...copy, size }, staged);
     await fileSystem.unlink(copy.path);
     return await rebuild(staged, clock);

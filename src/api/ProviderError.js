@@ -1,4 +1,11 @@
-import { MINUTE } from '@/config/constants';
+import { HOUR, MINUTE } from '@/config/constants';
+
+function inWords(wait) {
+  if (wait >= 2 * HOUR) {
+    return `${Math.ceil(wait / HOUR)} hours`;
+  }
+  return wait > MINUTE ? `${Math.ceil(wait / MINUTE)} minutes` : 'a minute';
+}
 
 /**
  * `kind` is offline, unauthorized, rate-limited or failed. It never has a
@@ -25,14 +32,10 @@ export default class ProviderError extends Error {
   }
 
   static rateLimited(provider, retryAfter = 0) {
-    const wait =
-      retryAfter > MINUTE
-        ? `${Math.ceil(retryAfter / MINUTE)} minutes`
-        : 'a minute';
     return new ProviderError(
       provider,
       'rate-limited',
-      `is limiting requests. Try again in ${wait}`,
+      `is limiting requests. Try again in ${inWords(retryAfter)}`,
       { status: 429, retryAfter },
     );
   }

@@ -1,3 +1,5 @@
+import { DAY, SECOND } from '@/config/constants';
+import { tooManyRequests } from '../support/providerServer';
 import { AWAY, charge, daysAgo, drive, VIN } from '../support/records';
 import { setUpWorld } from '../support/testOwner';
 
@@ -39,6 +41,35 @@ test.each([[[]], [['37.1,-122']]])('the path %j is not stored', async path => {
   expect(
     await owner.db.read(reader => reader.all('SELECT * FROM drive_paths')),
   ).toEqual([]);
+});
+
+test.each([
+  ['a minute', 429, 30 * SECOND],
+  ['24 hours', tooManyRequests(86400), DAY],
+])(
+  'after a path is refused for %s, none is asked for until the wait is over',
+  async (words, reply, wait) => {
+    const owner = await world.synced({ drives: [drive(daysAgo(1), 10)] });
+    world.providers.intercept = () => reply;
+    await expect(fetchPath(owner)).rejects.toThrow(`Try again in ${words}.`);
+
+    Object.assign(world.providers, { intercept: () => null, requests: [] });
+    owner.clock.time += wait - 1;
+    await expect(fetchPath(owner)).rejects.toMatchObject({
+      kind: 'rate-limited',
+    });
+    expect(world.providers.requests).toEqual([]);
+    owner.clock.time += 1;
+    expect(await fetchPath(owner)).toBe(true);
+  },
+);
+
+test('a sync keeps to the Retry-After of a path', async () => {
+  const owner = await world.synced({ drives: [drive(daysAgo(1), 10)] });
+  world.providers.intercept = () => tooManyRequests(3600);
+  await expect(fetchPath(owner)).rejects.toThrow('limiting requests');
+  world.providers.intercept = () => null;
+  expect((await owner.sync.run()).outcome).toBe('rate-limited');
 });
 
 test("the days with drives are the phone's, across a clock change", async () => {

@@ -16,8 +16,8 @@ import { distinctDays } from '@/engine/days';
 import { groupIntoDots } from '@/engine/places/dots';
 import { ALL_TIME, lastDays } from '@/engine/periods';
 import { asTotal } from '@/engine/shortfalls';
-import { withPlaceNames } from '../places/directory';
-import { openVehicleSource } from '../sync/openVehicleSource';
+import { readDirectory, withPlaceNames } from '../places/directory';
+import { askTessie } from '../sync/askTessie';
 import { readCoverage, readEvidence } from '../totals';
 import { howFarRead } from '../totals/periods';
 
@@ -55,8 +55,8 @@ export function createRouteService(parts) {
       range,
     ]);
     const sums = await readSumsBySpot(reader, vin, range);
-    const sessions = await withPlaceNames(
-      reader,
+    const sessions = withPlaceNames(
+      await readDirectory(reader),
       await readSessions(reader, vin, range),
     );
     const dots = groupIntoDots(sessions, sums, evidence);
@@ -102,8 +102,9 @@ export function createRouteService(parts) {
 
     /** False if Tessie has no path for the drive. That is not stored, as it may have one later. */
     async fetchPath(vin, drive, signal) {
-      const source = await openVehicleSource(parts, signal);
-      const path = await source.getPath(vin, drive.startedAt, drive.endedAt);
+      const path = await askTessie(parts, signal, source =>
+        source.getPath(vin, drive.startedAt, drive.endedAt),
+      );
       if (!isDrawable(path)) {
         return false;
       }

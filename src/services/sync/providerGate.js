@@ -10,6 +10,8 @@ import {
 
 const isRateLimit = error => error.kind === 'rate-limited';
 
+export const waitAfter = error => Math.max(RATE_LIMIT_WAIT, error.retryAfter);
+
 /** What is left of a noted wait. One that has not begun yet was noted by a wrong clock. */
 export const waitLeft = (note, now) =>
   note?.from <= now ? note.from + note.duration - now : 0;
@@ -32,8 +34,8 @@ export function createProviderGate({
   const sideBySide = pLimit(REQUESTS_AT_ONCE);
   const alone = pLimit(1);
   let ending = null;
-  let isLimited = false;
-  let wait = 0;
+  let isLimited = owedWait > 0;
+  let wait = owedWait;
   let waits = 0;
   let requests = 0;
   let failures = 0;
@@ -50,14 +52,10 @@ export function createProviderGate({
     }
   }
 
-  function slowDown(duration) {
+  async function noteRateLimit(error) {
+    const duration = waitAfter(error);
     isLimited = true;
     wait = duration;
-  }
-
-  async function noteRateLimit(error) {
-    const duration = Math.max(RATE_LIMIT_WAIT, error.retryAfter ?? 0);
-    slowDown(duration);
     if (duration > RATE_LIMIT_WAIT || waits >= RATE_LIMIT_RETRIES) {
       end(ProviderError.rateLimited(provider, duration));
     }
@@ -118,16 +116,18 @@ export function createProviderGate({
   }
 
   async function tryInPassing(request) {
-    checkOpen();
     try {
+      checkOpen();
       const reply = await request();
       waits = 0;
       return reply;
     } catch (error) {
       if (isRateLimit(error)) {
-        slowDown(RATE_LIMIT_WAIT);
+        await noteRateLimit(error);
+      } else if (!(error instanceof ProviderError)) {
+        throw error;
       }
-      throw error;
+      return null;
     }
   }
 
@@ -138,8 +138,6 @@ export function createProviderGate({
 
   if (owedWait > RATE_LIMIT_WAIT) {
     end(ProviderError.rateLimited(provider, owedWait));
-  } else if (owedWait > 0) {
-    slowDown(owedWait);
   }
 
   return {
@@ -163,12 +161,6 @@ export function createProviderGate({
     },
 
     /** One try, whose failure gives null and counts against nothing. */
-    askInPassing: request =>
-      inTurn(() => tryInPassing(request)).catch(error => {
-        if (error instanceof ProviderError) {
-          return null;
-        }
-        throw error;
-      }),
+    askInPassing: request => inTurn(() => tryInPassing(request)),
   };
 }

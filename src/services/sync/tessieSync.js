@@ -1,7 +1,7 @@
 import { FIRST_MODEL_S, HEALTH_GRACE } from '@/config/syncLimits';
 import { readVehicles } from '@/db/vehicles';
 import { ExpectedError } from '@/utils/wording/failures';
-import { requireToken } from './openVehicleSource';
+import { requireToken } from './askTessie';
 import { readBelievedStretches } from '../totals';
 import { syncBatteryHealth, syncVehicleList } from './accountSync';
 import { createHistorySync } from './historySync';

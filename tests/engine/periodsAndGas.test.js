@@ -1,3 +1,4 @@
+import { quotedCar } from '@/engine/gas/savings';
 import { distance, duration, efficiency } from '@/utils/wording/format';
 import { TOKEN } from '../support/providerServer';
 import { charge, daysAgo, drive, flatPrices, VIN } from '../support/records';
@@ -223,4 +224,14 @@ test('pages follow on without a gap, even where drives share a start', async () 
     );
   }
   expect(seen.map(row => row.distanceMi)).toEqual([6, 4, 2, 0, 5, 3, 1]);
+});
+
+test('the quoted car stays quoted when its MPG is edited', async () => {
+  const owner = await world.synced({});
+  const car = quotedCar(await owner.report());
+  await owner.comparison.saveCar({ ...car, mpg: 99 });
+  expect(quotedCar(await owner.report())).toMatchObject({
+    label: 'Midsize sedan',
+    mpg: 99,
+  });
 });

@@ -1,12 +1,6 @@
 import firstFormat from './001-first-format';
 import secondFormat from './002';
 import thirdFormat from './003';
-import counting from './003/counting';
-import places from './003/places';
 
 // A migration's place in this list is its format number. Released ones never change.
-export default [
-  firstFormat,
-  secondFormat,
-  [...thirdFormat, ...counting, ...places],
-];
+export default [firstFormat, secondFormat, thirdFormat];

@@ -3,7 +3,7 @@ import { readEditCounts } from '@/db/backup/contents';
 import { openDatabase } from '@/db/database';
 import { putSettings } from '@/db/settings';
 import { dayOf } from '@/engine/calendar';
-import { readCsvPieces } from '../export';
+import { exportName, readCsvPieces } from '../export';
 import { handOver, writeMarkedText } from './handOver';
 import { readContents } from './contents';
 import { addSeal } from './seal';
@@ -44,12 +44,18 @@ export function createTransferService({ shown, own, replaceWith, ...parts }) {
     return wasSaved;
   }
 
-  const saveExport = (kind, vin, choice) =>
+  const saveExport = (kind, vin, choice, filter) =>
     handOver(parts, {
-      fileName: `${kind}-${vin.replace(/\W/g, '').slice(-6)}-${dayOf(clock.now())}.csv`,
+      fileName: exportName({ kind, vin, choice, filter }, clock.now()),
       mimeType: 'text/csv',
       async write({ path }) {
-        const pieces = await readCsvPieces(shown(), kind, [vin], choice);
+        const pieces = await readCsvPieces(
+          shown(),
+          kind,
+          [vin],
+          choice,
+          filter,
+        );
         await writeMarkedText(fileSystem, path, pieces);
       },
     });

@@ -2,7 +2,7 @@ import { max, min } from 'd3-array';
 import Papa from 'papaparse';
 import { DAY } from '@/config/constants';
 import { readVehicles } from '@/db/vehicles';
-import { inOneZone, phoneZone } from '@/engine/calendar';
+import { dayOf, inOneZone, phoneZone } from '@/engine/calendar';
 import { mayUsePrices } from '../reports/gasPricing';
 import { readPeriod } from '../totals';
 import { LAYOUTS } from './layouts';
@@ -113,3 +113,17 @@ export async function readCsvPieces(
 /** The same as one text. */
 export const readCsv = async (...request) =>
   BYTE_ORDER_MARK + (await readCsvPieces(...request)).join('');
+
+/** As in charges-estimated-000001-3M-2026-06-30.csv. A place's name stays out of it. */
+export function exportName({ kind, vin, choice, filter = {} }, now) {
+  const parts = [
+    kind,
+    filter.estimated && 'estimated',
+    'placeId' in filter && 'one-place',
+    vin.replace(/\W/g, '').slice(-6),
+    choice.firstDay
+      ? `${choice.firstDay}-to-${choice.lastDay}`
+      : `${choice}-${dayOf(now)}`,
+  ];
+  return `${parts.filter(Boolean).join('-')}.csv`;
+}

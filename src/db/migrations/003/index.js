@@ -1,3 +1,5 @@
+import counting from './counting';
+import places from './places';
 import totals from './totals';
 
-export default [...totals];
+export default [...totals, ...counting, ...places];

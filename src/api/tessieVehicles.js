@@ -44,6 +44,14 @@ export function readVehicle({ vin, last_state: state }) {
   };
 }
 
+/** The fields that came from a vehicle's state. The rest are guesses, which must not replace what is known. */
+export function beyondVin(vehicle) {
+  const guess = readVehicle({ vin: vehicle.vin });
+  return Object.fromEntries(
+    Object.entries(vehicle).filter(([field, value]) => value !== guess[field]),
+  );
+}
+
 export function readSnapshot({ vin, last_state: state }) {
   if (!state) {
     return null;

@@ -47,7 +47,7 @@ function blameVehicle(error) {
         TESSIE,
         'failed',
         `refused access to this vehicle (${error.status})`,
-        { status: error.status },
+        { status: error.status, refused: true },
       )
     : error;
 }
@@ -66,7 +66,8 @@ export function createVehicleSource(getJson) {
 
   async function listVehicles() {
     const list = await getList(TESSIE_PATHS.vehicles);
-    listed = list.filter(hasVin);
+    const byVin = new Map(list.filter(hasVin).map(one => [one.vin, one]));
+    listed = [...byVin.values()];
     if (list.length > 0 && listed.length === 0) {
       throw ProviderError.unreadable(TESSIE);
     }

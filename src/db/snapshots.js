@@ -28,6 +28,7 @@ export const readVehicleState = (reader, vin) =>
       ${latest('rated_range_mi')} AS ratedRangeMi,
       ${latest('full_range_mi')} AS latestFullRangeMi,
       (SELECT max(full_range_mi) FROM snapshots WHERE vin = vehicles.vin) AS highestFullRangeMi,
+      (SELECT count(full_range_mi) FROM snapshots WHERE vin = vehicles.vin) AS fullRangeReadings,
       source_health_pct AS sourceHealthPct
     FROM vehicles WHERE vin = ?`,
     [vin],

@@ -17,7 +17,7 @@ const VEHICLES = {
 export async function readVehicles(reader) {
   const rows = await reader.all(
     `SELECT vin, display_name AS displayName, model, year, selected, in_account AS inAccount,
-      is_driver AS isDriver, added_at AS addedAt,
+      is_driver AS isDriver, added_at AS addedAt, source_health_pct AS sourceHealthPct,
       vin IN (SELECT vin FROM read_stretches) AS hasHistory
     FROM vehicles ORDER BY rowid`,
   );

@@ -21,11 +21,13 @@ export function batteryHealth({
   sourceHealthPct,
   latestFullRangeMi,
   highestFullRangeMi,
+  fullRangeReadings,
 }) {
   if (sourceHealthPct !== null) {
     return { percent: sourceHealthPct, origin: 'source' };
   }
-  return latestFullRangeMi === null
+  // A lone reading is its own highest, so it would give 100% for any battery.
+  return fullRangeReadings < 2
     ? null
     : {
         percent: (latestFullRangeMi / highestFullRangeMi) * 100,

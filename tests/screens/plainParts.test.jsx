@@ -37,8 +37,9 @@ test('the Dashboard shows efficiency as a ratio of totals, in either unit', asyn
   }
 });
 
-test('the Dashboard labels the battery health fallback', async () => {
+test('the Dashboard gives no battery health from one reading, and labels the fallback', async () => {
   await phone.connect({ last_state: stateOf({ range: 240, level: 80 }) });
+  await see('Needs two readings at 50% or more');
   for (const [range, level] of [
     [17, 5],
     [232, 80],

@@ -1,4 +1,8 @@
+import { createHttpSources } from '@/api/httpSources';
 import { DAY, HOUR } from '@/config/constants';
+import { SILENCE_TIMEOUT } from '@/config/syncLimits';
+import { systemClock } from '@/services/phone/clock';
+import { tooManyRequests } from '../support/providerServer';
 import {
   charge,
   dailyHistory,
@@ -10,7 +14,7 @@ import {
   VIN,
 } from '../support/records';
 import { isHistory } from '../support/syncChecks';
-import { setUpWorld } from '../support/testOwner';
+import { setUpWorld, testClock } from '../support/testOwner';
 
 const world = setUpWorld();
 
@@ -24,6 +28,9 @@ async function twoCars() {
 
 const lastGoodReads = async owner =>
   (await owner.overview()).vehicles.map(vehicle => vehicle.syncedThrough);
+
+const healthOf = async owner =>
+  (await owner.reports.vehicleFigures(VIN)).health;
 
 /** Holds back the vehicle list until `count` requests for history have come. */
 function listingAfter(count, listReply, historyReply) {
@@ -40,13 +47,81 @@ function listingAfter(count, listReply, historyReply) {
   };
 }
 
-test.each([403, 404, 429, 500, 'reset', 'hang'])(
-  'the reply %p from /battery_health leaves the sync ok',
+test.each([403, 404, 429, 500, 'reset'])(
+  'the reply %p from /battery_health leaves the sync ok, and health unknown',
   async reply => {
     world.providers.intercept = ({ path }) =>
       path === '/battery_health' && reply;
     const owner = await world.synced(dailyHistory(200, 1));
     expect((await owner.report()).complete).toBe(true);
+    expect(await healthOf(owner)).toBeNull();
+  },
+);
+
+test('slow battery health is waited for only until a figure is stored', async () => {
+  world.providers.intercept = ({ path }) =>
+    path === '/battery_health' && systemClock.sleep(500);
+  const clock = { ...testClock(), sleep: async () => {} };
+  const owner = await world.synced({ health_percent: 88 }, { clock });
+  expect(await healthOf(owner)).toEqual({ percent: 88, origin: 'source' });
+
+  world.providers.intercept = ({ path }) =>
+    path === '/battery_health' && 'hang';
+  const askedAt = Date.now();
+  expect((await owner.sync.run()).outcome).toBe('ok');
+  expect(Date.now() - askedAt).toBeLessThan(SILENCE_TIMEOUT / 2);
+  expect((await healthOf(owner)).percent).toBe(88);
+});
+
+test('a first request for battery health that never answers leaves the sync ok', async () => {
+  world.providers.intercept = ({ path }) =>
+    path === '/battery_health' && 'hang';
+  const sources = createHttpSources(world.providers.origins, { silence: 1000 });
+  expect(await healthOf(await world.synced({}, { sources }))).toBeNull();
+});
+
+test('a Retry-After on battery health is kept to by the next sync', async () => {
+  const owner = await twoCars();
+  world.providers.intercept = ({ path }) =>
+    path === '/battery_health' && tooManyRequests(3600);
+  await owner.sync.run();
+  world.providers.intercept = () => null;
+  expect((await owner.sync.run()).problem).toMatchObject({
+    kind: 'rate-limited',
+    retryAfter: HOUR,
+  });
+});
+
+test.each([401, 402, 403])(
+  'a token that starts to get %d after the list was read is blamed, and no car is',
+  async status => {
+    world.providers.vehicles = [1, 2].map(number => numberedVehicle(number));
+    world.providers.intercept = ({ provider }) =>
+      provider === 'tessie' &&
+      world.providers.requestsTo(provider).length > 1 &&
+      status;
+    expect(await (await world.owner()).sync.run()).toMatchObject({
+      outcome: 'unauthorized',
+      problems: [{ vin: null, message: `Tessie refused the key (${status}).` }],
+    });
+  },
+);
+
+test.each([[undefined], [{}], [{ display_name: ' ' }]])(
+  'the state %j keeps a car’s name and model, in its failures too, and a new name replaces it',
+  async state => {
+    const owner = await world.synced({
+      last_state: { ...stateOf(), vehicle_config: { car_type: 'lychee' } },
+    });
+    world.car.last_state = state;
+    world.providers.intercept = request => isHistory(request) && 404;
+    expect((await owner.sync.run()).problem.message).toMatch(/^Blue: /);
+    expect((await owner.overview()).vehicles).toMatchObject([
+      { displayName: 'Blue', model: 'Model S' },
+    ]);
+    world.car.last_state = stateOf({ name: 'Red' });
+    await owner.sync.run();
+    expect((await owner.overview()).vehicles[0].displayName).toBe('Red');
   },
 );
 
@@ -111,19 +186,22 @@ test("a driver's access is stored, and kept while Tessie has no state for the ca
 });
 
 test.each([
-  [{ level: 50, range: 351 }, 218.4],
-  [{ level: 20, range: 900 }, 218.4],
-  [{ level: 50, range: 350 }, 350],
-  [{ level: 0, range: 3 }, 3],
-])('after the reading %j the range is %d', async (reading, ratedRangeMi) => {
-  const owner = await world.synced({});
-  world.car.last_state = stateOf({ ...reading, at: NOW + HOUR });
-  await owner.sync.run();
-  expect(await owner.reports.vehicleFigures(VIN)).toMatchObject({
-    ratedRangeMi,
-    health: { percent: 100 },
-  });
-});
+  [{ level: 50, range: 351 }, 218.4, null],
+  [{ level: 20, range: 900 }, 218.4, null],
+  [{ level: 50, range: 350 }, 350, { percent: 100 }],
+  [{ level: 0, range: 3 }, 3, null],
+])(
+  'after the reading %j the range is %d, and health %j',
+  async (reading, ratedRangeMi, health) => {
+    const owner = await world.synced({});
+    world.car.last_state = stateOf({ ...reading, at: NOW + HOUR });
+    await owner.sync.run();
+    expect(await owner.reports.vehicleFigures(VIN)).toMatchObject({
+      ratedRangeMi,
+      health,
+    });
+  },
+);
 
 test('a sync that finds nothing changes no row but its own bookkeeping', async () => {
   const tables = new Set();

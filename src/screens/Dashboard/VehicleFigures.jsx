@@ -86,7 +86,11 @@ export default function VehicleFigures({ figures }) {
         icon="battery-heart-variant"
         label="Battery health"
         value={percent(health?.percent ?? null)}
-        note={health ? HEALTH_NOTES[health.origin] : 'Sync at 50% or more'}
+        note={
+          health
+            ? HEALTH_NOTES[health.origin]
+            : 'Needs two readings at 50% or more'
+        }
       />
       <FigureCard
         icon="leaf"

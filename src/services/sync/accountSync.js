@@ -1,3 +1,4 @@
+import { beyondVin } from '@/api/tessieVehicles';
 import { MAX_VEHICLES } from '@/config/constants';
 import { putSnapshots } from '@/db/snapshots';
 import {
@@ -17,8 +18,10 @@ export const storeAccountVehicles = (listed, now) => async reader => {
   const wasDriver = ({ vin }) => known.get(vin)?.isDriver ?? false;
   const vehicles = listed.map(vehicle => ({
     ...vehicle,
-    isDriver: vehicle.isDriver ?? wasDriver(vehicle),
-    addedAt: known.get(vehicle.vin)?.addedAt ?? now,
+    isDriver: false,
+    addedAt: now,
+    ...known.get(vehicle.vin),
+    ...beyondVin(vehicle),
   }));
   const accessChanged = vehicles.some(
     vehicle => vehicle.isDriver !== wasDriver(vehicle),
@@ -38,12 +41,11 @@ export async function syncVehicleList(context, source, chosenVins) {
     }
     throw error;
   });
-  const unique = [...new Map(listed.map(one => [one.vin, one])).values()];
   const selectsNow = selectsFirstVehicles && chosenVins.length === 0;
-  const vehicles = selectsNow
-    ? unique.slice(0, MAX_VEHICLES)
-    : unique.filter(vehicle => chosenVins.includes(vehicle.vin));
-  const vins = vehicles.map(vehicle => vehicle.vin);
+  const vins = listed
+    .map(vehicle => vehicle.vin)
+    .filter(vin => selectsNow || chosenVins.includes(vin))
+    .slice(0, MAX_VEHICLES);
 
   const snapshots = (await Promise.all(vins.map(source.getSnapshot)))
     .filter(Boolean)
@@ -53,11 +55,13 @@ export async function syncVehicleList(context, source, chosenVins) {
       takenAt: snapshot.takenAt ?? context.now,
     }));
   await context.write(() => [
-    storeAccountVehicles(unique, context.now),
+    storeAccountVehicles(listed, context.now),
     ...(selectsNow ? [putSelection(vins)] : []),
     putSnapshots(snapshots),
   ]);
-  return vehicles;
+  return (await context.read(readVehicles)).filter(({ vin }) =>
+    vins.includes(vin),
+  );
 }
 
 export async function syncBatteryHealth(context, source) {

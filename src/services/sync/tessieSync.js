@@ -34,6 +34,8 @@ export async function syncTessie(context, parts, options) {
   }
   const token = await requireToken(parts.secrets);
   const source = parts.sources.vehicles(token, tessie.signal);
+  // Only the list can show a refused token, so no other failure cuts it off.
+  const account = parts.sources.vehicles(token, parts.signal);
   const history = createHistorySync(context, source);
   const chosen = await context.read(reader => readChosen(reader, now));
   const reads = new Map();
@@ -56,41 +58,37 @@ export async function syncTessie(context, parts, options) {
     }
   }
 
-  const known = chosen.filter(vehicle => vehicle.inAccount);
-  let vehicles = known;
-  const listing = errorOf(
-    syncVehicleList(
-      context,
-      // Only this reply can show a refused token, so no other failure cuts it off.
-      parts.sources.vehicles(token, parts.signal),
-      chosen.map(vehicle => vehicle.vin),
-    ).then(listed => start((vehicles = listed))),
+  let vehicles = chosen.filter(vehicle => vehicle.inAccount);
+  const chosenVins = chosen.map(vehicle => vehicle.vin);
+  const listing = syncVehicleList(context, account, chosenVins);
+  start(vehicles);
+  let ofList = await errorOf(
+    listing.then(listed => start((vehicles = listed))),
   );
-  start(known);
-  const accountErrors = new Set([await listing]);
   await Promise.all(reads.values());
 
   // Whatever went wrong for a vehicle that has left the account is no news.
-  const ofVehicles = [];
-  for (const vehicle of vehicles) {
-    const error = await reads.get(vehicle.vin);
-    if (error && tessie.isEnding(error)) {
-      accountErrors.add(error);
-    } else if (error) {
-      ofVehicles.push(asProblem(error, vehicle));
-    }
+  const errors = await Promise.all(vehicles.map(({ vin }) => reads.get(vin)));
+  const isTokenRefused = () => ofList?.kind === 'unauthorized';
+  if (errors.some(error => error?.refused) && !isTokenRefused()) {
+    // The token may have expired since the list was read.
+    ofList = (await errorOf(tessie.ask(account.listVehicles))) ?? ofList;
   }
+  const ofVehicles = errors.flatMap((error, index) =>
+    !error || (error.refused && isTokenRefused())
+      ? []
+      : asProblem(error, tessie.isEnding(error) ? null : vehicles[index]),
+  );
 
-  await Promise.race([health, clock.sleep(HEALTH_GRACE, tessie.signal)]);
+  // A slow reply is given up only where there is a stored figure to show.
+  await (vehicles.every(vehicle => vehicle.sourceHealthPct)
+    ? Promise.race([health, clock.sleep(HEALTH_GRACE, tessie.signal)])
+    : health);
   tessie.close();
   // Its request cannot fail, but storing its reply can.
-  accountErrors.add(await health);
-
+  const ofAccount = [ofList, await health].filter(Boolean);
   return {
-    problems: [
-      ...[...accountErrors].filter(Boolean).map(error => asProblem(error)),
-      ...ofVehicles,
-    ],
+    problems: [...ofAccount.map(error => asProblem(error)), ...ofVehicles],
     historyWasReread: history.wasReread(),
   };
 }

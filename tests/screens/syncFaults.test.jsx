@@ -165,13 +165,67 @@ test('a pull picks up an old session that was repriced in Tessie', async () => {
   expect(await see('$9.00')).toBeOnTheScreen();
 });
 
-test('a long Retry-After says when the next try is', async () => {
+test.each([
+  [3600, 'at 9:00 AM'],
+  [16 * 3600, 'on Jul 1, 12:00 AM'],
+  [86400, 'on Jul 1, 8:00 AM'],
+])('a Retry-After of %d s says that the next try is %s', async (wait, when) => {
   await phone.connect(history());
-  phone.providers.intercept = () => tooManyRequests(3600);
+  phone.providers.intercept = () => tooManyRequests(wait);
   await syncNow();
   expect(
-    await see('Tessie is limiting requests. Trying again at 9:00 AM.'),
+    await see(`Tessie is limiting requests. Trying again ${when}.`),
   ).toBeOnTheScreen();
+});
+
+test('a token that expires during a sync is named, with its link', async () => {
+  await phone.connect(history());
+  let lists = 0;
+  phone.providers.intercept = request =>
+    (isHistory(request) || (request.path === '/vehicles' && ++lists > 1)) &&
+    401;
+  await syncNow();
+  await see('Token invalid or subscription inactive');
+  await tap('Keys');
+  expect(await see('Verify')).toBeOnTheScreen();
+});
+
+describe('while one car fails', () => {
+  async function syncWithEiaGiving(status) {
+    await connectTwoCars();
+    phone.providers.intercept = ({ provider, path }) =>
+      provider === 'eia' ? status : path.includes('000002/') && 404;
+    phone.clock.time += 7 * DAY;
+    await syncNow();
+    await see(/^Sync failed\. Car 2/);
+  }
+
+  test('a refused fuel key still offers "Check key", for either car', async () => {
+    await syncWithEiaGiving(403);
+    await screen.findAllByLabelText('Check key');
+    await tab('Savings');
+    await tap('Show Car 2');
+    await tap('Check key');
+    expect(await see('Verify')).toBeOnTheScreen();
+  });
+
+  test("the EIA's own failure is still told", async () => {
+    await syncWithEiaGiving(500);
+    expect(await see(/EIA answered with error 500/)).toBeOnTheScreen();
+  });
+});
+
+test('no list asks for a pull for a car that has left the account', async () => {
+  await phone.connect({ charges: history().charges });
+  phone.providers.vehicles = [];
+  await syncNow();
+  await tab('Drives');
+  await see('Nothing more can be synced for this vehicle.');
+  phone.clock.time += 2 * DAY;
+  await syncNow();
+  await tab('Charges');
+  await see(/^Read only through Jun 30, 2026\. Nothing more can be synced/);
+  expect(screen.queryByText(/pull down/i)).toBeNull();
 });
 
 test("the EIA's 429 says that it is being waited out", async () => {
@@ -190,7 +244,8 @@ test('only the most pressing notice shows', async () => {
   Object.assign(phone.providers, { fuelKey: 'revoked', vehicles: [] });
   phone.clock.time += 7 * DAY;
   await syncNow();
-  await screen.findAllByLabelText('Check key');
+  await see('Savings need a working EIA key.');
+  expect(screen.getAllByLabelText('Check key')).toHaveLength(1);
   expect(screen.queryByText(/no longer lists/)).toBeNull();
   phone.setConnected(false);
   await see(/^Offline/);
@@ -245,3 +300,21 @@ test('when Verify reaches Tessie but not the EIA, it says so, and that the key c
   );
   expect(screen.queryByText(/network|connection/)).toBeNull();
 });
+
+test.each([
+  ['with no fuel key', '', ['tessie']],
+  ['while the EIA answers', FUEL_KEY, ['tessie']],
+  ['and the EIA too', FUEL_KEY, ['tessie', 'eia']],
+])(
+  'when Verify finds Tessie down %s, it does not blame the network',
+  async (_name, fuelKey, down) => {
+    phone.providers.intercept = ({ provider }) =>
+      down.includes(provider) && 'reset';
+    await phone.launch();
+    await verify(TOKEN, fuelKey);
+    await see(
+      'The Tessie token could not be checked. Tessie could not be reached.',
+    );
+    expect(screen.queryByText(/No network|Tessie answered/)).toBeNull();
+  },
+);

@@ -7,22 +7,21 @@ import { useRetryActions, useSyncStatus } from '@/hooks/sync/useSync';
 
 const ICON = 'gas-station-outline';
 
-// The notice above every tab gives the cause and the next step of these.
-const IN_BRIEF = {
-  'key-refused': 'Savings need a working EIA key.',
-  'history-loading': BLOCKER_REASONS['history-loading'],
-};
-
 /** Why a report has dashes, and what to do, unless the notice above says that. */
 export default function BlockerNotice({ blocker }) {
   const navigation = useNavigation();
   const { fuelProblem, problem, running, isConnected } = useSyncStatus();
   const retry = useRetryActions();
-  const quiet = Boolean(useStatusNotice());
-  const syncIsExplained = running || !isConnected || Boolean(problem);
+  const above = useStatusNotice();
+  const quiet = Boolean(above);
+  // One car's failure says nothing about pump prices.
+  const syncIsExplained = running || !isConnected || problem?.vin === null;
 
-  if (blocker in IN_BRIEF) {
-    return <Caption>{IN_BRIEF[blocker]}</Caption>;
+  if (blocker === 'history-loading') {
+    return <Caption>{BLOCKER_REASONS[blocker]}</Caption>;
+  }
+  if (blocker === 'key-refused' && above?.actions?.['Check key']) {
+    return <Caption>Savings need a working EIA key.</Caption>;
   }
   if (blocker === 'no-prices' && syncIsExplained) {
     return (
@@ -34,8 +33,10 @@ export default function BlockerNotice({ blocker }) {
     );
   }
   if (blocker !== null) {
+    const openKeys = () => navigation.navigate('Keys');
     const actions = {
-      'no-key': { 'Add key': () => navigation.navigate('Keys') },
+      'no-key': { 'Add key': openKeys },
+      'key-refused': { 'Check key': openKeys },
       'no-prices': retry,
       'outside-us': { 'Pick region': () => navigation.navigate('FuelRegion') },
     };

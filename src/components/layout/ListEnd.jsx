@@ -4,16 +4,21 @@ import EmptyState from '@/components/common/EmptyState';
 import Spinner from '@/components/common/Spinner';
 import { GUTTER } from '@/config/theme';
 import { useSyncStatus } from '@/hooks/sync/useSync';
+import { useVehicleChoice } from '@/hooks/view/useView';
 import { shortfallSentence } from '@/utils/wording/shortfalls';
 
 const PULL = 'Pull down to sync.';
 
+/** `advice` about syncing, unless no sync will read the vehicle. */
+const useSyncAdvice = advice =>
+  useVehicleChoice().vehicle.inAccount
+    ? advice
+    : 'Nothing more can be synced for this vehicle.';
+
 function useLack({ shortfalls: [shortfall] }) {
   const { running } = useSyncStatus();
-  return (
-    shortfall &&
-    `${shortfallSentence(shortfall)} ${running ? 'More is loading.' : PULL}`
-  );
+  const nextStep = useSyncAdvice(running ? 'More is loading.' : PULL);
+  return shortfall && `${shortfallSentence(shortfall)} ${nextStep}`;
 }
 
 /** Under a list's rows: more are coming, that is all, or what the period lacks. */
@@ -32,9 +37,9 @@ export function ListEnd({ list }) {
 /** In place of rows. `title` says that there are none, which only a complete period can. */
 export function EmptyList({ list, icon, title, advice }) {
   const lack = useLack(list);
-  const nextStep = list.period.openEnded
-    ? PULL
-    : 'Try another period, or pull down to sync.';
+  const nextStep = useSyncAdvice(
+    list.period.openEnded ? PULL : 'Try another period, or pull down to sync.',
+  );
   return (
     <EmptyState
       icon={icon}

@@ -1,19 +1,31 @@
 import { useNavigation } from '@react-navigation/native';
 import { BLOCKER_REASONS, TOKEN_REFUSED } from '@/config/wording';
+import { dayOf } from '@/engine/calendar';
 import {
   useSessionsToReview,
   useHasKey,
   useOverviewFailure,
   useSettings,
 } from '@/hooks/storage/useOverview';
+import useToday from '@/hooks/view/useToday';
 import { useVehicleChoice } from '@/hooks/view/useView';
-import { counted, dateTime, monthName, time } from '@/utils/wording/format';
+import {
+  counted,
+  dateTime,
+  monthName,
+  shortDateTime,
+  time,
+} from '@/utils/wording/format';
 import { useRetryActions, useSyncStatus } from './useSync';
 
-const limiting = (provider, until) => ({
-  icon: 'timer-sand',
-  children: `${provider} is limiting requests. Trying again at ${time(until)}.`,
-});
+function limiting(provider, until, today) {
+  const when =
+    dayOf(until) === today ? `at ${time(until)}` : `on ${shortDateTime(until)}`;
+  return {
+    icon: 'timer-sand',
+    children: `${provider} is limiting requests. Trying again ${when}.`,
+  };
+}
 
 function offline({ syncedThrough, displayName }, isOneOfSeveral) {
   const when = syncedThrough
@@ -26,7 +38,7 @@ function offline({ syncedThrough, displayName }, isOneOfSeveral) {
 }
 
 /** A Notice's props for whatever keeps Tessie from being read, if anything does. */
-function useTessieNotice(openKeys) {
+function useTessieNotice(openKeys, today) {
   const hasKey = useHasKey();
   const { vehicle, vehicles } = useVehicleChoice();
   const status = useSyncStatus();
@@ -50,10 +62,10 @@ function useTessieNotice(openKeys) {
     return { ...offline(vehicle, vehicles.length > 1), actions };
   }
   if (running || !problem) {
-    return waitingUntil && limiting('Tessie', waitingUntil);
+    return waitingUntil && limiting('Tessie', waitingUntil, today);
   }
   if (problem.kind === 'rate-limited') {
-    return limiting('Tessie', retryAt);
+    return limiting('Tessie', retryAt, today);
   }
   if (problem.kind === 'unauthorized' || problem.cause === 'keychain') {
     return {
@@ -75,6 +87,7 @@ function useTessieNotice(openKeys) {
 export default function useStatusNotice() {
   const { failure, retry } = useOverviewFailure();
   const navigation = useNavigation();
+  const today = useToday();
   const { fuelKeyRefused } = useSettings();
   const hasKey = useHasKey();
   const { vehicle } = useVehicleChoice();
@@ -93,8 +106,8 @@ export default function useStatusNotice() {
       detail: failure,
       children: 'What is shown may be out of date.',
     },
-    useTessieNotice(openKeys),
-    fuelWaitingUntil && limiting('The EIA', fuelWaitingUntil),
+    useTessieNotice(openKeys, today),
+    fuelWaitingUntil && limiting('The EIA', fuelWaitingUntil, today),
     loadingBackTo && {
       icon: 'history',
       children: `Loading history, back to ${monthName(loadingBackTo)}`,

@@ -11,6 +11,11 @@ import { syncStatusChanged } from '@/store/slices/syncSlice';
 // Left alone, NetInfo polls an outside address to test the connection.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
+/** Tells `listener` whether the phone has a network, until the returned function is called. */
+export const watchConnection = listener =>
+  // It is null until the phone knows.
+  NetInfo.addEventListener(network => listener(network.isConnected !== false));
+
 /** Syncs on a return to the app, if a sync failed or was cut off, or after a while away. */
 function useSyncOnReturn({ sync, clock }) {
   const store = useStore();
@@ -74,9 +79,7 @@ export default function useSyncTriggers() {
       return undefined;
     }
     let wasConnected = true;
-    return NetInfo.addEventListener(network => {
-      // It is null until the phone knows.
-      const isConnected = network.isConnected !== false;
+    return watchConnection(isConnected => {
       dispatch(syncStatusChanged({ isConnected }));
       if (isConnected && !wasConnected) {
         sync.restart();

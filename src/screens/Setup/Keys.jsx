@@ -20,20 +20,22 @@ const REFUSALS = {
     'The EIA key was refused. Check it against the email from the EIA, or leave it empty for now.',
 };
 
-function explain(name, failures, keys) {
+function explain(name, failures, keys, hasNetwork) {
   const { kind, message } = failures[name];
   if (kind === 'unauthorized') {
     return REFUSALS[name];
   }
   const unchecked = `The ${KEY_NAMES[name]} could not be checked.`;
-  if (kind === 'offline' && failures.vehicleToken?.kind === 'offline') {
+  if (kind === 'offline' && !hasNetwork) {
     return `${unchecked} No network. Check your connection and try again.`;
   }
   if (name === 'vehicleToken') {
     return `${unchecked} ${message}`;
   }
+  const tessieAnswered =
+    keys.vehicleToken && failures.vehicleToken?.kind !== 'offline';
   const cause =
-    kind === 'offline' && keys.vehicleToken
+    kind === 'offline' && tessieAnswered
       ? 'Tessie answered, but the EIA could not be reached.'
       : message;
   return `${unchecked} ${cause} You can leave it empty for now, and add it later.`;
@@ -43,7 +45,7 @@ export default function Keys({ navigation, route }) {
   const isOnboarding = route.name === 'Onboarding';
   const hasKey = useHasKey();
   const isSetUp = useIsSetUp();
-  const { verifyAndSave, removeKey } = useKeyEdits();
+  const { verifyAndSave, removeKey, hasNetwork } = useKeyEdits();
   const { enterSample } = useWorkspaceActions();
   const form = useSchemaForm({
     schema: keysSchema,
@@ -56,7 +58,9 @@ export default function Keys({ navigation, route }) {
       const failures = await verifyAndSave(keys);
       const names = Object.keys(failures);
       names.forEach(name =>
-        setError(name, { message: explain(name, failures, keys) }),
+        setError(name, {
+          message: explain(name, failures, keys, hasNetwork()),
+        }),
       );
       if (names.length === 0 && !isOnboarding && navigation.isFocused()) {
         navigation.goBack();

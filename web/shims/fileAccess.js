@@ -4,10 +4,26 @@ import { openAsync } from '@op-engineering/op-sqlite';
 const blobs = new Map();
 let connection;
 
-async function inPool(name, ...values) {
+// A whole large file at once would hold the page's thread.
+const SLICE_BYTES = 4 * 1024 * 1024;
+
+async function select(expression, values) {
   const db = await (connection ??= openAsync({ name: ':memory:' }));
-  const sql = `SELECT ${name}(${values.map(() => '?')}) AS result`;
+  const sql = `SELECT ${expression} AS result`;
   return (await db.execute(sql, values)).rows[0].result;
+}
+
+const inPool = (name, ...values) =>
+  select(`${name}(${values.map(() => '?')})`, values);
+
+async function readDatabase(path, soFar = new Blob()) {
+  const slice = await select('substr(read_file(?), ?, ?)', [
+    path,
+    soFar.size + 1,
+    SLICE_BYTES,
+  ]);
+  const blob = new Blob([soFar, slice ?? '']);
+  return slice?.length === SLICE_BYTES ? readDatabase(path, blob) : blob;
 }
 
 const plain = path => new URL(path, 'file:///').pathname;
@@ -18,8 +34,7 @@ async function filesAt(path) {
 }
 
 export const readBlob = async path =>
-  blobs.get(plain(path)) ??
-  new Blob([(await inPool('read_file', plain(path))) ?? '']);
+  blobs.get(plain(path)) ?? readDatabase(plain(path));
 
 const writeDatabase = async (path, blob) =>
   inPool('write_file', plain(path), new Uint8Array(await blob.arrayBuffer()));

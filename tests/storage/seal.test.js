@@ -2,7 +2,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { range } from 'd3-array';
 import { randomInt, randomLcg } from 'd3-random';
-import { addSeal } from '@/services/backup/seal';
+import { addSeal, checkSeal } from '@/services/backup/seal';
 import { carToEdit } from '../support/everyEdit';
 import { FileSystem } from '../support/fileAccessMock';
 import { OWN_FILE, setUpApps } from '../support/testApp';
@@ -72,6 +72,13 @@ test('no flip in the header, in the seal or between two pieces gets round the ch
       ...aBitOfEach(backup.length - SEAL_BYTES - 1, backup.length),
     ]),
   ).toEqual([]);
+});
+
+test('one damaged change counter does not pass for a later write', async () => {
+  writeFileSync(path, backup.fill(0xff, 24, 28));
+  await expect(
+    checkSeal(FileSystem, path, backup.length),
+  ).rejects.toMatchObject({ kind: 'damaged' });
 });
 
 test('a backup that is cut within its seal is refused', async () => {

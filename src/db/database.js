@@ -57,6 +57,9 @@ export async function openDatabase({ onWrite, beforeCreate, ...file }) {
           .run(`VACUUM INTO ${asSqlText(path)}`)
           .catch(failingAs('read')),
       ),
+    compact: () =>
+      inTurn(() => connection.run('VACUUM').catch(failingAs('write'))),
+
     close: () => inTurn(connection.close),
   };
 }

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import EmptyState from '@/components/common/EmptyState';
 import FailSafe from '@/components/common/FailSafe';
 import Spinner from '@/components/common/Spinner';
 import { navigationThemeOf } from '@/config/theme';
@@ -50,6 +51,17 @@ export default function Root() {
     >
       <FailSafe what="This screen" waysOut={<WaysOut />} style={styles.root}>
         {phase === 'opening' && <Spinner />}
+        {phase === 'upgrading' && (
+          <View style={styles.middle}>
+            <EmptyState
+              icon="database-sync-outline"
+              title="Updating your data"
+              advice="This happens once, and needs no network."
+            >
+              <Spinner />
+            </EmptyState>
+          </View>
+        )}
         {phase === 'failed' && (
           <StorageFailure failure={failure} onRetry={retry} />
         )}
@@ -61,4 +73,5 @@ export default function Root() {
 
 const styles = StyleSheet.create({
   root: { flex: 1 },
+  middle: { flex: 1, justifyContent: 'center' },
 });

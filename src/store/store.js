@@ -4,6 +4,7 @@ import { createChangePacer } from './changePacer';
 import storage, {
   refreshOverview,
   storedDataChanged,
+  upgradeBegan,
 } from './slices/storageSlice';
 import sync, { syncStatusChanged } from './slices/syncSlice';
 import view from './slices/viewSlice';
@@ -18,6 +19,7 @@ export function createAppStore(parts, build) {
       tables
         ? pacer.written(tables, writer)
         : store.dispatch(refreshOverview()),
+    onUpgrade: () => store.dispatch(upgradeBegan()),
     onSyncStatus(status) {
       store.dispatch(syncStatusChanged(status));
       pacer.setSyncing(store.getState().sync.running);

@@ -2,7 +2,6 @@ import { greatest, rollups, sort, sum } from 'd3-array';
 import fc from 'fast-check';
 import { createLocalSources } from '@/api/local/localSources';
 import { DAY, HOUR, MINUTE } from '@/config/constants';
-import { thatCount } from '../counting/naiveCounting';
 import { AUSTIN, DENVER, LOS_ANGELES, MONTERREY } from '../support/cities';
 import { naiveReport } from '../support/naiveReport';
 import { charge, drive, flatPrices, numberedVehicle } from '../support/records';
@@ -79,7 +78,7 @@ const anyCharge = fc.record({
   }),
 });
 
-/** Every car numbers its records alike. It charges at a stop, or at its home of the time. */
+/** Every car numbers its records alike, and no two share an odometer. It charges at a stop, or at its home of the time. */
 function historyOf({ drives, charges, homes, movesAt }) {
   const placeOf = ({ stop, north, east, ...each }) => {
     const place = stop ?? homes[Number(each.start >= movesAt)];
@@ -91,12 +90,17 @@ function historyOf({ drives, charges, homes, movesAt }) {
   };
   return {
     drives: drives.map((each, index) =>
-      drive(each.start, each.miles, { id: 100 + index, hours: each.hours }),
+      drive(each.start, each.miles, {
+        id: 100 + index,
+        hours: each.hours,
+        starting_odometer: 1000 + index * 400,
+      }),
     ),
     charges: charges.map((each, index) =>
       charge(each.start, each.kwh, {
         id: 100 + index,
         hours: each.hours,
+        odometer: 1000 + index * 400,
         ...each.bill,
         ...placeOf(each),
       }),
@@ -185,8 +189,8 @@ async function syncAndEdit(account, arrange) {
   }
   const cars = histories.map(({ drives, charges }, index) => ({
     vin: vehicles[index].vin,
-    drives: thatCount(drives),
-    charges: thatCount(charges),
+    drives,
+    charges,
     overrides: {},
   }));
   for (const { car, session, usd } of edits) {

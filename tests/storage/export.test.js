@@ -9,6 +9,7 @@ import { FileSystem } from '../support/fileAccessMock';
 import {
   charge,
   dailyHistory,
+  daysAgo,
   drive,
   flatPrices,
   numberedVehicle,
@@ -79,13 +80,24 @@ test('each file has its columns, a byte-order mark, clock times and plain number
     ],
   });
   expect(await readCsv(owner, 'charges', [VIN], 'forever')).toBe(
-    '\uFEFFvehicle,vin,start,end,place,odometer_mi,energy_added_kwh,energy_from_wall_kwh,cost_usd,cost_origin\r\n' +
-      `Blue,${VIN},2026-01-05 22:00:00,2026-01-06 00:00:00,Home,990.5,40,,-1.25,source\r\n`,
+    '\uFEFFvehicle,vin,start,end,place,odometer_mi,energy_added_kwh,energy_from_wall_kwh,cost_usd,cost_origin,energy_kwh\r\n' +
+      `Blue,${VIN},2026-01-05 22:00:00,2026-01-06 00:00:00,Home,990.5,40,,-1.25,source,40\r\n`,
   );
   expect(await readCsv(owner, 'drives', [VIN], 'forever')).toBe(
     '\uFEFFvehicle,vin,start,end,start_odometer_mi,end_odometer_mi,miles,energy_kwh,week,region,pump_price_usd\r\n' +
       `Blue,${VIN},2026-06-21 23:59:00,2026-06-22 00:29:00,1000,1010.25,10.25,-0.5,2026-06-15,SCA,3.5\r\n`,
   );
+});
+
+test('energy_kwh adds up to the app’s kWh, also where Tessie has no wall energy', async () => {
+  const charges = [44, null, 0, 99999].map((energy_used, day) =>
+    charge(daysAgo(day + 1), 40, { energy_used }),
+  );
+  const owner = await world.synced({ charges });
+  expect(sum(await exported(owner, 'charges'), row => row.energy_kwh)).toBe(
+    164,
+  );
+  expect((await owner.places.list(VIN, 'forever')).total.kwh).toBe(164);
 });
 
 test('a place’s name that a spreadsheet would run stays text', async () => {
@@ -141,12 +153,34 @@ describe('on the phone', () => {
 
   test('the file starts with the mark’s bytes, and no copy stays behind', async () => {
     await phone.transfers.saveExport('charges', VIN, '3M');
-    expect(basename(sheets.lastSaved)).toBe('charges-000001-2026-06-30.csv');
+    expect(basename(sheets.lastSaved)).toBe('charges-000001-3M-2026-06-30.csv');
     expect(readFileSync(sheets.lastSaved, 'latin1')).toMatch(
       /^\xEF\xBB\xBFvehicle,/,
     );
     expect(rowsOf(readFileSync(sheets.lastSaved, 'utf8'))).toHaveLength(28);
     expect(phone.files()).toEqual([OWN_FILE]);
+  });
+
+  test('a filtered list is exported as it is shown', async () => {
+    const dates = { firstDay: '2026-06-22', lastDay: '2026-06-23' };
+    const { placeId } = await phone
+      .workspace()
+      .lists.session({ vin: VIN, id: 'refund' });
+    const originsOf = async filter => {
+      await phone.transfers.saveExport('charges', VIN, dates, filter);
+      return rowsOf(readFileSync(sheets.lastSaved, 'utf8')).map(
+        row => row.cost_origin,
+      );
+    };
+    expect(await originsOf({ placeId })).toEqual(['estimated']);
+    dates.lastDay = '2026-06-24';
+    expect(await originsOf({ placeId })).toEqual(['estimated', 'source']);
+    expect(await originsOf({ estimated: true })).toEqual(
+      Array(4).fill('estimated'),
+    );
+    expect(basename(sheets.lastSaved)).toBe(
+      'charges-estimated-000001-2026-06-22-to-2026-06-24.csv',
+    );
   });
 
   test('a file that was cut short is not offered', async () => {

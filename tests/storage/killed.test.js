@@ -3,7 +3,12 @@ import { copyFileSync, cpSync, existsSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { isDeepStrictEqual, promisify } from 'node:util';
 import { carToEdit, makeEveryEdit, readFigures } from '../support/everyEdit';
-import { OWN_FILE, RELEASE_1_0, setUpApps } from '../support/testApp';
+import {
+  OWN_FILE,
+  RELEASE_1_0,
+  RELEASE_1_1,
+  setUpApps,
+} from '../support/testApp';
 
 // A process starts for each step.
 jest.setTimeout(600000);
@@ -31,26 +36,29 @@ async function killAtEachStep(scene) {
     .map(name => join(world.folder, name));
 }
 
-const startFrom1_0 = (name = 'start') => {
-  cpSync(
-    join(RELEASE_1_0, 'edits', OWN_FILE),
-    join(world.folder, name, OWN_FILE),
-  );
+const startFrom = (fixture, name = 'start') => {
+  cpSync(join(fixture, OWN_FILE), join(world.folder, name, OWN_FILE));
   return join(world.folder, name);
 };
 
-test('a migration that is killed at any step is finished by the next launch', async () => {
-  const whole = await figuresAt(startFrom1_0('undisturbed'));
-  startFrom1_0();
-  const folders = await killAtEachStep('launch');
-  const halfWritten = folders.filter(folder =>
-    existsSync(join(folder, `${OWN_FILE}-journal`)),
-  );
-  expect(halfWritten.length).toBeGreaterThan(20);
-  for (const folder of folders) {
-    expect(await figuresAt(folder)).toEqual(whole);
-  }
-});
+test.each([
+  ['1.0', join(RELEASE_1_0, 'edits')],
+  ['1.1', join(RELEASE_1_1, 'misjudged')],
+])(
+  'an upgrade from %s that is killed at any step is finished by the next launch',
+  async (_name, fixture) => {
+    const whole = await figuresAt(startFrom(fixture, 'undisturbed'));
+    startFrom(fixture);
+    const folders = await killAtEachStep('launch');
+    const halfWritten = folders.filter(folder =>
+      existsSync(join(folder, `${OWN_FILE}-journal`)),
+    );
+    expect(halfWritten.length).toBeGreaterThan(20);
+    for (const folder of folders) {
+      expect(await figuresAt(folder)).toEqual(whole);
+    }
+  },
+);
 
 test('a restore that is killed at any step leaves the old data or the new, whole', async () => {
   const car = carToEdit();
@@ -60,7 +68,7 @@ test('a restore that is killed at any step leaves the old data or the new, whole
   await makeEveryEdit(source.workspace(), car);
   copyFileSync(await source.saveBackup(), join(world.folder, 'backup'));
   const restored = await readFigures(source.workspace());
-  const old = await figuresAt(startFrom1_0());
+  const old = await figuresAt(startFrom(join(RELEASE_1_0, 'edits')));
 
   let outcomes = '';
   for (const folder of await killAtEachStep('restore')) {

@@ -3,9 +3,15 @@ import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { AWKWARD_NAME, readFigures } from '../support/everyEdit';
 import { VIN } from '../support/records';
-import { FIXTURES, OWN_FILE, RELEASE_1_0, setUpApps } from '../support/testApp';
+import {
+  FIXTURES,
+  OWN_FILE,
+  RELEASE_1_0,
+  RELEASE_1_1,
+  setUpApps,
+} from '../support/testApp';
 
-// Release 1.0 wrote each of these folders, and the figures.json in it.
+// Each release wrote its own folders, and the figures.json in them.
 
 const world = setUpApps();
 
@@ -17,9 +23,9 @@ const figuresOf1_0 = name =>
     ),
   );
 
-async function upgraded(name) {
+async function upgraded(name, release = RELEASE_1_0) {
   const phone = world.newPhone();
-  cpSync(join(RELEASE_1_0, name), phone.location, { recursive: true });
+  cpSync(join(release, name), phone.location, { recursive: true });
   await phone.launch();
   return phone;
 }
@@ -35,6 +41,7 @@ async function summaryOf(phone) {
       ...vehicle,
       ...report,
       gasCents: report.cars.map(car => car.gasCents),
+      placeNames: [...new Set(sessions.map(each => each.placeName))].sort(),
       sessions: Object.fromEntries(
         sessions.map(({ id, costCents, costOrigin }) => [
           id,
@@ -47,6 +54,10 @@ async function summaryOf(phone) {
 
 async function expectFiguresOf1_0(phone, name) {
   const expected = figuresOf1_0(name);
+  // The starting price was never the owner's, and is now Automatic.
+  if (expected.settings.defaultKwhPrice === 0.15) {
+    expected.settings.defaultKwhPrice = null;
+  }
   for (const vehicle of expected.vehicles) {
     vehicle.miles = expect.closeTo(vehicle.miles, 6);
   }
@@ -111,9 +122,68 @@ test('a merge that 1.0 flagged still shows what was typed', async () => {
   ).toMatchObject([{ overrideCents: 900 }]);
 });
 
-test('a database of the second format opens whole', async () => {
+const figuresOf1_1 = name =>
+  JSON.parse(readFileSync(join(RELEASE_1_1, name, 'figures.json'), 'utf8'));
+
+async function restored(name) {
   const phone = world.newPhone();
-  cpSync(join(FIXTURES, 'format-2.sqlite'), phone.ownPath);
+  await phone.launch();
+  await phone.restore(join(RELEASE_1_1, name, 'backup.sqlite'));
+  return phone;
+}
+
+test('1.1’s half-synced data keeps its progress, and a price of $0.15 that the owner set', async () => {
+  expect(
+    await summaryOf(await upgraded('half-synced', RELEASE_1_1)),
+  ).toMatchObject(figuresOf1_1('half-synced'));
+});
+
+describe.each([
+  ['database', name => upgraded(name, RELEASE_1_1)],
+  ['backup', restored],
+])('a %s of 1.1’s', (_name, open) => {
+  test('opens offline with every edit, and 1.1’s figures', async () => {
+    const phone = await open('edits');
+    expect(await summaryOf(phone)).toMatchObject(figuresOf1_1('edits'));
+    const { places } = phone.workspace();
+    expect((await places.one(await places.homeId())).rates).toMatchObject([
+      { firstDay: null, usdPerKwh: 0.3, windows: [] },
+      {
+        firstDay: '2026-06-20',
+        usdPerKwh: 0.412345,
+        windows: [{ usdPerKwh: 0.1, fromMinute: 1380, toMinute: 420 }],
+      },
+    ]);
+    expect(world.providers.requests).toEqual([]);
+  });
+
+  test('counts what 1.1 misjudged, keeps every name and rate, and holds no address', async () => {
+    expect(figuresOf1_1('misjudged').vehicles).toMatchObject([
+      { miles: 2, evCents: 20960 },
+    ]);
+    const phone = await open('misjudged');
+    const [car] = (await summaryOf(phone)).vehicles;
+    expect(car).toMatchObject({
+      miles: 302,
+      // 23 Supercharges: all but one that was deleted, and a twin.
+      evCents: 23 * 2500 + 300 + 600 + 2800 + 360,
+      leftOut: 2,
+      sessions: {
+        open: '300 rate',
+        garage: '600 rate',
+        work: '0 rate',
+        'next-door': '2800 source',
+        plan: '360 rate',
+      },
+      placeNames: expect.arrayContaining(['House / Garage', 'Depot', 'Work']),
+    });
+    expect(readFileSync(phone.ownPath, 'latin1')).not.toMatch(/Secret|Hidden/);
+  });
+});
+
+test.each([2, 3])('a database of format %d opens whole', async format => {
+  const phone = world.newPhone();
+  cpSync(join(FIXTURES, `format-${format}.sqlite`), phone.ownPath);
   await phone.launch();
   const figures = await summaryOf(phone);
   expect(figures).toMatchObject({

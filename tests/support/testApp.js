@@ -14,6 +14,7 @@ jest.mock('@react-native-documents/picker', () =>
 
 export const FIXTURES = join(__dirname, '../fixtures');
 export const RELEASE_1_0 = join(FIXTURES, 'release-1.0');
+export const RELEASE_1_1 = join(FIXTURES, 'release-1.1');
 export const OWN_FILE = 'ev-cost-tracker.sqlite';
 
 /** Gives a test file phones: the app service on a real folder, with no screens. */

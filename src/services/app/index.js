@@ -21,7 +21,7 @@ export function createAppService({
   documents,
   ...parts
 }) {
-  const { secrets, clock, onChange } = parts;
+  const { secrets, clock, onChange, onUpgrade } = parts;
   const folder = createAppFolder({ location, fileSystem });
   let ownDb = null;
   let shown = null;
@@ -32,6 +32,7 @@ export function createAppService({
     return openStoredData({
       ...folder.file(name),
       beforeCreate,
+      onUpgrade,
       onWrite: onChange,
     });
   }

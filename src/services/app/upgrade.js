@@ -2,6 +2,7 @@ import { maskedIfAddress, unlessStreet } from '@/api/address';
 import { openDatabase } from '@/db/database';
 import { planCleaning, putPin, readPins } from '@/db/places';
 import { putSettings, readSettings } from '@/db/settings';
+import { readVehicles } from '@/db/vehicles';
 import { phoneZone } from '@/engine/calendar';
 import { startingZone } from '@/engine/places/placeZones';
 import { repriceAll } from '../costs/pricing';
@@ -37,11 +38,19 @@ export const planUpgrade = async reader =>
     : [...REBUILDS, putSettings({ rulesVersion: RULES_VERSION })];
 
 /** Opens a database, in today's format and by today's rules. */
-export async function openStoredData(file) {
+export async function openStoredData({ onUpgrade, ...file }) {
   const db = await openDatabase(file);
   try {
     if (!(await db.read(isCurrent))) {
+      const hasData = (await db.read(readVehicles)).length > 0;
+      if (hasData) {
+        onUpgrade?.();
+      }
       await db.write(planUpgrade);
+      if (hasData) {
+        // Pages can keep scraps of an address that was masked.
+        await db.compact();
+      }
     }
     return db;
   } catch (error) {

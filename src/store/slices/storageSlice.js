@@ -42,6 +42,9 @@ const storageSlice = createSlice({
   name: 'storage',
   initialState,
   reducers: {
+    upgradeBegan(state) {
+      state.phase = 'upgrading';
+    },
     readsOutdated(state) {
       state.revision++;
     },
@@ -88,7 +91,7 @@ const storageSlice = createSlice({
       }),
 });
 
-export const { readsOutdated } = storageSlice.actions;
+export const { readsOutdated, upgradeBegan } = storageSlice.actions;
 
 export const storedDataChanged = () => dispatch => {
   dispatch(readsOutdated());

@@ -211,7 +211,10 @@ test('charging outside the US withholds savings until the owner picks a region',
 
 test('pages follow on without a gap, even where drives share a start', async () => {
   const drives = Array.from({ length: 7 }, (_, index) =>
-    drive(daysAgo(1 + (index % 2)), index, { hours: 0 }),
+    drive(daysAgo(1 + (index % 2)), index, {
+      hours: 0,
+      starting_odometer: 10 + 10 * index,
+    }),
   );
   const owner = await world.synced({ drives });
   const seen = [];

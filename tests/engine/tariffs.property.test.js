@@ -73,7 +73,8 @@ function chargesOf(car, town) {
       {
         id: index,
         hours: session.minutes / 60,
-        energy_used: session.used,
+        energy_used:
+          session.used && Math.min(session.used, Math.ceil(session.added) + 40),
         isInside: session.metres < 50,
         ...metresFromHome(
           session.metres * Math.cos(angle),

@@ -94,7 +94,7 @@ test('a rate says what it replaces, a second one starts today, and removing one 
   await openHome();
   await tap('Set a rate');
   await type('Dollars per kWh', '0,10');
-  await see('It replaces $5.00 of Tessie’s own figures, on 1 session.');
+  await see(/It replaces \$5\.00 of Tessie’s own figures, on 1 session/);
   await saveRate('0,10', 'Reprices 2 sessions: $11.00 before, $8.80 after.');
 
   await tap('Add a rate');

@@ -18,9 +18,13 @@ const shared = {
     '\\.ttf$':
       require.resolve('@react-native/jest-preset/jest/assetFileTransformer.js'),
   },
-  transformIgnorePatterns: [`node_modules/(?!(${esModules.join('|')})/)`],
+  transformIgnorePatterns: [
+    `node_modules/(?!(${esModules.join('|')})/)`,
+    '<rootDir>/out/',
+  ],
   setupFilesAfterEnv: ['./tests/support/quietConsole.js'],
   moduleNameMapper: {
+    '^better-sqlite3$': '<rootDir>/out/phone-sqlite/lib/index.js',
     '^@op-engineering/op-sqlite$':
       '<rootDir>/node_modules/@op-engineering/op-sqlite/node/dist/index.js',
   },
@@ -40,6 +44,7 @@ const screensOn = (platform, testMatch) => ({
 });
 
 module.exports = {
+  globalSetup: './tests/support/phoneSqlite.mjs',
   testTimeout: 120000,
   projects: [
     {

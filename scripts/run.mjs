@@ -7,9 +7,11 @@ import { build } from 'rolldown';
 
 const words = process.argv.slice(2);
 const entryIndex = words.findIndex(word => !word.startsWith('--'));
-// Node cannot import the polyline codec's names, so that one is bundled too.
+// Node cannot import the polyline codec's names, and the tests give op-sqlite another driver.
 const isLeftToNode = id =>
-  /^(@[\w-]+\/)?[\w-]+$|^node:/.test(id) && !id.endsWith('polyline-codec');
+  /^(@[\w-]+\/)?[\w-]+$|^node:/.test(id) &&
+  !/(polyline-codec|op-sqlite)$/.test(id);
+const { SQLITE_DRIVER = 'better-sqlite3' } = process.env;
 
 mkdirSync('out', { recursive: true });
 const folder = mkdtempSync(join('out', 'script-'));
@@ -20,7 +22,7 @@ try {
     platform: 'node',
     external: isLeftToNode,
     resolve: { alias: { '@': resolve('src') } },
-    output: { file },
+    output: { file, paths: { 'better-sqlite3': SQLITE_DRIVER } },
   });
   const { status } = spawnSync(process.execPath, words.with(entryIndex, file), {
     stdio: 'inherit',

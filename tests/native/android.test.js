@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { createAppFolder } from '@/services/app/folder';
 import {
   APP,
   exists,
@@ -100,6 +101,27 @@ describe('the Android project', () => {
     );
   });
 
+  test('has no backup rule with a subfolder where the release lint forbids one', () => {
+    const forbidden = Object.values(extractionRules)
+      .flatMap(([{ include = [], exclude = [] }]) => [...include, ...exclude])
+      .filter(({ domain }) => ['database', 'sharedpref'].includes(domain))
+      .filter(rule => rule.path.includes('/'));
+    expect(forbidden).toEqual([]);
+  });
+
+  test("keeps Play's payment sheet open while the owner is in a bank's app", () => {
+    expect(application.activity[0]['android:launchMode']).toBe('singleTop');
+  });
+
+  test('empties a document before saving over it', () => {
+    const picker = readCode(
+      'node_modules/@react-native-documents/picker/android/src/main/java/com/reactnativedocumentpicker/FileOperations.kt',
+    );
+    expect(picker.match(/openOutputStream\(.*\)/g)).toEqual([
+      'openOutputStream(targetUri, "wt")',
+    ]);
+  });
+
   test('sets up screens and the back button for React Navigation', () => {
     expect(mainActivity).toMatch(
       /fragmentFactory = RNScreensFragmentFactory\(\)\s+super\.onCreate/,
@@ -189,10 +211,14 @@ describe('privacy on Android', () => {
         'node_modules/@op-engineering/op-sqlite/android/src/main/java/com/op/sqlite/OPSQLiteBridge.kt',
       ),
     ).toContain('context.getDatabasePath(');
+    const inTransit = createAppFolder({
+      location,
+      fileSystem: { databasesFolder: 'databases' },
+    }).transitFile('export.csv');
     expect(extractionRules['device-transfer']).toEqual([
       {
-        include: [{ domain: 'database', path: location }],
-        exclude: [{ domain: 'database', path: `${location}/transit` }],
+        include: [{ domain: 'root', path: `databases/${location}` }],
+        exclude: [{ domain: 'root', path: path.dirname(inTransit.path) }],
       },
     ]);
   });

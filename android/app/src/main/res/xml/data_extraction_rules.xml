@@ -9,8 +9,9 @@
         <exclude domain="external" path="." />
     </cloud-backup>
     <device-transfer>
-        <!-- With an include, nothing else travels: the keychain's entries are in other domains. -->
-        <include domain="database" path="NoBackup" />
-        <exclude domain="database" path="NoBackup/transit" />
+        <!-- With an include, nothing else travels: the keychain's entries are in other folders. -->
+        <!-- In the database domain, a subfolder is a fatal lint error that stops a release build. -->
+        <include domain="root" path="databases/NoBackup" />
+        <exclude domain="root" path="databases/NoBackup/transit" />
     </device-transfer>
 </data-extraction-rules>

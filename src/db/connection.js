@@ -3,8 +3,9 @@ import StorageError from './StorageError';
 // op-sqlite's phone, Node and web builds differ. What suits all three: async
 // calls, one statement each, plain `?`, no booleans, reads that start with SELECT.
 // All run statements in the order sent, so reads need not wait for each other.
+// Nothing here may wait on a timer: Android stops those in the background. None is
+// needed, since on a phone SQLite has its own thread and each answer is a new turn.
 
-const LONGEST_HOLD_MS = 12;
 const WRITTEN_TABLE = /^\s*(?:INSERT.*?INTO|UPDATE|DELETE FROM)\s+(\w+)/;
 
 export const failingAs = kind => cause => {
@@ -13,21 +14,8 @@ export const failingAs = kind => cause => {
 
 /** Reads and transactions on one of op-sqlite's connections. */
 export function wrapConnection(connection) {
-  let hold = null;
-
-  // Statements that answer at once would chain into one long hold on the thread.
-  async function execute(kind, sql, params = []) {
-    hold ??= {
-      since: Date.now(),
-      ended: new Promise(resolve => setTimeout(resolve, 0)).then(() => {
-        hold = null;
-      }),
-    };
-    if (Math.abs(Date.now() - hold.since) > LONGEST_HOLD_MS) {
-      await hold.ended;
-    }
-    return connection.execute(sql, params).catch(failingAs(kind));
-  }
+  const execute = (kind, sql, params = []) =>
+    connection.execute(sql, params).catch(failingAs(kind));
 
   const all = async (sql, params) => (await execute('read', sql, params)).rows;
   const one = async (sql, params) => (await all(sql, params))[0] ?? null;
@@ -45,7 +33,6 @@ export function wrapConnection(connection) {
       return result;
     } catch (error) {
       // After a full disk SQLite has rolled back by itself, and refuses a second time.
-      // It queues like any statement, or it could overtake a BEGIN that is still waiting.
       await Promise.allSettled([execute(kind, 'ROLLBACK')]);
       throw error;
     }

@@ -1,4 +1,5 @@
 import { DAY, MINUTE } from '@/config/constants';
+import { offsetReader } from './zoneOffsets';
 
 // No zone changes its clocks twice within a block, or other than on a step.
 const BLOCK = 28 * DAY;
@@ -6,26 +7,8 @@ const STEP = 15 * MINUTE;
 
 const zones = new Map();
 
-function createZone(timeZone) {
-  const wallClock = new Intl.DateTimeFormat('en-US', {
-    timeZone,
-    hour12: false,
-    year: 'numeric',
-    month: 'numeric',
-    day: 'numeric',
-    hour: 'numeric',
-    minute: 'numeric',
-  });
+function createZone(askOffset) {
   const blocks = new Map();
-
-  function askOffset(instant) {
-    const [month, day, year, hour, minute] = wallClock
-      .format(instant)
-      .match(/\d+/g)
-      .map(Number);
-    // Some engines write midnight as 24.
-    return Date.UTC(year, month - 1, day, hour % 24, minute) - instant;
-  }
 
   // Intl is slow, so it is asked only for a block's ends and the change between them.
   function readBlock(index) {
@@ -76,10 +59,10 @@ function createZone(timeZone) {
   };
 }
 
-/** The clocks of an IANA time zone, whatever zone the phone is in. */
+/** The clocks of an IANA time zone, whatever zone the phone is in. It takes any name. */
 export function zoneNamed(name) {
   if (!zones.has(name)) {
-    zones.set(name, createZone(name));
+    zones.set(name, createZone(offsetReader(name)));
   }
   return zones.get(name);
 }

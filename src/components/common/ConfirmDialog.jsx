@@ -1,9 +1,13 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Dialog, Portal, Text, useTheme } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import ScrollingColumn from '@/components/layout/ScrollingColumn';
+import { GUTTER } from '@/config/theme';
 import useAction from '@/hooks/common/useAction';
 import singleTap from './singleTap';
 import ActionButton from './ActionButton';
 import FailureText from './FailureText';
+import Heading from './Heading';
 
 /** Inside a Sheet it draws in the sheet's own portal. It waits for what `onConfirm` returns. */
 export default function ConfirmDialog({
@@ -16,14 +20,21 @@ export default function ConfirmDialog({
 }) {
   const { colors } = useTheme();
   const { perform, busy, failure } = useAction();
+  const { top, bottom } = useSafeAreaInsets();
+  // In points: on iOS, Paper puts it on an inner view, where a percentage limits nothing.
+  const maxHeight = useWindowDimensions().height - top - bottom - 2 * GUTTER;
   return (
     <Portal>
-      <Dialog visible onDismiss={singleTap(onCancel)}>
-        <Dialog.Title>{title}</Dialog.Title>
-        <Dialog.Content>
+      <Dialog
+        visible
+        onDismiss={singleTap(onCancel)}
+        style={[styles.dialog, { maxHeight }]}
+      >
+        <ScrollingColumn alwaysBounceVertical={false} style={styles.words}>
+          <Heading variant="headlineSmall">{title}</Heading>
           <Text variant="bodyMedium">{children}</Text>
           <FailureText>{failure}</FailureText>
-        </Dialog.Content>
+        </ScrollingColumn>
         <Dialog.Actions style={styles.actions}>
           <ActionButton mode="text" onPress={onCancel}>
             Cancel
@@ -43,5 +54,7 @@ export default function ConfirmDialog({
 }
 
 const styles = StyleSheet.create({
+  dialog: { marginVertical: 0 },
+  words: { marginTop: 20, marginHorizontal: 8 },
   actions: { flexWrap: 'wrap' },
 });

@@ -24,12 +24,15 @@ export default function Notice({
 }) {
   const { colors } = useTheme();
   const [tint, ink] = tintAndInk(colors, { alert, quiet });
+  const buttons = Object.entries(actions);
   return (
     <View
       accessibilityLiveRegion="polite"
       style={[styles.notice, { backgroundColor: tint }]}
     >
-      <View style={styles.message}>
+      <View
+        style={[styles.message, buttons.length === 1 && styles.besideButton]}
+      >
         <Icon source={icon} size={20} color={ink} />
         <View style={styles.words}>
           <Text
@@ -44,7 +47,7 @@ export default function Notice({
         </View>
       </View>
       <View style={styles.actions}>
-        {Object.entries(actions).map(([label, onPress]) => (
+        {buttons.map(([label, onPress]) => (
           <ActionButton
             key={label}
             mode="text"
@@ -79,6 +82,8 @@ const styles = StyleSheet.create({
     flexBasis: 220,
     paddingVertical: 10,
   },
+  // One button stays beside the words at 320 pt, and takes no row of its own.
+  besideButton: { flexBasis: 200 },
   words: { flex: 1 },
   actions: {
     flexDirection: 'row',

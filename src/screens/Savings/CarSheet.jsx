@@ -31,18 +31,19 @@ export default function CarSheet({ slot, car, onClose }) {
   }).field;
   return (
     <Sheet hasForm title={car ? 'Edit car' : 'New car'} onClose={onClose}>
+      {/* First, since Return in the last field saves. */}
+      <RadioGroup
+        label="Category"
+        choices={CAR_CATEGORIES}
+        value={category.value}
+        onChange={category.onChange}
+      />
       <FormField form={form} name="label" label="Label" />
       <FormField
         form={form}
         name="mpg"
         label="MPG"
         keyboardType="decimal-pad"
-      />
-      <RadioGroup
-        label="Category"
-        choices={CAR_CATEGORIES}
-        value={category.value}
-        onChange={category.onChange}
       />
       <FormButtons form={form} onCancel={onClose} />
       {car && (

@@ -29,6 +29,10 @@ body,
   max-width: 430px;
   margin: 0 auto;
 }
+.marker > div {
+  width: max-content;
+  transform: translate(-50%, -50%);
+}
 * {
   scrollbar-width: none;
 }

@@ -1,4 +1,25 @@
 import assert from 'node:assert/strict';
+import { DAY, HOUR } from '@/config/constants';
+import { FUEL_KEY, TOKEN } from '../support/providerServer';
+import {
+  AWAY,
+  charge,
+  drive,
+  flatPrices,
+  metresFromHome,
+  vehicle,
+} from '../support/records';
+
+const SMALL_PHONE = { viewport: { width: 320, height: 568 } };
+
+async function connect({ phone, providers }, history) {
+  providers.reset({
+    vehicles: [vehicle(history)],
+    prices: flatPrices(3.5, Date.now()),
+  });
+  await phone.verify(TOKEN, FUEL_KEY);
+  await phone.chooseAllVehicles();
+}
 
 const isInView = control =>
   control.evaluate(element => {
@@ -11,7 +32,7 @@ const isInView = control =>
 export default [
   {
     name: 'a drive opens in view, wherever Routes was left',
-    pageOptions: { viewport: { width: 320, height: 568 } },
+    pageOptions: SMALL_PHONE,
     async run({ phone }) {
       const buttons = name =>
         phone.page.getByRole('button', { name }).filter({ visible: true });
@@ -53,6 +74,60 @@ export default [
       await tier.click();
       await phone.see('Thank you for your support!');
       assert.deepEqual(await tier.boundingBox(), before);
+    },
+  },
+  {
+    name: 'a dot beside a busier one opens itself, on a near miss or a double tap too',
+    async run(world) {
+      const { phone } = world;
+      const { page } = phone;
+      const cafe = { ...metresFromHome(0, 4500), saved_location: 'Cafe' };
+      await connect(world, {
+        charges: [{}, {}, AWAY, cafe].map((where, index) =>
+          charge(Date.now() - (index + 1) * DAY, 10 + index, where),
+        ),
+      });
+      await phone.tab('Routes');
+      const { x, y, width, height } = await page
+        .getByLabel('Charging dot, Cafe, 1 session')
+        .boundingBox();
+      for (const [miss, taps] of [
+        [0, 1],
+        [16, 1],
+        [0, 2],
+      ]) {
+        await page.mouse.click(x + width / 2 + miss, y + height / 2, {
+          clickCount: taps,
+          delay: 40,
+        });
+        await phone.see(/13\.0\skWh/);
+        await phone.tap('Close');
+      }
+      assert.deepEqual(phone.errors, []);
+    },
+  },
+  {
+    name: 'on a small phone failed paths offer Retry in view, and offline the map keeps its room',
+    pageOptions: SMALL_PHONE,
+    async run(world) {
+      const { phone, providers } = world;
+      const { page } = phone;
+      const morning = new Date(Date.now() - 2 * DAY).setHours(6);
+      await connect(world, {
+        drives: [0, 1, 2, 3, 4].map(hours => drive(morning + hours * HOUR, 10)),
+      });
+      providers.intercept = ({ path }) => path.endsWith('/path') && 400;
+      await phone.tab('Routes');
+      const retry = page.getByRole('button', { name: 'Retry' });
+      assert.ok(await isInView(retry));
+      providers.intercept = () => null;
+      await phone.press(retry);
+      await retry.waitFor({ state: 'detached' });
+
+      await phone.context.setOffline(true);
+      await phone.see(/^Offline, /);
+      assert.ok((await page.locator('.map').boundingBox()).height >= 180);
+      assert.ok(await isInView(page.getByLabel(/^Pick a day/)));
     },
   },
 ];

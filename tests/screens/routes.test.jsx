@@ -1,9 +1,17 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 import { HOUR } from '@/config/constants';
 import { animateToRegion } from '../support/mapsMock';
 import { TOKEN } from '../support/providerServer';
-import { AWAY, charge, daysAgo, drive, vehicle } from '../support/records';
+import {
+  AWAY,
+  charge,
+  daysAgo,
+  drive,
+  HOME,
+  metresFromHome,
+  vehicle,
+} from '../support/records';
 import {
   gone,
   see,
@@ -30,6 +38,12 @@ const linesAre = (...expected) =>
   );
 
 const twoDrives = () => [drive(daysAgo(1), 10), drive(daysAgo(1) + HOUR, 20)];
+
+async function leaveOut() {
+  await tap('Leave out');
+  await tap('Leave it out');
+  await see(/^You left out/);
+}
 
 describe('paths', () => {
   test('a line is dashed until its path is fetched, and is then stored for offline use', async () => {
@@ -140,6 +154,30 @@ describe('the map', () => {
     );
   });
 
+  test('a tap beside the dots opens the nearest, if it is within a thumb', async () => {
+    await phone.connect({
+      charges: [
+        charge(daysAgo(1), 10),
+        charge(daysAgo(2), 10),
+        charge(daysAgo(3), 33, metresFromHome(2000)),
+      ],
+    });
+    await tab('Routes');
+    const map = await screen.findByTestId('map');
+    const tapNorth = points =>
+      act(() =>
+        map.props.onPress({
+          nativeEvent: {
+            coordinate: { ...HOME, latitude: HOME.latitude + points / 1000 },
+          },
+        }),
+      );
+    await tapNorth(45);
+    expect(screen.queryByTestId('sheet')).toBeNull();
+    await tapNorth(12);
+    await see('33.0 kWh');
+  });
+
   test('a fault in it leaves the lists working', async () => {
     const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
     animateToRegion.mockImplementation(() => {
@@ -178,9 +216,59 @@ test('the chosen drive can be left out', async () => {
   await phone.connect({ drives: twoDrives() });
   await tab('Routes');
   await tap(/20\.0 mi/);
-  await tap('Leave out');
-  await tap('Leave it out');
+  await leaveOut();
   expect(await see('10.0 mi in 1 drive')).toBeOnTheScreen();
+});
+
+test("a day's only drive is left out, and brought back by Undo", async () => {
+  await phone.connect({ drives: [drive(daysAgo(1), 10)] });
+  await tab('Routes');
+  await tap(/10\.0 mi/);
+  await leaveOut();
+  await see('No drives on this day');
+  await tap('Undo');
+  await see('10.0 mi in 1 drive');
+  await gone(/^You left out/);
+});
+
+describe('leaving out a session from its dot', () => {
+  const modals = () => screen.UNSAFE_getAllByType(Modal);
+
+  test('of two, keeps both sheets, and never offers the other in its place', async () => {
+    await phone.connect({
+      charges: [
+        charge(daysAgo(1), 11),
+        charge(daysAgo(2), 22, metresFromHome(20)),
+      ],
+    });
+    await tab('Routes');
+    await tap(/^Charging dot/);
+    const [list] = modals();
+    for (const [row, title] of [
+      [/11\.0 kWh/, '1 session here'],
+      [/22\.0 kWh/, 'No sessions here'],
+    ]) {
+      await tap(row);
+      await leaveOut();
+      expect(screen.queryByLabelText('Leave out')).toBeNull();
+      await tap('Close');
+      await see(title);
+      expect(modals().map(modal => modal === list)).toEqual([true]);
+    }
+  });
+
+  test('of one, keeps its sheet, where Undo counts it again', async () => {
+    await phone.connect({ charges: [charge(daysAgo(1), 11)] });
+    await tab('Routes');
+    await tap(/^Charging dot/);
+    await leaveOut();
+    await see('You left out the session of Jun 29, 8:00 AM.');
+    await tap('Undo');
+    await see('Energy added');
+    await tap('Close');
+    await screen.findByLabelText(/^Charging dot/);
+    expect(screen.queryByText('Charging session')).toBeNull();
+  });
 });
 
 test('with no Maps key there is a message, and the calendar offers only days with drives', async () => {
@@ -218,7 +306,7 @@ test("three wandering positions are one named dot, whose list opens a session; A
   ).toBeNull();
   await tab('Routes');
   await screen.findByLabelText(/^Work, 3 sessions · latest Jun 29/);
-  await tap('Charging dot, 3 sessions');
+  await tap('Charging dot, Work, 3 sessions');
   await see('Total at Work');
   await tap(/Jun 29.*10\.0 kWh/);
   await see('Charging session');

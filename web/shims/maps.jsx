@@ -17,7 +17,6 @@ import atlas from 'us-atlas/states-10m.json';
 export const PROVIDER_GOOGLE = 'google';
 
 const MapContext = createContext(null);
-const MARKER_SIZE = [44, 44];
 
 const pointOf = ({ latitude, longitude }) => [latitude, longitude];
 
@@ -33,6 +32,7 @@ export default function MapView({
   ref,
   initialRegion,
   onMapLoaded,
+  onPress,
   style,
   children,
 }) {
@@ -49,7 +49,19 @@ export default function MapView({
         frame(map, next);
       }
     },
+    pointForCoordinate: async coordinate =>
+      map.latLngToContainerPoint(pointOf(coordinate)),
   }));
+
+  useEffect(() => {
+    const press = ({ latlng: { lat, lng }, originalEvent: { target } }) =>
+      target.closest('.marker') ??
+      onPress?.({
+        nativeEvent: { coordinate: { latitude: lat, longitude: lng } },
+      });
+    map?.on('click', press);
+    return () => map?.off('click', press);
+  }, [map, onPress]);
 
   useEffect(() => {
     const created = L.map(container.current, {
@@ -133,8 +145,8 @@ export function Marker({
   useEffect(() => {
     const icon = L.divIcon({
       html: element,
-      iconSize: MARKER_SIZE,
-      className: '',
+      iconSize: [0, 0],
+      className: 'marker',
     });
     const marker = L.marker([latitude, longitude], {
       icon,

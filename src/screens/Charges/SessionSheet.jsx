@@ -3,6 +3,8 @@ import EmptyState from '@/components/common/EmptyState';
 import WhenRead from '@/components/common/WhenRead';
 import Sheet from '@/components/layout/Sheet';
 import { useSession } from '@/hooks/charges/useCharges';
+import useJustLeftOut from '@/hooks/common/useJustLeftOut';
+import LeftOutNotice from '@/screens/Counting/LeftOutNotice';
 import RateEditor from '@/screens/Places/RateEditor';
 import OverrideForm from './OverrideForm';
 import SessionDetails from './SessionDetails';
@@ -19,8 +21,12 @@ export default function SessionSheet({ sessionKey, onClose }) {
   const [chosenView, setView] = useState('details');
   const view = read.data ? chosenView : 'details';
   const showDetails = () => setView('details');
+  const [leftOut, setLeftOut] = useJustLeftOut(() => Boolean(read.data));
 
   function draw(session) {
+    if (leftOut) {
+      return <LeftOutNotice kind="session" record={leftOut} />;
+    }
     if (!session) {
       return (
         <EmptyState
@@ -32,7 +38,11 @@ export default function SessionSheet({ sessionKey, onClose }) {
     }
     return {
       details: (
-        <SessionDetails session={session} onEdit={setView} onClose={onClose} />
+        <SessionDetails
+          session={session}
+          onEdit={setView}
+          onClose={() => setLeftOut(session)}
+        />
       ),
       override: <OverrideForm session={session} onDone={showDetails} />,
       rate: <RateEditor placeId={session.placeId} onDone={showDetails} />,

@@ -20,15 +20,15 @@ export default function ChargingPlaces({ dots, total, onOpen }) {
           </Caption>
         )}
       </View>
-      {dots.map(({ key, placeNames, sessions, total: { cents } }) => (
+      {dots.map(dot => (
         <ListRow
-          key={key}
+          key={dot.key}
           alert
           icon="map-marker"
-          title={placeNames.join(' and ')}
-          detail={`${counted(sessions.length, 'session')} · latest ${date(sessions[0].startedAt)}`}
-          value={dollars(cents)}
-          onPress={() => onOpen(key)}
+          title={dot.placeNames.join(' and ')}
+          detail={`${counted(dot.sessions.length, 'session')} · latest ${date(dot.sessions[0].startedAt)}`}
+          value={dollars(dot.total.cents)}
+          onPress={() => onOpen(dot)}
         />
       ))}
     </Panel>

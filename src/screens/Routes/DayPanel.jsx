@@ -9,13 +9,17 @@ import FailureText from '@/components/common/FailureText';
 import Notice from '@/components/common/Notice';
 import Stepper from '@/components/common/Stepper';
 import { GUTTER } from '@/config/theme';
+import useJustLeftOut from '@/hooks/common/useJustLeftOut';
 import usePathFetching from '@/hooks/routes/usePathFetching';
 import { useDaysWithDrives } from '@/hooks/routes/useRoutes';
 import { useUnits } from '@/hooks/storage/useOverview';
 import LeaveOutButton from '@/screens/Counting/LeaveOutButton';
+import LeftOutNotice from '@/screens/Counting/LeftOutNotice';
 import DriveRow from '@/screens/Drives/DriveRow';
 import { counted, distance, weekdayDate } from '@/utils/wording/format';
 import { shortfallSentence } from '@/utils/wording/shortfalls';
+
+const DASHED = 'A dashed line joins a drive’s ends instead.';
 
 function DaysWithDrives({ vin, ...sheet }) {
   const { data: days, error } = useDaysWithDrives(vin);
@@ -59,33 +63,43 @@ function DayChooser({ vin, day, earlierDay, laterDay, onChoose }) {
 }
 
 /** A day's drives, or the chosen one alone, so that it is in view however long the day. */
-export default function DayPanel({ vin, drivesOfDay, driveId, onChoose }) {
-  const { day, drives, miles, earlierDay, laterDay } = drivesOfDay;
+function Drives({
+  vin,
+  drivesOfDay: { day, drives, miles },
+  unread,
+  driveId,
+  onChoose,
+}) {
   const units = useUnits();
-  const [shortfall] = drivesOfDay.shortfalls;
-  const unread = shortfall && shortfallSentence(shortfall);
   const chosen = drives.find(drive => drive.id === driveId);
   const shown = chosen ? [chosen] : drives;
   const { problem, retry } = usePathFetching(vin, shown);
-
-  if (day === null) {
-    return (
-      <EmptyState
-        icon="map-marker-path"
-        title={unread ? 'No drives read yet' : 'No drives yet'}
-        advice={unread ?? 'Drives appear here after a sync.'}
-      />
-    );
-  }
-
+  const [leftOut, setLeftOut] = useJustLeftOut(({ id }) =>
+    drives.some(drive => drive.id === id),
+  );
   const showDay = () => onChoose(day);
+  const none = unread ? 'No drives so far' : 'No drives on this day';
+
   return (
-    <Panel flush>
-      <DayChooser {...{ vin, day, earlierDay, laterDay, onChoose }} />
+    <>
       <Caption variant="bodyMedium" style={styles.summary}>
-        {distance(miles, units)} in {counted(drives.length, 'drive')}
+        {drives.length > 0
+          ? `${distance(miles, units)} in ${counted(drives.length, 'drive')}`
+          : none}
       </Caption>
       {unread && <Caption style={styles.summary}>{unread}</Caption>}
+      <View style={styles.notices}>
+        {leftOut && <LeftOutNotice kind="drive" record={leftOut} />}
+        {retry && (
+          <Notice
+            icon="map-marker-path"
+            detail={DASHED}
+            actions={{ Retry: retry }}
+          >
+            {problem}
+          </Notice>
+        )}
+      </View>
       {shown.map(drive => (
         <DriveRow
           key={drive.id}
@@ -102,25 +116,47 @@ export default function DayPanel({ vin, drivesOfDay, driveId, onChoose }) {
           <LeaveOutButton
             kind="drive"
             record={{ vin, id: chosen.id }}
-            onDone={showDay}
+            onDone={() => {
+              setLeftOut({ ...chosen, vin });
+              showDay();
+            }}
           />
         </View>
       )}
-      {problem && (
-        <Notice
-          quiet
-          icon="map-marker-path"
-          detail="A dashed line joins a drive’s ends instead."
-          actions={retry && { Retry: retry }}
-        >
+      {problem && !retry && (
+        <Notice quiet icon="map-marker-path" detail={DASHED}>
           {problem}
         </Notice>
       )}
+    </>
+  );
+}
+
+export default function DayPanel(props) {
+  const { vin, drivesOfDay, onChoose } = props;
+  const { day, earlierDay, laterDay } = drivesOfDay;
+  const [shortfall] = drivesOfDay.shortfalls;
+  const unread = shortfall && shortfallSentence(shortfall);
+
+  if (day === null) {
+    return (
+      <EmptyState
+        icon="map-marker-path"
+        title={unread ? 'No drives read yet' : 'No drives yet'}
+        advice={unread ?? 'Drives appear here after a sync.'}
+      />
+    );
+  }
+  return (
+    <Panel flush>
+      <DayChooser {...{ vin, day, earlierDay, laterDay, onChoose }} />
+      <Drives key={day} unread={unread} {...props} />
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
   summary: { textAlign: 'center', paddingHorizontal: GUTTER, paddingBottom: 4 },
+  notices: { paddingHorizontal: 8, gap: 4 },
   actions: { paddingHorizontal: GUTTER },
 });

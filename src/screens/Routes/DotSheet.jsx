@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Caption from '@/components/common/Caption';
 import Sheet from '@/components/layout/Sheet';
 import TotalLine from '@/components/totals/TotalLine';
 import { GUTTER } from '@/config/theme';
@@ -8,19 +9,9 @@ import ChargeRow from '@/screens/Charges/ChargeRow';
 import SessionSheet from '@/screens/Charges/SessionSheet';
 import { counted, dollars } from '@/utils/wording/format';
 
-export default function DotSheet({
-  dot: { sessions, total, placeNames },
-  onClose,
-}) {
-  const [opened, setOpened] = useState(null);
-  if (sessions.length === 1) {
-    return <SessionSheet sessionKey={sessions[0]} onClose={onClose} />;
-  }
+function Sessions({ dot: { sessions, total, placeNames }, onOpen }) {
   return (
-    <Sheet
-      title={`${counted(sessions.length, 'session')} here`}
-      onClose={onClose}
-    >
+    <>
       <TotalLine title={`Total at ${placeNames.join(' and ')}`} total={total} />
       <View style={styles.rows}>
         {sessions.map(session => (
@@ -29,10 +20,40 @@ export default function DotSheet({
             session={session}
             showsPlace={placeNames.length > 1}
             note={`${COST_ORIGINS[session.costOrigin]}\n${dollars(session.runningCents)} so far`}
-            onPress={() => setOpened(session)}
+            onPress={() => onOpen(session)}
           />
         ))}
       </View>
+    </>
+  );
+}
+
+/**
+ * `tapped` is the dot as it was then. It alone decides which sheet this is, so the
+ * sheet stays whatever becomes of the dot among `dots`.
+ */
+export default function DotSheet({ tapped, dots = [], onClose }) {
+  const [opened, setOpened] = useState(null);
+  if (tapped.sessions.length === 1) {
+    return <SessionSheet sessionKey={tapped.sessions[0]} onClose={onClose} />;
+  }
+  // Not by its key, which moves when a session at its centre is left out.
+  const ids = new Set(tapped.sessions.map(session => session.id));
+  const dot = dots.find(({ sessions }) =>
+    sessions.some(({ id }) => ids.has(id)),
+  );
+  return (
+    <Sheet
+      title={`${dot ? counted(dot.sessions.length, 'session') : 'No sessions'} here`}
+      onClose={onClose}
+    >
+      {dot ? (
+        <Sessions dot={dot} onOpen={setOpened} />
+      ) : (
+        <Caption variant="bodyMedium">
+          “How this was worked out”, on the Savings tab, lists what is left out.
+        </Caption>
+      )}
       {/* iOS shows a second sheet only from inside the first. */}
       {opened && (
         <SessionSheet sessionKey={opened} onClose={() => setOpened(null)} />

@@ -15,8 +15,7 @@ function VehicleRoutes({ vin, choice, onChoose }) {
   const dayRead = useDayOfDrives(vin, choice.day);
   const dotsRead = useDots(vin);
   const dots = dotsRead.data?.dots;
-  const [openKey, setOpenKey] = useState(null);
-  const openDot = dots?.find(dot => dot.key === openKey);
+  const [tapped, setTapped] = useState(null);
   const column = useRef(null);
 
   useEffect(() => {
@@ -30,7 +29,7 @@ function VehicleRoutes({ vin, choice, onChoose }) {
           drives={dayRead.data.drives}
           choice={choice}
           dots={dots}
-          onOpenDot={setOpenKey}
+          onOpenDot={setTapped}
         />
       )}
       <RefreshingColumn ref={column}>
@@ -45,10 +44,12 @@ function VehicleRoutes({ vin, choice, onChoose }) {
           )}
         </WhenRead>
         <WhenRead read={dotsRead}>
-          {charging => <ChargingPlaces {...charging} onOpen={setOpenKey} />}
+          {charging => <ChargingPlaces {...charging} onOpen={setTapped} />}
         </WhenRead>
       </RefreshingColumn>
-      {openDot && <DotSheet dot={openDot} onClose={() => setOpenKey(null)} />}
+      {tapped && (
+        <DotSheet tapped={tapped} dots={dots} onClose={() => setTapped(null)} />
+      )}
     </>
   );
 }

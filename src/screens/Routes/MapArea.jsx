@@ -53,7 +53,7 @@ export default function MapArea(props) {
 }
 
 const styles = StyleSheet.create({
-  map: { height: '48%', marginBottom: 8 },
+  map: { height: '48%', minHeight: 180, marginBottom: 8 },
   overlay: {
     position: 'absolute',
     top: 8,

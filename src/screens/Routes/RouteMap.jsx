@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { extent, sum } from 'd3-array';
+import { extent, least, sum } from 'd3-array';
 import { useEffect, useRef, useState } from 'react';
 import { PixelRatio, Platform, StyleSheet, View } from 'react-native';
 import MapView, { Marker, Polyline, PROVIDER_GOOGLE } from 'react-native-maps';
@@ -22,6 +22,12 @@ const MARKERS_DRAW_WITHIN = SECOND;
 
 const coordinateOf = ({ lat, lon }) => ({ latitude: lat, longitude: lon });
 
+const degreesBetween = (start, end) =>
+  Math.hypot(
+    end.lat - start.lat,
+    (end.lon - start.lon) * Math.cos((start.lat * Math.PI) / 180),
+  );
+
 function regionAround(points) {
   const [south, north] = extent(points, point => point.lat);
   const [west, east] = extent(points, point => point.lon);
@@ -35,11 +41,7 @@ function regionAround(points) {
 
 /** Android counts a pattern in pixels. iOS counts it in metres, and makes an object of each dash. */
 function dashesBetween([start, end]) {
-  const degrees = Math.hypot(
-    end.lat - start.lat,
-    (end.lon - start.lon) * Math.cos((start.lat * Math.PI) / 180),
-  );
-  const metres = Math.max(degrees * METRES_IN_A_DEGREE, 1);
+  const metres = Math.max(degreesBetween(start, end) * METRES_IN_A_DEGREE, 1);
   const unit = Platform.select({
     ios: metres / DASHES_IN_A_LINE / sum(DASH_AND_GAP),
     android: PixelRatio.get(),
@@ -78,37 +80,37 @@ function useJustChanged(looks) {
 function ChargeDot({ dot, isTracked, onPress }) {
   const { colors } = useTheme();
   const count = dot.sessions.length;
+  const name = `${dot.placeNames.join(' and ')}, ${counted(count, 'session')}`;
   return (
     <Marker
       coordinate={coordinateOf(dot)}
       anchor={{ x: 0.5, y: 0.5 }}
       zIndex={count}
       tracksViewChanges={isTracked}
-      accessibilityLabel={`Charging dot, ${counted(count, 'session')}`}
+      // Google's map gives a screen reader the title, and not the label.
+      title={name}
+      accessibilityLabel={`Charging dot, ${name}`}
       onPress={onPress}
     >
-      {/* Flattened, this would leave only the dot itself to tap. */}
-      <View collapsable={false} style={styles.target}>
-        <View
-          style={[
-            styles.dot,
-            count > 1 && styles.badged,
-            {
-              backgroundColor: colors.chargeDot,
-              borderColor: colors.onChargeDot,
-            },
-          ]}
-        >
-          {count > 1 && (
-            <Text
-              variant="labelMedium"
-              allowFontScaling={false}
-              style={{ color: colors.onChargeDot }}
-            >
-              {count}
-            </Text>
-          )}
-        </View>
+      <View
+        style={[
+          styles.dot,
+          count > 1 && styles.badged,
+          {
+            backgroundColor: colors.chargeDot,
+            borderColor: colors.onChargeDot,
+          },
+        ]}
+      >
+        {count > 1 && (
+          <Text
+            variant="labelMedium"
+            allowFontScaling={false}
+            style={{ color: colors.onChargeDot }}
+          >
+            {count}
+          </Text>
+        )}
       </View>
     </Marker>
   );
@@ -144,6 +146,20 @@ export default function RouteMap({
     });
   }, [choice, latitude, longitude, latitudeDelta, longitudeDelta]);
 
+  // A margin around a marker would cover its neighbours, so the map takes a near miss.
+  async function openDotInReach({ nativeEvent: { coordinate } }) {
+    const tap = { lat: coordinate.latitude, lon: coordinate.longitude };
+    const nearest = least(dots, dot => degreesBetween(tap, dot));
+    const [from, to] = await Promise.all(
+      [tap, nearest].map(point =>
+        map.current.pointForCoordinate(coordinateOf(point)),
+      ),
+    );
+    if (Math.hypot(to.x - from.x, to.y - from.y) <= TOUCH_TARGET / 2) {
+      onOpenDot(nearest);
+    }
+  }
+
   return (
     <>
       <MapView
@@ -155,6 +171,7 @@ export default function RouteMap({
         userInterfaceStyle={dark ? 'dark' : 'light'}
         toolbarEnabled={false}
         moveOnMarkerPress={false}
+        onPress={dots.length > 0 ? openDotInReach : undefined}
         onMapLoaded={onLoaded}
         style={StyleSheet.absoluteFill}
       >
@@ -172,7 +189,7 @@ export default function RouteMap({
             key={dot.key}
             dot={dot}
             isTracked={isTracked}
-            onPress={() => onOpenDot(dot.key)}
+            onPress={() => onOpenDot(dot)}
           />
         ))}
       </MapView>
@@ -189,12 +206,6 @@ export default function RouteMap({
 }
 
 const styles = StyleSheet.create({
-  target: {
-    width: TOUCH_TARGET,
-    height: TOUCH_TARGET,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
   dot: {
     minWidth: 18,
     height: 18,

@@ -8,3 +8,5 @@ export const TIP_IDS = ['tip.small', 'tip.medium', 'tip.large', 'tip.generous'];
  * nothing while a parent or a bank decides, and says nothing if they refuse.
  */
 export const TIP_WATCH = 3 * DAY;
+
+export const TIP_THANKS = 'Thank you for your support!';

@@ -1,9 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 import { createBillingTipStore } from '@/api/billingTipStore';
 import { createPhoneTipStore } from '@/services/phone/tipStore';
+import { announceAppState } from '../support/appState';
 import { createBillingStandIn } from '../support/billingStandIn';
-import { see, setUpPhone, syncEnds, tap } from '../support/testPhone';
+import { gone, see, setUpPhone, syncEnds, tap } from '../support/testPhone';
 
 const phone = setUpPhone();
 const THANKS = 'Thank you for your support!';
@@ -85,23 +85,49 @@ test('opening the sheet settles a tip that was paid earlier', async () => {
   expect(store.held).toEqual([]);
 });
 
-test('a pending tip is asked after at launch, and settled on coming back to the app', async () => {
+test('a pending tip is asked after at launch, and thanked for on coming back to the app', async () => {
   store.answer = productId => store.hold(productId, 'pending');
   await openSheet();
   await tap('Tip 2,99 €');
   await see(WAITING);
 
   store.calls = [];
-  AppState.addEventListener.mockClear();
   await phone.launch(withStore());
   await syncEnds();
   await waitFor(() => expect(store.calls).toEqual(['getUnfinished']));
 
   store.held[0].state = 'purchased';
-  AppState.addEventListener.mock.calls.forEach(([, listener]) =>
-    listener('active'),
-  );
-  await waitFor(() => expect(store.finished).toHaveLength(1));
+  announceAppState('active');
+  await see(THANKS);
+  expect(store.finished).toHaveLength(1);
+  await tap('Close');
+  expect(said()).toEqual([]);
+});
+
+test('a tip that settles while its sheet is open is thanked for there, once', async () => {
+  store.answer = productId => store.hold(productId, 'pending');
+  await openSheet();
+  await tap('Tip 2,99 €');
+  await see(WAITING);
+  store.held[0].state = 'purchased';
+  announceAppState('active');
+  await see(THANKS);
+  expect(said()).toEqual([THANKS]);
+  await tap('Close');
+  expect(said()).toEqual([]);
+});
+
+test('the sheet says so for as long as the store is being asked', async () => {
+  let cancel;
+  const answer = new Promise(resolve => {
+    cancel = () => resolve({ state: 'cancelled' });
+  });
+  store.answer = () => answer;
+  await openSheet();
+  await tap('Tip 2,99 €');
+  await see('Asking the store…');
+  cancel();
+  await gone('Asking the store…');
 });
 
 test('a store that cannot be reached offers Retry', async () => {

@@ -117,12 +117,6 @@ describe('a tip that is settled at once', () => {
     expect(await receipts()).toEqual([TIP]);
   });
 
-  test('already owned: finishes the earlier purchase, and takes no more', async () => {
-    const earlier = store.hold(TIP, 'purchased');
-    expect(await give()).toBe('success');
-    expect([store.finished, await receipts()]).toEqual([[earlier], [TIP]]);
-  });
-
   test('still listed after it was finished: leaves no second receipt', async () => {
     const { tips } = await launch();
     await tips.give(TIP);
@@ -151,6 +145,8 @@ describe('a tip that is settled later', () => {
     expect(await receipts()).toEqual([]);
     expect(await callsAtLaunch()).toEqual(['getUnfinished', 'finish']);
     expect([store.held, await receipts()]).toEqual([[], [TIP]]);
+    clock.time += TIP_WATCH + 1;
+    expect(await callsAtLaunch()).toEqual(['getUnfinished']);
     expect(await callsAtLaunch()).toEqual([]);
   }
 
@@ -205,6 +201,38 @@ describe('a tip that is settled later', () => {
     await expectSettledAtLaunch();
   });
 
+  test('is not forgotten when another that Apple did not list is paid first', async () => {
+    store.answer = productId => ({ state: 'pending', productId });
+    await give('tip.small');
+    await give();
+    for (const id of ['tip.small', TIP]) {
+      store.hold(id, 'purchased');
+      await callsAtLaunch();
+    }
+    expect(await receipts()).toEqual(['tip.small', TIP]);
+  });
+
+  test('is not forgotten when, after a long wait, Play once fails to list it', async () => {
+    store.answer = productId => store.hold(productId, 'pending');
+    await give();
+    clock.time += 2 * TIP_WATCH;
+    await callsAtLaunch();
+    store.held = [];
+    await callsAtLaunch();
+    store.hold(TIP, 'purchased');
+    await expectSettledAtLaunch();
+  });
+
+  test('is thanked for when the failure of another turns it up', async () => {
+    const { tips } = await launch();
+    const thank = jest.fn();
+    tips.onLateTip(thank);
+    store.hold('tip.small', 'purchased');
+    store.failing.purchase = 'failed';
+    expect((await tips.give(TIP)).outcome).toBe('failed');
+    expect(thank).toHaveBeenCalledTimes(1);
+  });
+
   test('is not forgotten when another tip is cancelled', async () => {
     store.answer = productId => store.hold(productId, 'pending');
     await give();
@@ -222,6 +250,12 @@ describe('a tip that is settled later', () => {
     store.held[0].state = 'purchased';
     await expectSettledAtLaunch();
   });
+});
+
+test('already owned: finishes the earlier purchase, and takes no more', async () => {
+  const earlier = store.hold(TIP, 'purchased');
+  expect(await give()).toBe('success');
+  expect([store.finished, await receipts()]).toEqual([[earlier], [TIP]]);
 });
 
 test('an unverified purchase is never finished, and the store is left alone after three days', async () => {

@@ -20,3 +20,9 @@ export function useTipOffer() {
 }
 
 export const useGiveTip = () => useServices().tips.give;
+
+/** `thank` gets the result of a tip that settles later. It must keep its identity. */
+export function useLateTip(thank) {
+  const { tips } = useServices();
+  useEffect(() => tips.onLateTip(thank), [tips, thank]);
+}

@@ -6,8 +6,11 @@ import FailureText from '@/components/common/FailureText';
 import Notice from '@/components/common/Notice';
 import WhenRead from '@/components/common/WhenRead';
 import Sheet from '@/components/layout/Sheet';
+import { TIP_THANKS } from '@/config/tips';
 import useAction from '@/hooks/common/useAction';
-import { useGiveTip, useTipOffer } from '@/hooks/tips/useTips';
+import { useGiveTip, useLateTip, useTipOffer } from '@/hooks/tips/useTips';
+
+const Asking = () => <Notice icon="store-outline">Asking the store…</Notice>;
 
 function Outcome({ outcome, isSaved }) {
   switch (outcome) {
@@ -19,7 +22,7 @@ function Outcome({ outcome, isSaved }) {
             isSaved ? null : 'The receipt could not be saved on this phone.'
           }
         >
-          Thank you for your support!
+          {TIP_THANKS}
         </Notice>
       );
     case 'pending':
@@ -42,6 +45,7 @@ function Tiers({ tiers, earlier, takesNoMoney }) {
   const giveTip = useGiveTip();
   const { perform, busy, failure } = useAction();
   const [result, setResult] = useState(null);
+  useLateTip(setResult);
   // A second finger can land on another tier before `busy` is drawn.
   const isBuying = useRef(false);
   const isGiven = ['success', 'pending'].includes(result?.outcome);
@@ -49,7 +53,7 @@ function Tiers({ tiers, earlier, takesNoMoney }) {
   async function give(id) {
     if (!isBuying.current) {
       isBuying.current = true;
-      setResult({});
+      setResult({ askedFor: id });
       await perform(async () => setResult(await giveTip(id)));
       isBuying.current = false;
     }
@@ -58,6 +62,7 @@ function Tiers({ tiers, earlier, takesNoMoney }) {
   // A sheet grows upwards, so words above the buttons do not move them under a finger.
   return (
     <>
+      {busy && <Asking />}
       <Outcome {...(result ?? earlier)} />
       <FailureText>{failure}</FailureText>
       {tiers.length === 0 && (
@@ -69,6 +74,7 @@ function Tiers({ tiers, earlier, takesNoMoney }) {
         <ActionButton
           key={id}
           mode="contained-tonal"
+          busy={busy && result?.askedFor === id}
           disabled={busy || isGiven}
           onPress={() => give(id)}
         >
@@ -89,6 +95,7 @@ export default function TipSheet({ onClose }) {
       <Text variant="bodyMedium">
         The app is free. A tip is a one-time gift, and unlocks nothing.
       </Text>
+      {!read.data && !read.error && <Asking />}
       <WhenRead read={read}>{offer => <Tiers {...offer} />}</WhenRead>
     </Sheet>
   );

@@ -15,6 +15,7 @@ function unreachable(cause) {
 export function createTipService({ db, ownDb = db, clock, tipStore }) {
   // Android comes back to the front while a purchase ends. Only one may finish it.
   const inTurn = pLimit(1);
+  let listeners = [];
 
   const readMark = async () =>
     (await ownDb.read(readSettings)).tipUnsettledSince;
@@ -38,19 +39,17 @@ export function createTipService({ db, ownDb = db, clock, tipStore }) {
       return {};
     }
     const { finished, waiting } = settled;
-    if (waiting.length > 0) {
-      return {
-        outcome: 'pending',
-        isSaved: await record(finished, mark ?? clock.now()),
-      };
-    }
+    // One tip's end does not end the watch: Apple may be holding another, unlisted.
+    const isRecent = mark !== null && clock.now() - mark <= TIP_WATCH;
+    const keptMark = isRecent ? mark : null;
+    const isSaved = await record(
+      finished,
+      waiting.length > 0 ? clock.now() : keptMark,
+    );
     if (finished.length > 0) {
-      return { outcome: 'success', isSaved: await record(finished, null) };
+      return { outcome: 'success', isSaved };
     }
-    if (mark !== null && clock.now() - mark > TIP_WATCH) {
-      await record([], null);
-    }
-    return {};
+    return waiting.length > 0 ? { outcome: 'pending', isSaved } : {};
   }
 
   async function give(productId) {
@@ -70,15 +69,17 @@ export function createTipService({ db, ownDb = db, clock, tipStore }) {
       return { outcome };
     }
     const { finished, waiting } = settled;
-    const isPaid = finished.includes(productId);
-    const isOpen =
-      !isPaid && (outcome === 'pending' || waiting.includes(productId));
+    const isOpen = outcome === 'pending' || waiting.includes(productId);
     const isSaved = await record(
       finished,
       isOpen || waiting.length > 0 ? clock.now() : earlierMark,
     );
-    if (isPaid) {
+    if (finished.includes(productId)) {
       return { outcome: 'success', isSaved };
+    }
+    if (finished.length > 0) {
+      // The sheet is about to speak of the new tip, so the app's own thanks take this one.
+      listeners[0]?.({ outcome: 'success', isSaved });
     }
     return { outcome: isOpen ? 'pending' : 'failed', isSaved };
   }
@@ -99,8 +100,19 @@ export function createTipService({ db, ownDb = db, clock, tipStore }) {
     settleKnown: () =>
       inTurn(async () => {
         if (tipStore && (await readMark()) !== null) {
-          await settle();
+          const result = await settle();
+          if (result.outcome === 'success') {
+            listeners.at(-1)?.(result);
+          }
         }
       }),
+
+    /** The newest listener alone hears of a tip that settles later, so it is thanked once. */
+    onLateTip(listener) {
+      listeners.push(listener);
+      return () => {
+        listeners = listeners.filter(other => other !== listener);
+      };
+    },
   };
 }

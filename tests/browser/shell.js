@@ -156,4 +156,74 @@ export default [
       await assertInView(page.getByRole('button', { name: 'Forever' }), phone);
     },
   },
+  {
+    name: 'each refused submit brings the first refusal into view, and Return moves on',
+    pageOptions: SMALL_PHONE,
+    async run({ phone }) {
+      const { page } = phone;
+      async function refused(button) {
+        await phone.tap(button);
+        const first = page.getByRole('alert').first();
+        await page.waitForFunction(
+          element => {
+            const { left, top, bottom } = element.getBoundingClientRect();
+            return [top + 1, bottom - 1].every(y =>
+              element.contains(document.elementFromPoint(left + 1, y)),
+            );
+          },
+          await first.elementHandle(),
+        );
+      }
+      await refused('Verify');
+      await phone.type('Tessie token', 'wrong');
+      await refused('Verify');
+
+      await phone.trySample();
+      await phone.tap('Show Sample 3');
+      await phone.tap('Set price');
+      await phone.tap('Add a time window');
+      await phone.tap('Add a time window');
+      await refused('Save rate');
+      await refused('Save rate');
+      await phone.type('Dollars per kWh', '0.3');
+      for (const text of ['0.1', '11pm', '6am', '0.2', '1pm', '2pm']) {
+        await page.keyboard.press('Enter');
+        await page.keyboard.type(text);
+      }
+      await page.getByRole('alert').first().waitFor({ state: 'detached' });
+      await phone.tapFirst('Only in some months');
+      await refused('Save rate');
+    },
+  },
+  {
+    name: 'a dialog that is taller than the screen keeps its buttons in view',
+    pageOptions: { viewport: { width: 320, height: 240 } },
+    async run(world) {
+      const { phone } = world;
+      await connect(world, [numberedVehicle(1)]);
+      await phone.tap('Settings');
+      await phone.tap('Delete all data');
+      for (const name of ['Cancel', 'Delete everything']) {
+        await assertInView(phone.page.getByRole('button', { name }), phone);
+      }
+    },
+  },
+  {
+    name: 'an arrow leads to the years that do not fit',
+    pageOptions: SMALL_PHONE,
+    async run(world) {
+      const { phone } = world;
+      const start = Date.now() - 1500 * DAY;
+      await connect(world, [
+        numberedVehicle(1, { drives: [drive(start, 10)] }),
+      ]);
+      await phone.tap('Choose dates');
+      const arrow = phone.page.getByLabel('More dates to the right');
+      do {
+        await phone.press(arrow);
+      } while (await arrow.isVisible());
+      const name = String(new Date(start).getFullYear());
+      await assertInView(phone.page.getByRole('button', { name }), phone);
+    },
+  },
 ];

@@ -12,6 +12,7 @@ import ConfirmDialog from '@/components/common/ConfirmDialog';
 import Sheet from '@/components/layout/Sheet';
 import { DAY, HOUR } from '@/config/constants';
 import { lightTheme } from '@/config/theme';
+import { version } from '../../package.json';
 import { TOKEN } from '../support/providerServer';
 import {
   charge,
@@ -48,6 +49,13 @@ test("a dialog draws inside its sheet's native modal, and confirms once", async 
   fireEvent.press(confirm);
   fireEvent.press(confirm);
   expect(onConfirm).toHaveBeenCalledTimes(1);
+});
+
+test('About gives the version', async () => {
+  await phone.connect({});
+  await tap('Settings');
+  await tap(/^About/);
+  await see(`EV Cost Tracker, version ${version}`);
 });
 
 describe('small distances', () => {

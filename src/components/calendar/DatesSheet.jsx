@@ -1,8 +1,9 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { useTheme } from 'react-native-paper';
 import ActionButton from '@/components/common/ActionButton';
+import ScrollingRow from '@/components/layout/ScrollingRow';
 import Sheet from '@/components/layout/Sheet';
-import { GUTTER } from '@/config/theme';
 import useFirstDay from '@/hooks/view/useFirstDay';
 import useToday from '@/hooks/view/useToday';
 import { useVehicleChoice } from '@/hooks/view/useView';
@@ -22,6 +23,7 @@ function withDay({ firstDay, lastDay }, day) {
 
 /** Picks a month, a year or any two days as `{ firstDay, lastDay }`, and closes. */
 export default function DatesSheet({ dates = {}, onPick, onClose }) {
+  const { colors } = useTheme();
   const today = useToday();
   const oldest = useFirstDay(useVehicleChoice().vehicle.vin).data ?? today;
   const [marked, setMarked] = useState(dates);
@@ -34,10 +36,9 @@ export default function DatesSheet({ dates = {}, onPick, onClose }) {
 
   return (
     <Sheet title="Choose dates" onClose={onClose}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.names}
+      <ScrollingRow
+        noun="dates"
+        ground={colors.surface}
         contentContainerStyle={styles.row}
       >
         {namedDates(today, oldest).map(([name, named]) => (
@@ -50,7 +51,7 @@ export default function DatesSheet({ dates = {}, onPick, onClose }) {
             {name}
           </ActionButton>
         ))}
-      </ScrollView>
+      </ScrollingRow>
       <MonthGrid
         openAt={dates.firstDay ?? today}
         limits={{ lastDay: today }}
@@ -71,6 +72,5 @@ export default function DatesSheet({ dates = {}, onPick, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  names: { marginHorizontal: -GUTTER },
-  row: { gap: 8, paddingHorizontal: GUTTER },
+  row: { gap: 8 },
 });

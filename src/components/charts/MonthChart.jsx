@@ -110,7 +110,7 @@ function Chart({ name, months, series }) {
         onLater={selected < last ? () => select(selected + 1) : undefined}
       >
         <Text variant="titleSmall" style={styles.centred}>
-          {titleOf(months[selected])}
+          {titleOf(months[selected]).replace(' (', '\n(')}
         </Text>
       </Stepper>
       {series.map(({ key, label, color, values }) => (

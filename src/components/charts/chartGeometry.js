@@ -7,6 +7,7 @@ export const PLOT_HEIGHT = 168;
 export const AXIS_WIDTH = 52;
 const SIDE_MARGIN = 16;
 const END_MARGIN = 8;
+const AMOUNT_TICKS = 5;
 const MONTH_LABEL_ROOM = 64;
 const MOST_MONTHS_WITH_DOTS = 14;
 // An axis in cents would otherwise collapse when every month is zero.
@@ -52,7 +53,7 @@ function dotsOf(points, months, selected) {
 
 /** All of an axis in one style: in full, or in thousands once any amount needs it. */
 function amountTicksOf(y) {
-  const ticks = y.ticks(5);
+  const ticks = y.ticks(AMOUNT_TICKS);
   const isShort = ticks.some(
     cents => Math.abs(cents) >= SHORT_AMOUNTS_FROM_CENTS,
   );
@@ -73,7 +74,7 @@ export function chartGeometry({ months, series, width, selected }) {
   const y = scaleLinear(
     [lowest, Math.max(highest, lowest + SMALLEST_SPAN_CENTS)],
     [PLOT_HEIGHT - END_MARGIN, END_MARGIN],
-  );
+  ).nice(AMOUNT_TICKS);
   const x = scaleLinear(
     [0, months.length - 1],
     [AXIS_WIDTH + SIDE_MARGIN, width - SIDE_MARGIN],

@@ -1,11 +1,12 @@
 import { useCallback, useEffect, useRef } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import Caption from '@/components/common/Caption';
 import Touchable from '@/components/common/Touchable';
 import { CORNER, TOUCH_TARGET } from '@/config/theme';
 import { useVehicleChoice } from '@/hooks/view/useView';
 import { distinctNames } from '@/utils/wording/vehicleNames';
+import ScrollingRow from './ScrollingRow';
 
 export default function VehicleSwitch() {
   const { colors } = useTheme();
@@ -28,10 +29,10 @@ export default function VehicleSwitch() {
   }
   const names = distinctNames(vehicles);
   return (
-    <ScrollView
+    <ScrollingRow
       ref={row}
-      horizontal
-      showsHorizontalScrollIndicator={false}
+      noun="vehicles"
+      ground={colors.background}
       contentContainerStyle={styles.row}
     >
       {vehicles.map(({ vin }, index) => {
@@ -65,7 +66,7 @@ export default function VehicleSwitch() {
           </Touchable>
         );
       })}
-    </ScrollView>
+    </ScrollingRow>
   );
 }
 

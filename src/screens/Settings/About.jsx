@@ -1,6 +1,8 @@
 import { Text } from 'react-native-paper';
 import Panel from '@/components/cards/Panel';
+import Caption from '@/components/common/Caption';
 import StackPage from '@/components/layout/StackPage';
+import { version } from '../../../package.json';
 
 const SECTIONS = {
   Independent: [
@@ -19,6 +21,7 @@ const SECTIONS = {
 export default function About() {
   return (
     <StackPage title="About">
+      <Caption variant="bodyMedium">EV Cost Tracker, version {version}</Caption>
       {Object.entries(SECTIONS).map(([title, paragraphs]) => (
         <Panel key={title} title={title}>
           {paragraphs.map(paragraph => (

@@ -87,10 +87,14 @@ export function periodTitle({ name, since }) {
   return name === 'dates' ? 'chosen dates' : PERIODS[name].name;
 }
 
-export const monthTitle = ({ month, partial, from, through }) =>
-  partial
-    ? `${monthName(month)} (partial:\u00a0${onClock(from).date()}–${onClock(through - 1).date()})`
-    : monthName(month);
+export function monthTitle({ month, partial, from, through }) {
+  if (!partial) {
+    return monthName(month);
+  }
+  const [first, last] = [from, through - 1].map(end => onClock(end).date());
+  const days = first === last ? `day\u00a0${first}` : `${first}–${last}`;
+  return `${monthName(month)} (partial:\u00a0${days})`;
+}
 
 export const seriesName = ({ region, grade }) =>
   `${FUEL_REGIONS[region].name}, ${FUEL_GRADES[grade].toLowerCase()}`;

@@ -5,6 +5,7 @@ import DatesSheet from '@/components/calendar/DatesSheet';
 import IconAction from '@/components/common/IconAction';
 import Segments from '@/components/common/Segments';
 import { PERIODS } from '@/config/constants';
+import { TOUCH_TARGET } from '@/config/theme';
 import { usePeriodChoice } from '@/hooks/view/useView';
 import { dayRange } from '@/utils/wording/format';
 
@@ -54,7 +55,13 @@ export default function PeriodSwitch({ after }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  calendar: { borderWidth: 1 },
+  // The border lies outside what can be tapped.
+  calendar: {
+    borderWidth: 1,
+    width: TOUCH_TARGET + 2,
+    height: TOUCH_TARGET + 2,
+    margin: -1,
+  },
   segments: { flex: 1 },
   dates: { textAlign: 'center', paddingTop: 6 },
 });

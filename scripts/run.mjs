@@ -21,6 +21,9 @@ try {
     input: words[entryIndex],
     platform: 'node',
     external: isLeftToNode,
+    // op-sqlite's Node build has no `openAsync`, which src/db allows for.
+    onLog: (level, log, print) =>
+      log.message.includes('`openAsync`') || print(level, log),
     resolve: { alias: { '@': resolve('src') } },
     output: { file, paths: { 'better-sqlite3': SQLITE_DRIVER } },
   });

@@ -34,7 +34,7 @@ test('as on a phone, there are no math functions and no FTS5', async () => {
 
 test('a report that a test runs writes with that SQLite too', async () => {
   world.providers.vehicles = [vehicle()];
-  expect((await runReport(world, [])).status).toBe(0);
+  expect(await runReport(world, [])).toMatchObject({ status: 0, stderr: '' });
   expect(readFileSync(reportFile(world)).readUInt32BE(WRITER_VERSION_AT)).toBe(
     shipped('SQLITE_VERSION_NUMBER'),
   );

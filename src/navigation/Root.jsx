@@ -11,6 +11,7 @@ import { ServicesContext, useAppService } from '@/hooks/common/useServices';
 import { useIsSetUp } from '@/hooks/storage/useOverview';
 import { useLaunch } from '@/hooks/storage/useStorage';
 import WaysOut from '@/screens/Backup/WaysOut';
+import TipThanks from '@/screens/Settings/TipThanks';
 import StorageFailure from '@/screens/Setup/StorageFailure';
 import OwnerStack from './stacks/OwnerStack';
 import SetupStack from './stacks/SetupStack';
@@ -30,6 +31,7 @@ function OpenWorkspace() {
       >
         {isSetUp ? <OwnerStack /> : <SetupStack />}
       </NavigationContainer>
+      <TipThanks />
     </ServicesContext>
   );
 }

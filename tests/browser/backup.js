@@ -44,6 +44,7 @@ async function editCharges(phone) {
   await phone.tap(/32\.0 kWh/);
   await phone.tap('Leave out');
   await phone.tap('Leave it out');
+  await phone.tap('Close');
 
   await phone.tap('Places', 'tab');
   await phone.tap(/^Home, 1 session/);

@@ -36,6 +36,8 @@ export default [
       await doubleTap(phone, 'Leave out');
       await phone.see('Leave out this session?');
       await doubleTap(phone, 'Leave it out');
+      await phone.see(/^You left out the session/);
+      await phone.tap('Close');
 
       await openList(phone);
       await doubleTap(phone, 'Count it');

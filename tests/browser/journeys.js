@@ -24,6 +24,8 @@ function layoutFaults() {
   const nameOf = element => element.ariaLabel ?? element.textContent;
   return [
     ...controls
+      // The map itself takes a tap that misses a dot.
+      .filter(control => !control.closest('.marker'))
       .filter(
         control => Math.min(control.offsetWidth, control.offsetHeight) < 44,
       )

@@ -6,6 +6,7 @@ import { FUEL_KEY, TOKEN } from '../support/providerServer';
 import {
   AWAY,
   charge,
+  drive,
   flatPrices,
   metresFromHome,
   vehicle,
@@ -30,6 +31,7 @@ export default [
       providers.prices = flatPrices(3.5, Date.now());
       providers.vehicles = [
         vehicle({
+          drives: [drive(Date.now() - 200 * 24 * HOUR, 10)],
           charges: [
             atHome(16, 0),
             atHome(18, 0),

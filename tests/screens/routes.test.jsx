@@ -324,7 +324,7 @@ test('history that is not read is not called empty', async () => {
   phone.providers.vehicles = [vehicle()];
   await phone.launch();
   await verify(TOKEN);
-  fireEvent.press(await screen.findByRole('checkbox'));
+  expect(await screen.findByRole('checkbox')).toBeChecked();
   await tap('Save');
   await tab('Routes');
   await see('No drives read yet');

@@ -117,6 +117,21 @@ test('a tip that settles while its sheet is open is thanked for there, once', as
   expect(said()).toEqual([]);
 });
 
+test('a tip begun beside sample data is still settled during set-up', async () => {
+  store.answer = productId => store.hold(productId, 'pending');
+  await phone.launch(withStore());
+  await tap('Try with sample data');
+  await tap('Settings');
+  await tap('Support the app');
+  await tap('Tip 2,99 €');
+  await see(WAITING);
+  store.held[0].state = 'purchased';
+  await tap('Close');
+  await tap('Leave sample');
+  await screen.findByLabelText('Verify');
+  await see(THANKS);
+});
+
 test('the sheet says so for as long as the store is being asked', async () => {
   let cancel;
   const answer = new Promise(resolve => {

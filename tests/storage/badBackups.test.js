@@ -28,7 +28,7 @@ beforeEach(async () => {
 afterEach(() => jest.restoreAllMocks());
 
 function alter(sql) {
-  const db = new Sqlite(path);
+  const db = new Sqlite(path).unsafeMode();
   db.pragma('ignore_check_constraints = ON');
   db.exec(sql);
   db.close();
@@ -118,7 +118,11 @@ test.each([
   ],
   ['CREATE VIEW Pragma_User_Version AS SELECT 2 AS user_version', 'foreign'],
   ['ALTER TABLE drives ADD COLUMN worked_out AS (1 + 1)', 'foreign'],
-  ['CREATE VIRTUAL TABLE words USING fts5(word)', 'foreign'],
+  [
+    `PRAGMA writable_schema = ON; INSERT INTO sqlite_master
+    VALUES ('table', 'words', 'words', 0, 'CREATE VIRTUAL TABLE words USING fts5(word)')`,
+    'foreign',
+  ],
 ])('a schema changed by “%s” is refused as %s', async (sql, kind) => {
   alter(sql);
   await expectRefusal(kind);

@@ -54,7 +54,9 @@ export async function openPhone(browser, url, options = {}) {
     async chooseAllVehicles() {
       await phone.see('Choose vehicles');
       for (const box of await page.getByRole('checkbox').all()) {
-        await press(box);
+        if (!(await box.isChecked())) {
+          await press(box);
+        }
       }
       await phone.tap('Save');
       await phone.synced();

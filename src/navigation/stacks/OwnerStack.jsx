@@ -10,7 +10,6 @@ import About from '@/screens/Settings/About';
 import ElectricityPrice from '@/screens/Settings/ElectricityPrice';
 import FuelRegion from '@/screens/Settings/FuelRegion';
 import Settings from '@/screens/Settings/Settings';
-import TipThanks from '@/screens/Settings/TipThanks';
 import Keys from '@/screens/Setup/Keys';
 import PreparingSample from '@/screens/Setup/PreparingSample';
 import VehiclePicker from '@/screens/Setup/VehiclePicker';
@@ -25,22 +24,19 @@ export default function OwnerStack() {
     return <PreparingSample />;
   }
   return (
-    <>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Tabs" component={OwnerTabs} />
-        <Stack.Screen name="Place" component={PlacePage} />
-        <Stack.Screen name="Working" component={Working} />
-        <Stack.Screen name="Weeks" component={Weeks} />
-        <Stack.Screen name="LeftOut" component={LeftOut} />
-        <Stack.Screen name="ComparisonSet" component={ComparisonSet} />
-        <Stack.Screen name="Settings" component={Settings} />
-        <Stack.Screen name="Keys" component={Keys} />
-        <Stack.Screen name="VehiclePicker" component={VehiclePicker} />
-        <Stack.Screen name="FuelRegion" component={FuelRegion} />
-        <Stack.Screen name="ElectricityPrice" component={ElectricityPrice} />
-        <Stack.Screen name="About" component={About} />
-      </Stack.Navigator>
-      <TipThanks />
-    </>
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Tabs" component={OwnerTabs} />
+      <Stack.Screen name="Place" component={PlacePage} />
+      <Stack.Screen name="Working" component={Working} />
+      <Stack.Screen name="Weeks" component={Weeks} />
+      <Stack.Screen name="LeftOut" component={LeftOut} />
+      <Stack.Screen name="ComparisonSet" component={ComparisonSet} />
+      <Stack.Screen name="Settings" component={Settings} />
+      <Stack.Screen name="Keys" component={Keys} />
+      <Stack.Screen name="VehiclePicker" component={VehiclePicker} />
+      <Stack.Screen name="FuelRegion" component={FuelRegion} />
+      <Stack.Screen name="ElectricityPrice" component={ElectricityPrice} />
+      <Stack.Screen name="About" component={About} />
+    </Stack.Navigator>
   );
 }

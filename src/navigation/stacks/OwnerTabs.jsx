@@ -3,7 +3,6 @@ import { Icon, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Touchable from '@/components/common/Touchable';
 import TabFrame from '@/components/layout/TabFrame';
-import useTipSettling from '@/hooks/tips/useTipSettling';
 import useFollowToday from '@/hooks/view/useFollowToday';
 import ExportButton from '@/screens/Backup/ExportButton';
 import ChargeList from '@/screens/Charges/ChargeList';
@@ -82,7 +81,6 @@ const tabButton = ({ onPress, style, children, role, ...props }) => (
 
 export default function OwnerTabs() {
   useFollowToday();
-  useTipSettling();
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   return (

@@ -20,7 +20,7 @@ const overridesBefore = reviews =>
     )
     .join('\n');
 
-export default function SessionDetails({ session, onEdit, onClose }) {
+export default function SessionDetails({ session, onEdit, onLeftOut }) {
   const edits = useCostEdits();
   const { perform, failure } = useAction();
   return (
@@ -78,7 +78,7 @@ export default function SessionDetails({ session, onEdit, onClose }) {
       <LeaveOutButton
         kind="session"
         record={{ vin: session.vin, id: session.id }}
-        onDone={onClose}
+        onDone={onLeftOut}
       />
     </>
   );

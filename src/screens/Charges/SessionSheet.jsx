@@ -41,11 +41,17 @@ export default function SessionSheet({ sessionKey, onClose }) {
         <SessionDetails
           session={session}
           onEdit={setView}
-          onClose={() => setLeftOut(session)}
+          onLeftOut={() => setLeftOut(session)}
         />
       ),
       override: <OverrideForm session={session} onDone={showDetails} />,
-      rate: <RateEditor placeId={session.placeId} onDone={showDetails} />,
+      rate: (
+        <RateEditor
+          placeId={session.placeId}
+          draft={session.rate ?? { firstDay: null }}
+          onDone={showDetails}
+        />
+      ),
     }[view];
   }
 

@@ -21,12 +21,11 @@ import NameSheet from './NameSheet';
 import PlaceSummary from './PlaceSummary';
 import RateSheet from './RateSheet';
 
-function PlaceSessions({ place }) {
+function PlaceSessions({ place, onOpen }) {
   const { vin } = useVehicleChoice().vehicle;
   const { period } = usePeriodChoice();
   const pages = useSessionPages(vin, period, { placeId: place.id });
-  const [{ session, rate }, setOpened] = useState({});
-  const close = () => setOpened({});
+
   return (
     <>
       <View style={styles.controls}>
@@ -48,7 +47,7 @@ function PlaceSessions({ place }) {
             vin={vin}
             period={period}
             place={place}
-            onEditRate={draft => setOpened({ rate: { draft } })}
+            onEditRate={draft => onOpen({ rate: { draft } })}
           />
         }
         groupOf={monthOf}
@@ -59,21 +58,21 @@ function PlaceSessions({ place }) {
           <ChargeRow
             session={row}
             showsPlace={false}
-            onPress={() => setOpened({ session: row })}
+            onPress={() => onOpen({ session: row })}
           />
         )}
         emptyIcon="ev-station"
         emptyTitle="No charging here in this period"
       />
-      {session && <SessionSheet sessionKey={session} onClose={close} />}
-      {rate && <RateSheet place={place} draft={rate.draft} onClose={close} />}
     </>
   );
 }
 
 export default function PlacePage({ route }) {
   const read = usePlace(route.params.placeId);
-  const [isNaming, setNaming] = useState(false);
+  // Held here, so a session's sheet outlasts the place when its last one is left out.
+  const [{ session, rate, isNaming }, setOpened] = useState({});
+  const close = () => setOpened({});
   const place = read.data;
   return (
     <StackPage
@@ -84,7 +83,7 @@ export default function PlacePage({ route }) {
           <IconAction
             icon="pencil-outline"
             label="Name this place"
-            onPress={() => setNaming(true)}
+            onPress={() => setOpened({ isNaming: true })}
           />
         )
       }
@@ -92,7 +91,7 @@ export default function PlacePage({ route }) {
       <WhenRead read={read}>
         {() =>
           place ? (
-            <PlaceSessions place={place} />
+            <PlaceSessions place={place} onOpen={setOpened} />
           ) : (
             <EmptyState
               icon="map-marker-off-outline"
@@ -102,9 +101,11 @@ export default function PlacePage({ route }) {
           )
         }
       </WhenRead>
-      {isNaming && place && (
-        <NameSheet place={place} onClose={() => setNaming(false)} />
+      {session && <SessionSheet sessionKey={session} onClose={close} />}
+      {rate && place && (
+        <RateSheet place={place} draft={rate.draft} onClose={close} />
       )}
+      {isNaming && place && <NameSheet place={place} onClose={close} />}
     </StackPage>
   );
 }

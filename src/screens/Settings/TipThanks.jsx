@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Notice from '@/components/common/Notice';
 import { GUTTER } from '@/config/theme';
 import { TIP_THANKS } from '@/config/tips';
+import useTipSettling from '@/hooks/tips/useTipSettling';
 import { useLateTip } from '@/hooks/tips/useTips';
 
 const ABOVE_TABS = 72;
@@ -13,6 +14,7 @@ export default function TipThanks() {
   const { bottom } = useSafeAreaInsets();
   const [tip, setTip] = useState(null);
   useLateTip(setTip);
+  useTipSettling();
   return (
     tip && (
       <View style={[styles.floating, { bottom: bottom + ABOVE_TABS }]}>

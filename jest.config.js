@@ -46,6 +46,8 @@ const screensOn = (platform, testMatch) => ({
 module.exports = {
   globalSetup: './tests/support/phoneSqlite.mjs',
   testTimeout: 120000,
+  // Jest would leave a core idle, and its own process does little.
+  maxWorkers: '100%',
   projects: [
     {
       ...shared,

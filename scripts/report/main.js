@@ -101,7 +101,7 @@ const readReports = ({ reports, places }, vehicles, period) =>
   Promise.all(
     vehicles.map(async vehicle => ({
       vehicle,
-      report: await reports.working(vehicle.vin, period),
+      report: await reports.inFull(vehicle.vin, period),
       places: (await places.list(vehicle.vin, period)).places,
     })),
   );

@@ -54,7 +54,8 @@ function parseReply(provider, text) {
   if (text.length > MAX_REPLY_BYTES) {
     throw tooLarge(provider);
   }
-  if (text.length > MAX_REPLY_VALUES && hasTooManyValues(text)) {
+  // In JSON that can be read, each value takes at least two characters.
+  if (text.length > 2 * MAX_REPLY_VALUES && hasTooManyValues(text)) {
     throw new ProviderError(
       provider,
       'failed',

@@ -22,6 +22,13 @@ export function wrapConnection(connection) {
   const reader = {
     all,
     one,
+    /** Differs after any write, by this connection or another. */
+    version: async () =>
+      (
+        await one(
+          "SELECT total_changes() || ' ' || data_version AS version FROM pragma_data_version",
+        )
+      ).version,
     // Many small values reach JavaScript far faster as one JSON text than as rows.
     json: async (sql, params) => JSON.parse((await one(sql, params)).json),
   };

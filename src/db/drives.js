@@ -49,9 +49,17 @@ export const readDrivesWithPaths = (reader, vin, { from, to }) =>
     [vin, from, to],
   );
 
+export const readDriveCount = async (reader, vin, { from, to }) =>
+  (
+    await reader.one(
+      `SELECT count(*) AS count FROM drives WHERE ${COUNTED_IN_RANGE}`,
+      [vin, from, to],
+    )
+  ).count;
+
 export const readDriveTotals = (reader, vin, { from, to }) =>
   reader.one(
-    `SELECT count(*) AS drives, total(distance_mi) AS miles, total(energy_used_kwh) AS energyKwh,
+    `SELECT total(distance_mi) AS miles, total(energy_used_kwh) AS energyKwh,
       total(distance_mi) - total(distance_mi) FILTER (WHERE energy_used_kwh IS NULL) AS milesWithEnergy
     FROM drives WHERE ${COUNTED_IN_RANGE}`,
     [vin, from, to],

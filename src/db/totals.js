@@ -1,16 +1,20 @@
 import { IS_ESTIMATED, matching } from './chargeSessions';
 import { COUNTED, COUNTED_IN_RANGE } from './history';
 
-const SUMS = `count(*), total(wall_kwh), ifnull(sum(cost_cents), 0),
-  ifnull(sum(cost_cents) FILTER (WHERE ${IS_ESTIMATED}), 0), min(assumed_price), max(assumed_price)`;
+// Whole numbers are the quickest form to write and to parse.
+const millionths = amount => `CAST(${amount} * 1e6 + 0.5 AS INTEGER)`;
+
+const SUMS = `count(*), ${millionths('total(wall_kwh)')}, ifnull(sum(cost_cents), 0),
+  ifnull(sum(cost_cents) FILTER (WHERE ${IS_ESTIMATED}), 0),
+  ${millionths('min(assumed_price)')}, ${millionths('max(assumed_price)')}`;
 
 const asSums = fields => ({
   sessions: fields[0],
-  kwh: fields[1],
+  kwh: fields[1] / 1e6,
   cents: fields[2],
   estimatedCents: fields[3],
-  lowestAssumed: fields[4],
-  highestAssumed: fields[5],
+  lowestAssumed: fields[4] && fields[4] / 1e6,
+  highestAssumed: fields[5] && fields[5] / 1e6,
 });
 
 // An inner query runs once for each span. As one object, `{ from: to }`, many
@@ -18,10 +22,13 @@ const asSums = fields => ({
 const IN_SPAN = `${COUNTED} AND started_at >= CAST(span.key AS INTEGER) AND started_at < span.value`;
 
 function readForEach(reader, edges, query, params) {
-  const spans = edges.slice(1).map((to, index) => `"${edges[index]}":${to}`);
+  let spans = '';
+  for (let index = 1; index < edges.length; index++) {
+    spans += `,"${edges[index - 1]}":${edges[index]}`;
+  }
   return reader.json(
     `SELECT json_group_array(${query}) AS json FROM json_each(?) span`,
-    [...params, `{${spans.join()}}`],
+    [...params, `{${spans.slice(1)}}`],
   );
 }
 
@@ -30,7 +37,7 @@ export const readMilesInSpans = (reader, vin, edges) =>
   readForEach(
     reader,
     edges,
-    `(SELECT CAST(total(distance_mi) * 1e6 + 0.5 AS INTEGER) FROM drives WHERE ${IN_SPAN})`,
+    `(SELECT ${millionths('total(distance_mi)')} FROM drives WHERE ${IN_SPAN})`,
     [vin],
   );
 

@@ -74,7 +74,7 @@ export default [
       providers.prices = flatPrices(3.5, Date.now());
       providers.vehicles = [
         vehicle({
-          drives: [drive(yesterday, 300)],
+          drives: [drive(yesterday, 300), drive(yesterday - 200 * DAY, 5)],
           charges: [charge(yesterday - DAY, 40)],
         }),
         numberedVehicle(2, { charges: [charge(yesterday, 80)] }),

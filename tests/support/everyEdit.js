@@ -106,7 +106,7 @@ export async function readFigures({ overview, reports, lists }) {
       displayName,
       selected,
       inAccount,
-      report: await reports.working(vin, 'forever'),
+      report: await reports.inFull(vin, 'forever'),
       dashboard: await reports.vehicleFigures(vin),
       sessions: sessions.map(session => ({ ...session, rowId: null })),
     });

@@ -54,7 +54,7 @@ export async function openOwner(
     ...all,
     ...workspace,
     report: (period = 'forever', vin = VIN) =>
-      workspace.reports.working(vin, period),
+      workspace.reports.inFull(vin, period),
     sessions: (vin = VIN) =>
       workspace.lists.sessionPage(vin, 'forever', { size: 10000 }),
     dots: async () => (await workspace.routes.charging(VIN)).dots,

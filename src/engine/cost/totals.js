@@ -1,11 +1,25 @@
-import { max, min, sum } from 'd3-array';
-
 /** Sums, added up. */
-export const addUp = parts => ({
-  sessions: sum(parts, part => part.sessions),
-  kwh: sum(parts, part => part.kwh),
-  cents: sum(parts, part => part.cents),
-  estimatedCents: sum(parts, part => part.estimatedCents),
-  lowestAssumed: min(parts, part => part.lowestAssumed) ?? null,
-  highestAssumed: max(parts, part => part.highestAssumed) ?? null,
-});
+export function addUp(parts) {
+  const all = {
+    sessions: 0,
+    kwh: 0,
+    cents: 0,
+    estimatedCents: 0,
+    lowestAssumed: null,
+    highestAssumed: null,
+  };
+  for (const part of parts) {
+    all.sessions += part.sessions;
+    all.kwh += part.kwh;
+    all.cents += part.cents;
+    all.estimatedCents += part.estimatedCents;
+    if (part.lowestAssumed !== null) {
+      all.lowestAssumed = Math.min(
+        all.lowestAssumed ?? Infinity,
+        part.lowestAssumed,
+      );
+      all.highestAssumed = Math.max(all.highestAssumed, part.highestAssumed);
+    }
+  }
+  return all;
+}

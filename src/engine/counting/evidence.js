@@ -21,6 +21,7 @@ import { durationOf, endOf, timeShared } from './spans';
  */
 export const ONE = 1000;
 
+const SAME_READING = ONE / 10;
 const LONGEST_SHIFT = 14 * HOUR;
 const LONGEST_EVENT = 4 * DAY;
 const SAME_POSITION_METRES = 1000;
@@ -111,7 +112,7 @@ export const startsNear = (a, b) =>
 // A small top-up can be just like the last by chance, so it must also be a time zone away.
 const isShifted = (a, b) =>
   a.startOdometer !== null &&
-  Math.abs(a.startOdometer - b.startOdometer) <= ONE / 10 &&
+  Math.abs(a.startOdometer - b.startOdometer) <= SAME_READING &&
   Math.abs(a.amount - b.amount) <= a.amount / 100 &&
   Math.abs(durationOf(a) - durationOf(b)) <= MINUTE &&
   (a.amount >= ONE || (a.startedAt - b.startedAt) % (30 * MINUTE) === 0);
@@ -169,28 +170,35 @@ export function isHeldBy(others, entry) {
   );
 }
 
+/** Whether a reading lies before the point to which a record took the odometer. */
+const isBefore = (reading, { startOdometer, endOdometer }) =>
+  endOdometer !== null &&
+  reading <
+    endOdometer + (startOdometer === endOdometer ? SAME_READING + 1 : 0);
+
 /** For each of `entries`, oldest first, the others that may hold some of it. Most have none, and are left off. */
 export function neighboursAmong(entries) {
   const neighbours = new Map();
   const link = (entry, other) =>
     neighbours.get(entry)?.push(other) ?? neighbours.set(entry, [other]);
-  for (let index = 0; index < entries.length; index++) {
+  let lowestLater = Infinity;
+  for (let index = entries.length - 1; index >= 0; index--) {
     const entry = entries[index];
     const end = endOf(entry);
-    for (let next = index + 1; entries[next]?.startedAt <= end + DAY; next++) {
+    // Where the odometer has only risen since, nothing after its end can repeat it.
+    const reach = isBefore(lowestLater, entry) ? end + DAY : end;
+    for (let next = index + 1; entries[next]?.startedAt <= reach; next++) {
       const other = entries[next];
       if (
         other.startedAt <= end ||
-        (entry.isSession
-          ? isShifted(entry, other)
-          : other.startOdometer !== null &&
-            other.startOdometer < entry.endOdometer + (entry.amount === 0) &&
-            entry.startOdometer <= other.endOdometer)
+        (isBefore(other.startOdometer ?? Infinity, entry) &&
+          entry.startOdometer <= other.endOdometer + SAME_READING)
       ) {
         link(entry, other);
         link(other, entry);
       }
     }
+    lowestLater = Math.min(lowestLater, entry.startOdometer ?? Infinity);
   }
   return neighbours;
 }

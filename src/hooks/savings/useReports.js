@@ -16,6 +16,9 @@ export const useFleetSavings = period =>
 export const useWorking = (vin, period) =>
   useStoredData([vin, period], ({ reports }) => reports.working(vin, period));
 
+export const useWeeks = (vin, period) =>
+  useStoredData([vin, period], ({ reports }) => reports.inFull(vin, period));
+
 /** In words, where Automatic prices the tracked vehicles now. Empty until it is read. */
 export function useRegionsNow() {
   const vins = useVehicleChoice().vehicles.map(vehicle => vehicle.vin);

@@ -10,7 +10,7 @@ import StackPage from '@/components/layout/StackPage';
 import { FUEL_GRADES } from '@/config/constants';
 import { FUEL_REGIONS } from '@/config/fuelRegions';
 import { GAP, GUTTER } from '@/config/theme';
-import { useWorking } from '@/hooks/savings/useReports';
+import { useWeeks } from '@/hooks/savings/useReports';
 import { usePeriodChoice, useVehicleChoice } from '@/hooks/view/useView';
 import { date } from '@/utils/wording/format';
 import {
@@ -96,7 +96,7 @@ function Sum({ working: { miles, milesTimesPrice } }) {
 /** Every number behind the gas cost, unrounded. */
 export default function Weeks() {
   const { vehicle } = useVehicleChoice();
-  const read = useWorking(vehicle.vin, usePeriodChoice().period);
+  const read = useWeeks(vehicle.vin, usePeriodChoice().period);
   return (
     <StackPage title="Gas by week" scrolls={false}>
       <WhenRead read={read}>

@@ -175,7 +175,7 @@ function Gas({ working }) {
           ))}
         </>
       )}
-      {working.weeks.length > 0 && (
+      {working.miles > 0 && (
         <ActionButton
           mode="outlined"
           onPress={() => navigation.navigate('Weeks')}

@@ -1,13 +1,13 @@
 import { maskedIfAddress, unlessStreet } from '@/api/address';
 import { openDatabase } from '@/db/database';
 import { planCleaning, putPin, readPins } from '@/db/places';
+import { dropBlocks } from '@/db/regionBlocks';
 import { putSettings, readSettings } from '@/db/settings';
 import { readVehicles } from '@/db/vehicles';
 import { phoneZone } from '@/engine/calendar';
 import { startingZone } from '@/engine/places/placeZones';
 import { repriceAll } from '../costs/pricing';
 import { recountAll } from '../counting/recount';
-import { relocateAll } from '../reports/regionBlocks';
 
 // Raise this with any change to a rule whose results are stored.
 const RULES_VERSION = 2;
@@ -24,8 +24,8 @@ const REBUILDS = [
   planCleaning('town', unlessStreet),
   giveZones,
   repriceAll,
+  dropBlocks(),
   recountAll,
-  relocateAll,
 ];
 
 const isCurrent = async reader =>

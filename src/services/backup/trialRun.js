@@ -52,7 +52,7 @@ export async function trialRun(db, clock) {
   });
   for (const { vin } of (await overview()).vehicles) {
     await reports.vehicleFigures(vin);
-    await reports.working(vin, 'forever');
+    await reports.inFull(vin, 'forever');
     await lists.sessionPage(vin, 'forever', { size: 1 });
   }
 }

@@ -4,14 +4,24 @@ import { readSettings } from '@/db/settings';
 import { createDirectory } from '@/engine/places/directory';
 import { busiestOf } from '@/engine/places/names';
 
+// Each page of a list needs it, and it takes all history to make.
+const lastMade = new WeakMap();
+
 /** Every place of every vehicle, from all history, so that a place is the same in any period. */
 export async function readDirectory(reader) {
-  const [rows, pins, { units }] = await Promise.all([
-    readSpots(reader),
-    readPins(reader),
-    readSettings(reader),
-  ]);
-  return createDirectory(rows, pins, units);
+  const version = await reader.version();
+  if (lastMade.get(reader)?.version !== version) {
+    const [rows, pins, { units }] = await Promise.all([
+      readSpots(reader),
+      readPins(reader),
+      readSettings(reader),
+    ]);
+    lastMade.set(reader, {
+      version,
+      directory: createDirectory(rows, pins, units),
+    });
+  }
+  return lastMade.get(reader).directory;
 }
 
 /** The sessions with `placeId` and `placeName`. */

@@ -7,7 +7,12 @@ import { sinceLastCharge, whPerMile } from '@/engine/efficiency';
 import { ALL_TIME } from '@/engine/periods';
 import { howFarRead, readPeriod } from '../totals/periods';
 import { mayUsePrices, readTravels } from './gasPricing';
-import { readFleetSavings, readSavings, readWorking } from './savingsReport';
+import {
+  readFleetSavings,
+  readInFull,
+  readSavings,
+  readWorking,
+} from './savingsReport';
 import { readCoverage } from '../totals';
 
 async function readSinceLastCharge(reader, vin, coverage) {
@@ -59,6 +64,9 @@ export function createReportService({ db, secrets, clock }) {
       ),
     /** The savings, and all that explains them. */
     working: reporting(readWorking),
+
+    /** The working with its weeks, and the period's efficiency. */
+    inFull: reporting(readInFull),
     /** Where a vehicle last charged in the US, whatever region the owner has picked. */
     regionNow: async vin =>
       (await db.read(reader => readTravels(reader, vin))).itinerary.regions.at(

@@ -1,7 +1,7 @@
 import { sum } from 'd3-array';
 import { readCars } from '@/db/comparisonCars';
 import { readLeftOutCount } from '@/db/counting';
-import { readDriveTotals } from '@/db/drives';
+import { readDriveCount, readDriveTotals } from '@/db/drives';
 
 import { readVehicleState } from '@/db/snapshots';
 import { readChargingLines, readMilesInSpans } from '@/db/totals';
@@ -132,11 +132,9 @@ export async function readFleetSavings(reader, { choice, now }, hasFuelKey) {
   };
 }
 
-export async function readWorking(reader, scope, hasFuelKey) {
-  const { vin, period } = scope;
-  const { savings, listWeeks } = await readReport(reader, scope, hasFuelKey);
-  const [totals, origins, leftOut, state] = await Promise.all([
-    readDriveTotals(reader, vin, period.range),
+async function explained(reader, { vin, period }, savings) {
+  const [drives, origins, leftOut, state] = await Promise.all([
+    readDriveCount(reader, vin, period.range),
     readChargingLines(reader, vin, period.range),
     readLeftOutCount(reader, vin, reachOf(period)),
     period.openEnded && savings.complete ? readVehicleState(reader, vin) : null,
@@ -148,11 +146,23 @@ export async function readWorking(reader, scope, hasFuelKey) {
       savings.miles,
       state?.odometerMi ?? null,
     ),
-    weeks: listWeeks(),
-    drives: totals.drives,
-    whPerMile: whPerMile(totals),
+    drives,
     origins,
     freeSessions:
       origins.find(({ origin }) => origin === 'free')?.sessions ?? 0,
+  };
+}
+
+export const readWorking = async (reader, scope, hasFuelKey) =>
+  explained(reader, scope, await readSavings(reader, scope, hasFuelKey));
+
+export async function readInFull(reader, scope, hasFuelKey) {
+  const { savings, listWeeks } = await readReport(reader, scope, hasFuelKey);
+  return {
+    ...(await explained(reader, scope, savings)),
+    weeks: listWeeks(),
+    whPerMile: whPerMile(
+      await readDriveTotals(reader, scope.vin, scope.period.range),
+    ),
   };
 }

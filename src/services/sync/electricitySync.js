@@ -10,6 +10,11 @@ const NOTE = 'electricityAskedAt';
 
 export const makeElectricityDue = () => putSyncNote(NOTE, 0);
 
+export const planElectricityPrices = prices => [
+  putElectricityPrices(prices),
+  reprice(SCOPES.estimated),
+];
+
 async function readPrices({ db, secrets, sources, clock }, signal) {
   const now = clock.now();
   const { [NOTE]: askedAt = 0, eiaWait } = await db.read(readSyncNotes);
@@ -22,11 +27,7 @@ async function readPrices({ db, secrets, sources, clock }, signal) {
       () =>
         signal.aborted
           ? []
-          : [
-              putElectricityPrices(prices),
-              putSyncNote(NOTE, now),
-              reprice(SCOPES.estimated),
-            ],
+          : [...planElectricityPrices(prices), putSyncNote(NOTE, now)],
       'sync',
     );
   }

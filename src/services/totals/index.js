@@ -53,8 +53,11 @@ export async function readTotal(
 
 /** The same `total`, where each of the `months` is a Total too. */
 export async function readMonthTotals(reader, scope, filter) {
-  const { total, months } = await readTotal(reader, scope, filter);
-  const found = await readEvidence(reader, scope, months, filter);
+  const { total, months, evidence } = await readTotal(reader, scope, filter);
+  // No month lacks a record unless the period does.
+  const found = Object.values(evidence.session).some(Boolean)
+    ? await readEvidence(reader, scope, months, filter)
+    : months.map(month => ({ evidence: scope.coverage.of(month) }));
   return {
     total,
     months: months.map((month, index) => asTotal(month, found[index].evidence)),

@@ -90,8 +90,8 @@ export const readEmptyPins = (reader, pinIds) =>
     [JSON.stringify(pinIds)],
   );
 
-/** A plan that passes each text in the column `saved_location` or `town` through `clean`. */
-export const planCleaning = (column, clean) => async reader => {
+/** The command that passes each text in the column `saved_location` or `town` through `clean`. */
+export async function readCleaning(reader, column, clean) {
   const texts = await reader.json(
     `SELECT json_group_array(DISTINCT ${column}) AS json FROM charge_sessions WHERE ${column} IS NOT NULL`,
   );
@@ -99,6 +99,7 @@ export const planCleaning = (column, clean) => async reader => {
     .map(text => [clean(text), text])
     .filter(([after, before]) => after !== before);
   return [
-    [`UPDATE charge_sessions SET ${column} = ? WHERE ${column} = ?`, changes],
+    `UPDATE charge_sessions SET ${column} = ? WHERE ${column} = ?`,
+    changes,
   ];
-};
+}

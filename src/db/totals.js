@@ -22,13 +22,10 @@ const asSums = fields => ({
 const IN_SPAN = `${COUNTED} AND started_at >= CAST(span.key AS INTEGER) AND started_at < span.value`;
 
 function readForEach(reader, edges, query, params) {
-  let spans = '';
-  for (let index = 1; index < edges.length; index++) {
-    spans += `,"${edges[index - 1]}":${edges[index]}`;
-  }
+  const spans = edges.slice(1).map((to, index) => `"${edges[index]}":${to}`);
   return reader.json(
     `SELECT json_group_array(${query}) AS json FROM json_each(?) span`,
-    [...params, `{${spans.slice(1)}}`],
+    [...params, `{${spans.join()}}`],
   );
 }
 

@@ -39,9 +39,9 @@ export function centsForEnergy(kwh, shares) {
     : exactCentsForEnergy(kwh, shares);
 }
 
-/** Miles times pump price, in billionths: unrounded, so that it can be summed. */
-export const mileDollars = (miles, usdPerGallon) =>
-  Math.round(miles * 1e6) * (Math.round(usdPerGallon * 1e6) / 1e3);
+/** Millionths of a mile times a pump price, in billionths: unrounded, so that it can be summed. */
+export const mileDollars = (millionths, usdPerGallon) =>
+  millionths * (Math.round(usdPerGallon * 1e6) / 1e3);
 
 export const centsForGas = (summedMileDollars, mpg) =>
   divideHalfUp(summedMileDollars, Math.round(mpg * 100) * 1e5);

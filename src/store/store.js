@@ -27,7 +27,13 @@ export function createAppStore(parts, build) {
   });
   const store = configureStore({
     reducer: { storage, sync, view, build: () => build },
-    middleware: getDefault => getDefault({ thunk: { extraArgument: { app } } }),
+    middleware: getDefault =>
+      getDefault({
+        thunk: { extraArgument: { app } },
+        // The state is small, so a slow check would only show that the machine is busy.
+        immutableCheck: { warnAfter: Infinity },
+        serializableCheck: { warnAfter: Infinity },
+      }),
     devTools: false,
   });
   return { store, app: { ...app, clock: parts.clock } };

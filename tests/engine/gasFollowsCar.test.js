@@ -1,6 +1,7 @@
 import { DAY, HOUR } from '@/config/constants';
+import { dropBlocks } from '@/db/regionBlocks';
+import { recountAll } from '@/services/counting/recount';
 import { readPumpPrices } from '@/services/reports/gasPricing';
-import { relocateAll } from '@/services/reports/regionBlocks';
 import {
   AUSTIN,
   LOS_ANGELES,
@@ -132,7 +133,7 @@ test('a session that Tessie moves or deletes takes its region with it', async ()
 test('finding all regions afresh gives what the syncs kept', async () => {
   const owner = await world.synced(roadTrip(), { prices });
   const before = await owner.report();
-  await owner.db.write(relocateAll);
+  await owner.db.write(() => [dropBlocks(), recountAll]);
   expect(await owner.report()).toEqual(before);
 });
 

@@ -29,6 +29,7 @@ test('history that starts inside a period dates it, and Forever lacks nothing', 
   const year = await owner.report('1Y');
   expect(year).toMatchObject({ historyStarts: '2026-05-26', evCents: 2000 });
   expect(year.months).toHaveLength(12);
+  expect(year.months.at(-2)).toMatchObject({ month: '2026-05', partial: true });
   expect(await owner.report()).toMatchObject({
     historyStarts: null,
     shortfalls: [],

@@ -33,7 +33,7 @@ export function priceMiles(spans, millionths, seriesByRegion, monthCount) {
       continue;
     }
     monthlyMileDollars[monthIndexes[span]] += mileDollars(
-      driven / ONE_MILE,
+      driven,
       series.prices[index],
     );
     const weeksOld = weeks[span] - series.firstWeek - index;

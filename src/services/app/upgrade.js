@@ -1,6 +1,6 @@
 import { maskedIfAddress, unlessStreet } from '@/api/address';
 import { openDatabase } from '@/db/database';
-import { planCleaning, putPin, readPins } from '@/db/places';
+import { putPin, readCleaning, readPins } from '@/db/places';
 import { dropBlocks } from '@/db/regionBlocks';
 import { putSettings, readSettings } from '@/db/settings';
 import { readVehicles } from '@/db/vehicles';
@@ -19,9 +19,14 @@ const giveZones = async reader =>
       putPin({ ...pin, zone: startingZone(pin, phoneZone(), Date.now()) }),
     );
 
+const maskAddresses = reader =>
+  Promise.all([
+    readCleaning(reader, 'saved_location', maskedIfAddress),
+    readCleaning(reader, 'town', unlessStreet),
+  ]);
+
 const REBUILDS = [
-  planCleaning('saved_location', maskedIfAddress),
-  planCleaning('town', unlessStreet),
+  maskAddresses,
   giveZones,
   repriceAll,
   dropBlocks(),
@@ -42,12 +47,14 @@ export async function openStoredData({ onUpgrade, ...file }) {
   const db = await openDatabase(file);
   try {
     if (!(await db.read(isCurrent))) {
-      const hasData = (await db.read(readVehicles)).length > 0;
-      if (hasData) {
+      if ((await db.read(readVehicles)).length > 0) {
         onUpgrade?.();
       }
+      const hadAddresses = (await db.read(maskAddresses)).some(
+        ([, rows]) => rows.length > 0,
+      );
       await db.write(planUpgrade);
-      if (hasData) {
+      if (hadAddresses) {
         // Pages can keep scraps of an address that was masked.
         await db.compact();
       }

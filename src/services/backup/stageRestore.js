@@ -35,6 +35,7 @@ async function rebuild(staged, clock) {
       putSettings({ ...WITHOUT_KEYS, rulesVersion: null }),
       planUpgrade,
     ]);
+    await db.compact();
     await trialRun(db, clock);
     return await db.read(readContents);
   } finally {

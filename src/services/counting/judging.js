@@ -4,8 +4,12 @@ import { readEntries, readLongestDuration, readParticulars } from '@/db/trail';
 import { isImpossible, neighboursAmong } from '@/engine/counting/evidence';
 import { judge } from '@/engine/counting/reasons';
 import { LONGEST_BEARING, rangeTouchedBy } from '@/engine/counting/spans';
+import { ALL_TIME } from '@/engine/periods';
 
-export const widened = ({ from, to }, by) => ({ from: from - by, to: to + by });
+export const widened = ({ from, to }, by) => ({
+  from: from - by,
+  to: Math.min(to + by, ALL_TIME.to),
+});
 
 /** How far apart two records near `range` can start, and still bear on each other. */
 export const readReach = async (reader, vin, range) =>

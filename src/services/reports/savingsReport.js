@@ -60,6 +60,12 @@ async function readReport(reader, scope, hasFuelKey) {
     );
   }
 
+  const firstMonth =
+    dated.since && months.find(month => month.to > dated.range.from);
+  if (firstMonth?.from < dated.range.from) {
+    Object.assign(firstMonth, { from: dated.range.from, partial: true });
+  }
+
   const priced = priceMiles(spans, millionths, series, months.length);
 
   const { miles } = priced;

@@ -111,6 +111,25 @@ test.each([
     113 + 98 + 83,
   ],
   [
+    'a session left open over top-ups that happen to add up to it',
+    [
+      charge(START, 15, { hours: 72, starting_battery: 60 }),
+      ...[12, 36].map(hours =>
+        charge(START + hours * HOUR, 7.5, { starting_battery: 70 }),
+      ),
+    ],
+    225 + 2 * 113,
+  ],
+  [
+    'two nights merged, beside its tiny part and its large one',
+    [
+      charge(START, 8, { hours: 26 }),
+      charge(START, 0.4),
+      charge(START + DAY, 7.6),
+    ],
+    120,
+  ],
+  [
     'a small session in a larger one’s hours, 2 km away',
     [
       charge(START, 40, { hours: 8 }),

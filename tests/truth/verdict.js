@@ -10,7 +10,9 @@ function accountedFor({ shortfalls }) {
   const miles = fact('unloggedMiles', 'miles');
   const charges =
     fact('unloggedCharges', 'count') + Math.min(fact('leftOut', 'count'), 2);
-  const kwh = (charges * PACK_KWH + miles * KWH_PER_MILE) * WITH_LOSSES;
+  // A charge among lost drives shows only by what it leaves over, and under a tenth is not told.
+  const amongLostDrives = miles > 0 ? miles * KWH_PER_MILE + PACK_KWH / 10 : 0;
+  const kwh = (charges * PACK_KWH + amongLostDrives) * WITH_LOSSES;
   return { miles, kwh, cents: kwh * DEAREST_CENTS_PER_KWH };
 }
 

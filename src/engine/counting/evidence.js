@@ -1,4 +1,5 @@
 // What the car's meters and position say of two records of one kind. Time alone is no evidence.
+import { sum } from 'd3-array';
 import { DAY, HOUR, MINUTE } from '@/config/constants';
 import { metresBetween } from '../places/spots';
 import { durationOf, endOf, timeShared } from './spans';
@@ -23,6 +24,7 @@ export const ONE = 1000;
 
 const SAME_READING = ONE / 10;
 const LONGEST_SHIFT = 14 * HOUR;
+const LARGEST_TOP_UP = 20 * ONE;
 const LONGEST_EVENT = 4 * DAY;
 const SAME_POSITION_METRES = 1000;
 // Beyond what any Tesla does on one charge.
@@ -106,7 +108,7 @@ function holdsMiddle(holder, entry) {
   return holder.startedAt <= middle && middle <= endOf(holder);
 }
 
-export const startsNear = (a, b) =>
+const startsNear = (a, b) =>
   Math.abs(a.startedAt - b.startedAt) <= LONGEST_SHIFT;
 
 // A small top-up can be just like the last by chance, so it must also be a time zone away.
@@ -126,8 +128,17 @@ export const areTwins = (a, b) =>
     (startsNear(a, b) &&
       (holdsMiddle(a, b) || holdsMiddle(b, a) || isShifted(a, b))));
 
+/** One night's top-up is just like the next, so a chain of such twins must not run on from its `first`. */
+export const mayChain = (first, other) =>
+  !first.isSession || first.amount > LARGEST_TOP_UP || startsNear(first, other);
+
 /** Whether some of the same miles or kWh are in both, as after a merge or a split. */
 export function shareAny(a, b) {
+  if (
+    ['startedAt', 'endedAt', 'amount'].every(field => a[field] === b[field])
+  ) {
+    return true;
+  }
   if (odometersDecide(a, b)) {
     return milesShared(a, b) >= ONE / 2;
   }
@@ -149,32 +160,51 @@ export const shareByOdometer = (holder, entry) =>
     ? Math.max(milesShared(holder, entry), 0) / odometerRise(entry)
     : 0;
 
-/** Whether `others`, none of them its twin, hold more than half of a record: as larger wholes, or as its parts. */
-export function isHeldBy(others, entry) {
-  let [inWholes, inParts, hasFirstPart] = [0, 0, false];
-  for (const other of others) {
-    if (odometersDecide(other, entry)) {
-      inWholes += shareByOdometer(other, entry);
-    } else if (entry.amount > 0 && metersAgree(other, entry)) {
-      if (isSmaller(entry, other) && !isLeftOpen(other)) {
-        inWholes += shareInside(other, entry);
-      } else if (isSmaller(other, entry)) {
-        inParts += (shareInside(entry, other) * other.amount) / entry.amount;
-        hasFirstPart ||= startsNear(other, entry);
-      }
-    }
-  }
-  // What merely happened while a record was open neither begins with it nor adds up to it.
+/** What merely happened while a record was open neither begins with it nor adds up to it. */
+function areItsParts(parts, entry) {
+  const share =
+    sum(parts, part => shareInside(entry, part) * part.amount) / entry.amount;
+  const beginsWithIt = parts.some(part => startsNear(part, entry));
+  const startsAsLow =
+    !(entry.isSession && didCharge(entry)) ||
+    parts.some(part => part.startLevel <= entry.startLevel + 2 * ONE);
   return (
-    inWholes > 0.5 || (inParts > (hasFirstPart ? 0.5 : 0.95) && inParts <= 1.05)
+    startsAsLow &&
+    share <= 1.05 &&
+    (beginsWithIt ? share > 0.5 : parts.length > 1 && share > 0.95)
   );
 }
 
-/** Whether a reading lies before the point to which a record took the odometer. */
-const isBefore = (reading, { startOdometer, endOdometer }) =>
-  endOdometer !== null &&
-  reading <
-    endOdometer + (startOdometer === endOdometer ? SAME_READING + 1 : 0);
+/** Whether `others`, none of them its twin, hold more than half of a record: as larger wholes, or as its parts. */
+export function isHeldBy(others, entry) {
+  const byTime = others.filter(
+    other =>
+      entry.amount > 0 &&
+      !odometersDecide(other, entry) &&
+      metersAgree(other, entry),
+  );
+  // With no odometer, one that is nearly as large may be the next day's.
+  const isPartOf = other =>
+    entry.startOdometer === null
+      ? isSmaller(entry, other)
+      : entry.amount < other.amount;
+  const wholes = byTime.filter(other => isPartOf(other) && !isLeftOpen(other));
+  return (
+    sum(others, other => shareByOdometer(other, entry)) +
+      sum(wholes, whole => shareInside(whole, entry)) >
+      0.5 ||
+    areItsParts(
+      byTime.filter(
+        other => other.amount < entry.amount && shareInside(entry, other) > 0,
+      ),
+      entry,
+    )
+  );
+}
+
+/** The reading before which another record would have to start, to repeat some of this one. */
+const reachedBy = ({ startOdometer, endOdometer }) =>
+  endOdometer > startOdometer ? endOdometer : startOdometer + SAME_READING + 1;
 
 /** For each of `entries`, oldest first, the others that may hold some of it. Most have none, and are left off. */
 export function neighboursAmong(entries) {
@@ -185,14 +215,15 @@ export function neighboursAmong(entries) {
   for (let index = entries.length - 1; index >= 0; index--) {
     const entry = entries[index];
     const end = endOf(entry);
+    const reached = reachedBy(entry);
     // Where the odometer has only risen since, nothing after its end can repeat it.
-    const reach = isBefore(lowestLater, entry) ? end + DAY : end;
+    const reach = lowestLater < reached ? end + DAY : end;
     for (let next = index + 1; entries[next]?.startedAt <= reach; next++) {
       const other = entries[next];
       if (
         other.startedAt <= end ||
-        (isBefore(other.startOdometer ?? Infinity, entry) &&
-          entry.startOdometer <= other.endOdometer + SAME_READING)
+        ((other.startOdometer ?? Infinity) < reached &&
+          entry.startOdometer < reachedBy(other))
       ) {
         link(entry, other);
         link(other, entry);

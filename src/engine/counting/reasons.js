@@ -5,9 +5,9 @@ import {
   isHeldBy,
   isImpossible,
   isLeftOpen,
+  mayChain,
   shareAny,
   shareByOdometer,
-  startsNear,
 } from './evidence';
 
 const MOST_PRESENT_FIRST = [
@@ -38,9 +38,7 @@ function gatherEvents(entries) {
   for (const entry of entries) {
     if (!entry.event) {
       const found = new Set([entry]);
-      // One night's top-up is just like the next, so a chain of shifted twins could run on for days.
-      const mayJoin = other =>
-        !found.has(other) && (!other.isSession || startsNear(entry, other));
+      const mayJoin = other => !found.has(other) && mayChain(entry, other);
       found.forEach(twin =>
         twin.neighbours.forEach(
           other => mayJoin(other) && areTwins(twin, other) && found.add(other),

@@ -71,7 +71,7 @@ export default [
         .locator('..');
       assert.equal(
         await months.textContent(),
-        `Months${monthName(lastMonth)}$30.003 sessions · 120.0 kWh from the wall`,
+        `Months, from the wall${monthName(lastMonth)}$30.003 sessions · 120.0 kWh`,
       );
       assert.deepEqual(phone.errors, []);
     },

@@ -40,7 +40,7 @@ export default [
       await phone.tap(/^How this was worked out/);
       await phone.see('Miles × pump price');
       const text = await page.locator('body').innerText();
-      const cars = [...text.matchAll(/(\$[\d,.]+)\s+That sum ÷ ([\d.]+) MPG/g)];
+      const cars = [...text.matchAll(/(\$[\d,.]+)\s+÷ ([\d.]+) MPG/g)];
 
       await phone.tap('See it week by week');
       await phone.see('Regular, per gallon');

@@ -200,7 +200,7 @@ test('places add up to the card, Superchargers fold, and a name shows on rows', 
   await waitFor(() => expect(rows()).toHaveLength(4));
 
   await tap(/^Home, 2 sessions/);
-  await see('1 session · 44.0 kWh from the wall');
+  await see('1 session · 44.0 kWh');
   await see('$6.00 estimated at $0.15/kWh.');
   await tap('Name this place');
   await type('Name', '  The\u200B garage ');

@@ -134,7 +134,7 @@ test('the working shows the lines that apply, and no others, and ends on the sav
   await openWorking();
   await see('2 sessions, 80.0 kWh added × $0.15/kWh');
   await see('1,050');
-  await see('That sum ÷ 30 MPG');
+  await see('÷ 30 MPG');
   await see('$35.00 − $12.00');
   expect(screen.getAllByText(/./).at(-1)).toHaveTextContent('$52.50 − $12.00');
   expect(

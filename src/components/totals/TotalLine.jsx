@@ -7,7 +7,7 @@ import Shortfalls from './Shortfalls';
 export default function TotalLine({
   title,
   total,
-  note = `${counted(total.sessions, 'session')} · ${energy(total.kwh)} from the wall`,
+  note = `${counted(total.sessions, 'session')} · ${energy(total.kwh)}`,
 }) {
   return (
     <View testID={`total: ${title}`}>

@@ -33,7 +33,7 @@ function Months({ total, months }) {
   const shown = showsAll ? used : used.slice(0, MONTHS_AT_FIRST);
   return (
     used.length > 0 && (
-      <Panel title="Months">
+      <Panel title="Months, from the wall">
         {(used.length > 1 ||
           total.shortfalls.length > used[0].shortfalls.length) && (
           <SharedTotal title="Whole period" total={total} />

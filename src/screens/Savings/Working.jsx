@@ -170,7 +170,7 @@ function Gas({ working }) {
               key={car.slot}
               label={car.label}
               value={show.dollars(car.gasCents)}
-              note={`That sum ÷ ${car.mpg} MPG`}
+              note={`÷ ${car.mpg} MPG`}
             />
           ))}
         </>

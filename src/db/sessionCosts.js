@@ -41,9 +41,10 @@ const WHEREABOUTS = {
  * Only where a pin comes, goes or grows can sessions change their place.
  */
 export const SCOPES = {
-  near: ({ first, last }) => ({
-    condition: `(spot BETWEEN ? AND ? OR pin_id IN (SELECT pin_id FROM rates WHERE monthly_usd <> 0))`,
-    params: [first, last],
+  near: ({ first, last }, unchangedPinId = 0) => ({
+    condition: `(spot BETWEEN ? AND ? AND pin_id IS NOT ?
+      OR pin_id IN (SELECT pin_id FROM rates WHERE monthly_usd <> 0))`,
+    params: [first, last, unchangedPinId],
     movesPlaces: true,
   }),
   atPin: (pinId, since) => ({

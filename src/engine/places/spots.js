@@ -1,3 +1,4 @@
+import { bisectLeft } from 'd3-array';
 import { CHARGER } from '@/config/constants';
 
 export const SAME_PLACE_METRES = 50;
@@ -67,21 +68,39 @@ function neighboursOf(spots, metres) {
   const neighbours = new Map();
   const link = (index, other) =>
     neighbours.get(index)?.push(other) ?? neighbours.set(index, [other]);
-  for (let index = 0; index < spots.length; index++) {
-    const spot = spots[index];
-    const last = spot + steps * ROW;
-    for (let other = index + 1; spots[other] <= last; other++) {
-      // Most are far to the east or west, which is quick to see. This holds to 80° north.
-      const east = (spots[other] % ROW) - (spot % ROW);
-      if (
-        east * east < 36 * steps * steps &&
-        metresBetween(positionOfSpot(spot), positionOfSpot(spots[other])) <=
-          metres
-      ) {
-        link(index, other);
-        link(other, index);
+  // Sorted from west to east in bands as tall as the reach, a spot's neighbours lie beside it or in the next band.
+  const band = steps * ROW;
+  const keys = Float64Array.from(
+    spots,
+    spot =>
+      spot -
+      (spot % band) +
+      (spot % ROW) * steps +
+      Math.floor((spot % band) / ROW),
+  ).sort();
+  const spotAt = key =>
+    key - (key % band) + (key % steps) * ROW + Math.floor((key % band) / steps);
+  // This is wide enough as far as 80° north.
+  const width = 6 * steps * steps;
+
+  function linkNear(key, first, lastKey) {
+    for (let other = first; keys[other] <= lastKey; other++) {
+      const [a, b] = [spotAt(key), spotAt(keys[other])];
+      if (metresBetween(positionOfSpot(a), positionOfSpot(b)) <= metres) {
+        const [one, another] = [bisectLeft(spots, a), bisectLeft(spots, b)];
+        link(one, another);
+        link(another, one);
       }
     }
+  }
+
+  for (let index = 0, above = 0; index < keys.length; index++) {
+    const key = keys[index];
+    while (keys[above] < key + band - width) {
+      above++;
+    }
+    linkNear(key, index + 1, key + width);
+    linkNear(key, above, key + band + width);
   }
   return neighbours;
 }

@@ -20,11 +20,11 @@ import { readPricing, reprice, repriceMonths } from './repricing';
 // Few enough that no step holds the thread for long.
 const WHOLE_SESSIONS_AT_ONCE = 400;
 
-/** Stores changed pins, and moves and prices the sessions around them. */
+/** Stores pins that now reach further, and moves and prices the sessions that they draw in. */
 const planPins = ({ changed, dropped = [] }) => [
   ...dropped.flatMap(pin => dropPin(pin.pinId)),
   ...changed.flatMap(putPin),
-  ...changed.map(pin => reprice(SCOPES.near(spotsAround(pin)))),
+  ...changed.map(pin => reprice(SCOPES.near(spotsAround(pin), pin.pinId))),
 ];
 
 // A file of the first format learns only at its next sync which sessions were fast.

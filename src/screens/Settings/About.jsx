@@ -14,7 +14,7 @@ const SECTIONS = {
     'Tessie sees your token and the dates that you sync or map. The EIA sees your key, the fuel grade and dates, but no region. When you open a map, Google sees the area shown and collects some device and usage data. Your app store is contacted only about tips. Each sees your IP address.',
   ],
   Credits: [
-    'Pump prices: US Energy Information Administration, weekly retail gasoline prices. State outlines: US Census Bureau, through us-atlas. Time zones: timezone-boundary-builder, from OpenStreetMap contributors’ data, through tz-lookup. Typeface: Inter, under the SIL Open Font License.',
+    'Gasoline and electricity prices: US Energy Information Administration. State outlines: US Census Bureau, through us-atlas. Time zones: timezone-boundary-builder, from OpenStreetMap contributors’ data, through tz-lookup. Typeface: Inter, under the SIL Open Font License.',
   ],
 };
 

@@ -85,7 +85,7 @@ export default function Keys({ navigation, route }) {
       <KeyPanel
         form={form}
         name="fuelKey"
-        explanation="Weekly pump prices come from the US Energy Information Administration. Its key is free, and you can skip it for now."
+        explanation="Gas and electricity prices come from the US Energy Information Administration. Its key is free, and you can skip it for now."
         onRemove={removeKey}
       />
       <FailureText>{form.failure}</FailureText>

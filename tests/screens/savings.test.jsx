@@ -289,7 +289,7 @@ test('a figure from before today says through which day it runs', async () => {
 });
 
 test('a whole month is not called partial', async () => {
-  await phone.connect(history());
+  await phone.connect({ ...history(), drives: [drive(daysAgo(200), 10)] });
   await tab('Savings');
   await see('June 2026');
 

@@ -64,7 +64,7 @@ function namesakeNear({ places }, place, pin, name) {
   );
 }
 
-// An edit is handed the stored `pins`, and gives the place's pin `before` and `after`.
+// An edit is handed the stored `pins` and an unused `pinId`, and gives the place's pin `before` and `after`.
 
 const naming =
   (id, ownName) =>

@@ -42,6 +42,28 @@ test.each([
   expect(await owner.report()).toEqual(before);
 });
 
+test('a forgotten session is not replaced by the next, which it overlaps by seconds', async () => {
+  const charges = [
+    charge(daysAgo(5), 20, { hours: 1, cost: 8 }),
+    charge(daysAgo(5) + HOUR - 7 * SECOND, 20, { hours: 1, cost: 9 }),
+  ];
+  const owner = await world.synced({ charges });
+  world.car.charges = [charges[1]];
+  await owner.sync.run();
+  expect(await owner.report()).toMatchObject({ evCents: 1700, leftOut: 0 });
+});
+
+test('twins that the owner counts as two stay two when Tessie forgets them', async () => {
+  const first = charge(daysAgo(5), 20, { cost: 8 });
+  const [twin] = importedAgain({ drives: [], charges: [first] }).charges;
+  const later = charge(daysAgo(2), 20, { cost: 3 });
+  const owner = await world.synced({ charges: [first, twin, later] });
+  await owner.counting.countIt('session', keyOf(twin));
+  world.car.charges = [later];
+  await owner.sync.run();
+  expect(await owner.report()).toMatchObject({ evCents: 1900, leftOut: 0 });
+});
+
 test('an empty reply in the middle of the history deletes nothing', async () => {
   const owner = await world.synced(dailyHistory(800));
   const before = await owner.report();

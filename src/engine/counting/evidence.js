@@ -146,7 +146,7 @@ export function shareAny(a, b) {
   return (
     metersAgree(a, b) &&
     !isSmaller(longer, shorter) &&
-    (timeShared(a, b) > 0 || holdsMiddle(longer, shorter))
+    holdsMiddle(longer, shorter)
   );
 }
 

@@ -99,8 +99,13 @@ function markCopies(events) {
 }
 
 function reasonOf(entry) {
-  const { lead, twins, reason } = entry.event;
-  const hasNewId = twin => twin !== lead && twin.absence !== ABSENCE.none;
+  const { lead, twins, reason, absence } = entry.event;
+  // Of twins that went together, neither took the other's place.
+  const hasNewId = twin =>
+    twin !== lead &&
+    (absence === ABSENCE.none
+      ? twin.absence !== ABSENCE.none
+      : twin.absence === ABSENCE.merged);
   if (reason === REASON.merged || hasNewId(entry)) {
     return REASON.merged;
   }

@@ -19,6 +19,9 @@ export default class ChangingList {
   records = [];
   // By id: what is wrong with the record as it is served.
   defects = new Map();
+  // Those that went with too many others to be believed deleted.
+  lostIds = new Set();
+  edited = [];
   lastId = 0;
 
   constructor(kind) {
@@ -64,6 +67,12 @@ export default class ChangingList {
 
   edit(index, amount) {
     this.records[index] = { ...this.records[index], [this.amount]: amount };
+    this.edited.push(this.records[index]);
+  }
+
+  /** There the amounts may no longer show which record took another's place. */
+  wasEditedNear(row) {
+    return this.edited.some(record => overlap(record, row));
   }
 
   makeImpossible(index) {
@@ -79,6 +88,9 @@ export default class ChangingList {
         end,
         pair[0][this.amount] + pair[1][this.amount],
       );
+      if (this.wasEditedNear(merged)) {
+        this.edited.push(merged);
+      }
       this.records.splice(index, 2, {
         ...merged,
         id: pair[idFrom]?.id ?? merged.id,

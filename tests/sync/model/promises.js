@@ -1,6 +1,6 @@
 import assert from 'node:assert';
 import { DAY } from '@/config/constants';
-import { REASON } from '@/config/counting';
+import { MOST_DELETIONS, REASON } from '@/config/counting';
 import { readCoverage } from '@/services/totals';
 import { overlap } from './ChangingList';
 
@@ -60,7 +60,8 @@ function expectOnlyTessiesChanges(list, before, after, isSame) {
     }
     if (!isAbsent(row)) {
       const isServed = isSame(row, served.get(row.id));
-      check(isServed, "A row is Tessie's", row, served.get(row.id));
+      const isBack = isSame(row, old) && list.wasEditedNear(row);
+      check(isServed || isBack, "A row is Tessie's", row, served.get(row.id));
       continue;
     }
     const hasReason =
@@ -88,10 +89,13 @@ function expectReadPartsToMatch(list, after, wasRead, isSame) {
     }
   }
   const served = byId(list.records);
-  for (const row of after) {
-    if (served.has(row.id) || isAbsent(row) || !wasRead(row.started_at)) {
-      continue;
-    }
+  const gone = after.filter(row => !served.has(row.id) && !isAbsent(row));
+  if (gone.length > MOST_DELETIONS) {
+    gone.forEach(row => list.lostIds.add(row.id));
+  }
+  for (const row of gone.filter(
+    one => !one.reason && wasRead(one.started_at),
+  )) {
     const near = wellFormed.filter(
       record =>
         Math.abs(record.started_at - row.started_at) < FOUR_DAYS &&
@@ -104,7 +108,8 @@ function expectReadPartsToMatch(list, after, wasRead, isSame) {
     const isReplaced = near.some(
       one => contains(one, row) || contains(row, one),
     );
-    const isBetween =
+    const isDeleted =
+      !list.lostIds.has(row.id) &&
       near.some(one => one.started_at < row.started_at) &&
       near.some(
         one =>
@@ -112,7 +117,7 @@ function expectReadPartsToMatch(list, after, wasRead, isSame) {
           one.ended_at < row.started_at + FOUR_DAYS,
       );
     check(
-      isWithheld || !(isReplaced || isBetween),
+      isWithheld || list.wasEditedNear(row) || !(isReplaced || isDeleted),
       'What is gone stops counting',
       row,
     );

@@ -1,14 +1,11 @@
 import { max } from 'd3-array';
 import { BLOCKER_REASONS } from '@/config/wording';
 import * as show from '@/utils/wording/format';
-import { shortfallSentence } from '@/utils/wording/shortfalls';
+import { shortfallSentences } from '@/utils/wording/shortfalls';
 
 const usd = cents => (cents === null ? null : cents / 100);
 const rounded = (value, decimals) =>
   value === null ? null : Number(value.toFixed(decimals));
-
-const notesOf = report =>
-  report.shortfalls.map(shortfall => shortfallSentence(shortfall));
 
 export const asJson = (sync, reports) =>
   JSON.stringify(
@@ -21,7 +18,7 @@ export const asJson = (sync, reports) =>
         syncedThrough:
           report.syncedThrough && new Date(report.syncedThrough).toISOString(),
         historyStarts: report.historyStarts,
-        notes: notesOf(report),
+        notes: shortfallSentences(report),
         drives: report.drives,
         sessions: report.sessions,
         skipped: report.skipped,
@@ -86,7 +83,7 @@ function describe({ vehicle, report, places }) {
     `${printable(vehicle.displayName)} (${vehicle.vin}), ${show.periodTitle(report.period)}: ${show.dateRange(report.period.range)}`,
     `${show.counted(report.drives, 'drive')}, ${show.distance(report.miles, 'mi')}, ${show.efficiency(report.whPerMile, 'mi')}`,
     `${show.counted(report.sessions, 'charging session')}, ${show.dollars(report.evCents)}`,
-    ...notesOf(report),
+    ...shortfallSentences(report),
     `Pump prices: ${show.seriesName(report)}`,
     report.blocker !== null && BLOCKER_REASONS[report.blocker],
     '',

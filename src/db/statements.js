@@ -32,3 +32,9 @@ export const asFields = columns =>
   Object.entries(columns)
     .map(([column, field]) => `${column} AS ${field}`)
     .join();
+
+// Whole numbers are the quickest form to write and to parse.
+const inParts = parts => amount =>
+  `CAST(${amount} * ${parts} + 0.5 AS INTEGER)`;
+export const thousandths = inParts(1e3);
+export const millionths = inParts(1e6);

@@ -1,8 +1,6 @@
 import { IS_ESTIMATED, matching } from './chargeSessions';
 import { COUNTED, COUNTED_IN_RANGE } from './history';
-
-// Whole numbers are the quickest form to write and to parse.
-const millionths = amount => `CAST(${amount} * 1e6 + 0.5 AS INTEGER)`;
+import { millionths } from './statements';
 
 const SUMS = `count(*), ${millionths('total(wall_kwh)')}, ifnull(sum(cost_cents), 0),
   ifnull(sum(cost_cents) FILTER (WHERE ${IS_ESTIMATED}), 0),

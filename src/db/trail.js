@@ -1,9 +1,7 @@
 // A vehicle's drives and sessions, counted or not, as the Entries of engine/counting/evidence.js.
 import { LONG_RECORD, REASON } from '@/config/counting';
 import { KINDS, STARTS_BETWEEN, STORED, TABLES } from './counting';
-
-// Whole numbers are the quickest form to write and to parse.
-const thousandths = column => `CAST(${column} * 1000 + 0.5 AS INTEGER)`;
+import { thousandths } from './statements';
 
 const FIELDS = {
   drive: {

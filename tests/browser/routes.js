@@ -1,25 +1,13 @@
 import assert from 'node:assert/strict';
 import { DAY, HOUR } from '@/config/constants';
-import { FUEL_KEY, TOKEN } from '../support/providerServer';
 import {
   AWAY,
   charge,
   drive,
-  flatPrices,
   metresFromHome,
   vehicle,
 } from '../support/records';
-
-const SMALL_PHONE = { viewport: { width: 320, height: 568 } };
-
-async function connect({ phone, providers }, history) {
-  providers.reset({
-    vehicles: [vehicle(history)],
-    prices: flatPrices(3.5, Date.now()),
-  });
-  await phone.verify(TOKEN, FUEL_KEY);
-  await phone.chooseAllVehicles();
-}
+import { connect, SMALL_PHONE } from './setUp';
 
 const isInView = control =>
   control.evaluate(element => {
@@ -82,11 +70,13 @@ export default [
       const { phone } = world;
       const { page } = phone;
       const cafe = { ...metresFromHome(0, 4500), saved_location: 'Cafe' };
-      await connect(world, {
-        charges: [{}, {}, AWAY, cafe].map((where, index) =>
-          charge(Date.now() - (index + 1) * DAY, 10 + index, where),
-        ),
-      });
+      await connect(world, [
+        vehicle({
+          charges: [{}, {}, AWAY, cafe].map((where, index) =>
+            charge(Date.now() - (index + 1) * DAY, 10 + index, where),
+          ),
+        }),
+      ]);
       await phone.tab('Routes');
       const { x, y, width, height } = await page
         .getByLabel('Charging dot, Cafe, 1 session')
@@ -113,9 +103,13 @@ export default [
       const { phone, providers } = world;
       const { page } = phone;
       const morning = new Date(Date.now() - 2 * DAY).setHours(6);
-      await connect(world, {
-        drives: [0, 1, 2, 3, 4].map(hours => drive(morning + hours * HOUR, 10)),
-      });
+      await connect(world, [
+        vehicle({
+          drives: [0, 1, 2, 3, 4].map(hours =>
+            drive(morning + hours * HOUR, 10),
+          ),
+        }),
+      ]);
       providers.intercept = ({ path }) => path.endsWith('/path') && 400;
       await phone.tab('Routes');
       const retry = page.getByRole('button', { name: 'Retry' });

@@ -2,22 +2,10 @@ import assert from 'node:assert/strict';
 import { DAY, HOUR } from '@/config/constants';
 import { DOUBLE_TAP_MS } from '@/components/common/singleTap';
 import { FUEL_KEY, TOKEN } from '../support/providerServer';
-import {
-  charge,
-  drive,
-  flatPrices,
-  numberedVehicle,
-  stateOf,
-} from '../support/records';
+import { charge, drive, numberedVehicle, stateOf } from '../support/records';
+import { connect, SMALL_PHONE } from './setUp';
 
-const SMALL_PHONE = { viewport: { width: 320, height: 568 } };
 const LIST_END = 'That is all in this period.';
-
-async function connect({ phone, providers }, vehicles) {
-  providers.reset({ vehicles, prices: flatPrices(3.5, Date.now()) });
-  await phone.verify(TOKEN, FUEL_KEY);
-  await phone.chooseAllVehicles();
-}
 
 /** Scrolls as steadily as a thumb, and gives up where the list stands still for good. */
 async function scrollToEnd(page) {

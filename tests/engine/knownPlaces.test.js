@@ -1,6 +1,6 @@
 import { maskedIfAddress, townOf } from '@/api/address';
-import { ALL_MONTHS } from '@/config/constants';
 import { zoneTitle } from '@/utils/wording/rates';
+import { CHEAP_NIGHT } from '../support/everyEdit';
 import {
   AWAY,
   charge,
@@ -165,14 +165,7 @@ test('Kellogg keeps the phone’s Pacific time, also after a flight, until the o
     longitude: -116.12,
   });
   const owner = await world.synced({ charges: [session] });
-  const night = {
-    usdPerKwh: 0.1,
-    fromMinute: 23 * 60,
-    toMinute: 7 * 60,
-    days: 'all',
-    months: ALL_MONTHS,
-  };
-  const rate = { usdPerKwh: 0.4, firstDay: null, windows: [night] };
+  const rate = { usdPerKwh: 0.4, firstDay: null, windows: [CHEAP_NIGHT] };
   const id = await owner.setRate(session, rate);
   setTimeZone('America/Denver');
   await owner.reread();

@@ -1,5 +1,5 @@
 import { DAY, HOUR } from '@/config/constants';
-import { shortfallSentence } from '@/utils/wording/shortfalls';
+import { shortfallSentences as notesOf } from '@/utils/wording/shortfalls';
 import { commuter } from '../support/commuter';
 import {
   charge,
@@ -15,9 +15,6 @@ import { dropsAfter } from '../support/syncChecks';
 import { keyOf, setUpWorld, testClock } from '../support/testOwner';
 
 const world = setUpWorld();
-
-const notesOf = ({ shortfalls }) =>
-  shortfalls.map(each => shortfallSentence(each));
 
 async function atHome(owner, period) {
   const [{ placeId }] = await owner.sessions();

@@ -42,17 +42,18 @@ export function carToEdit(days = 20) {
   });
 }
 
+export const CHEAP_NIGHT = {
+  usdPerKwh: 0.1,
+  fromMinute: 23 * 60,
+  toMinute: 7 * 60,
+  days: 'all',
+  months: ALL_MONTHS,
+};
+
 /** Makes every kind of edit on `car`, which the providers serve and `workspace` has synced. */
 export async function makeEveryEdit(workspace, car) {
   const { costEdits, comparison, counting, lists, settings, sync } = workspace;
   const { placeId } = await lists.session(key('home'));
-  const night = {
-    usdPerKwh: 0.1,
-    fromMinute: 23 * 60,
-    toMinute: 7 * 60,
-    days: 'all',
-    months: ALL_MONTHS,
-  };
   await costEdits.rename(placeId, AWKWARD_NAME);
   await costEdits.saveRate(placeId, {
     usdPerKwh: 0.3,
@@ -62,7 +63,7 @@ export async function makeEveryEdit(workspace, car) {
   await costEdits.saveRate(placeId, {
     usdPerKwh: 0.412345,
     firstDay: '2026-06-20',
-    windows: [night],
+    windows: [CHEAP_NIGHT],
   });
   await costEdits.setDefaultPrice(0.21);
   await costEdits.setFastPrice(0.45);

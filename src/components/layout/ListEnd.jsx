@@ -5,7 +5,7 @@ import Spinner from '@/components/common/Spinner';
 import { GUTTER } from '@/config/theme';
 import { useSyncStatus } from '@/hooks/sync/useSync';
 import { useVehicleChoice } from '@/hooks/view/useView';
-import { shortfallSentence } from '@/utils/wording/shortfalls';
+import { shortfallSentences } from '@/utils/wording/shortfalls';
 
 const PULL = 'Pull down to sync.';
 
@@ -15,10 +15,11 @@ const useSyncAdvice = advice =>
     ? advice
     : 'Nothing more can be synced for this vehicle.';
 
-function useLack({ shortfalls: [shortfall] }) {
+function useLack(list) {
+  const [lack] = shortfallSentences(list);
   const { running } = useSyncStatus();
   const nextStep = useSyncAdvice(running ? 'More is loading.' : PULL);
-  return shortfall && `${shortfallSentence(shortfall)} ${nextStep}`;
+  return lack && `${lack} ${nextStep}`;
 }
 
 /** Under a list's rows: more are coming, that is all, or what the period lacks. */

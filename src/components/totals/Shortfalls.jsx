@@ -5,7 +5,7 @@ import { Icon, Text, useTheme } from 'react-native-paper';
 import Touchable from '@/components/common/Touchable';
 import { TOUCH_TARGET } from '@/config/theme';
 import { useUnits } from '@/hooks/storage/useOverview';
-import { shortfallSentence } from '@/utils/wording/shortfalls';
+import { shortfallSentences } from '@/utils/wording/shortfalls';
 
 // Where each can be looked into, for the vehicle and period on show.
 const DESTINATIONS = {
@@ -38,11 +38,11 @@ function Line({ icon, onPress, style, children }) {
  * What a figure lacks, in one line: the weightiest, and how many more a tap
  * gives. A whole figure has none. With `links`, each leads to its details.
  */
-export default function Shortfalls({ of: { shortfalls }, links, style }) {
+export default function Shortfalls({ of: figure, links, style }) {
   const navigation = useNavigation();
   const units = useUnits();
   const [isOpen, setOpen] = useState(false);
-  const sentences = shortfalls.map(each => shortfallSentence(each, units));
+  const sentences = shortfallSentences(figure, units);
   if (sentences.length > 1 && !isOpen) {
     return (
       <Line style={style} icon="chevron-down" onPress={() => setOpen(true)}>
@@ -50,7 +50,7 @@ export default function Shortfalls({ of: { shortfalls }, links, style }) {
       </Line>
     );
   }
-  return shortfalls.map(({ kind }, index) => {
+  return figure.shortfalls.map(({ kind }, index) => {
     const destination = links ? DESTINATIONS[kind] : undefined;
     return (
       <Line

@@ -1,13 +1,13 @@
 import { View } from 'react-native';
 import FactLine from '@/components/common/FactLine';
-import { counted, dollars, energy } from '@/utils/wording/format';
+import { dollars, sessionsAndEnergy } from '@/utils/wording/format';
 import Shortfalls from './Shortfalls';
 
 /** A Total: its dollars, what they bought, and what it lacks. */
 export default function TotalLine({
   title,
   total,
-  note = `${counted(total.sessions, 'session')} · ${energy(total.kwh)}`,
+  note = sessionsAndEnergy(total),
 }) {
   return (
     <View testID={`total: ${title}`}>

@@ -1,6 +1,7 @@
 // What the car's meters and position say of two records of one kind. Time alone is no evidence.
 import { sum } from 'd3-array';
 import { DAY, HOUR, MINUTE } from '@/config/constants';
+import { link } from '../neighbours';
 import { metresBetween } from '../places/spots';
 import { durationOf, endOf, timeShared } from './spans';
 
@@ -209,8 +210,6 @@ const reachedBy = ({ startOdometer, endOdometer }) =>
 /** For each of `entries`, oldest first, the others that may hold some of it. Most have none, and are left off. */
 export function neighboursAmong(entries) {
   const neighbours = new Map();
-  const link = (entry, other) =>
-    neighbours.get(entry)?.push(other) ?? neighbours.set(entry, [other]);
   let lowestLater = Infinity;
   for (let index = entries.length - 1; index >= 0; index--) {
     const entry = entries[index];
@@ -225,8 +224,7 @@ export function neighboursAmong(entries) {
         ((other.startOdometer ?? Infinity) < reached &&
           entry.startOdometer < reachedBy(other))
       ) {
-        link(entry, other);
-        link(other, entry);
+        link(neighbours, entry, other);
       }
     }
     lowestLater = Math.min(lowestLater, entry.startOdometer ?? Infinity);

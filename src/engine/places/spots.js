@@ -1,5 +1,6 @@
 import { bisectLeft } from 'd3-array';
 import { CHARGER } from '@/config/constants';
+import { link } from '../neighbours';
 
 export const SAME_PLACE_METRES = 50;
 // How far apart sessions with one label can be.
@@ -66,8 +67,6 @@ export function spotsAround(pin) {
 function neighboursOf(spots, metres) {
   const steps = stepsIn(metres);
   const neighbours = new Map();
-  const link = (index, other) =>
-    neighbours.get(index)?.push(other) ?? neighbours.set(index, [other]);
   // Sorted from west to east in bands as tall as the reach, a spot's neighbours lie beside it or in the next band.
   const band = steps * ROW;
   const keys = Float64Array.from(
@@ -87,9 +86,7 @@ function neighboursOf(spots, metres) {
     for (let other = first; keys[other] <= lastKey; other++) {
       const [a, b] = [spotAt(key), spotAt(keys[other])];
       if (metresBetween(positionOfSpot(a), positionOfSpot(b)) <= metres) {
-        const [one, another] = [bisectLeft(spots, a), bisectLeft(spots, b)];
-        link(one, another);
-        link(another, one);
+        link(neighbours, bisectLeft(spots, a), bisectLeft(spots, b));
       }
     }
   }

@@ -12,12 +12,11 @@ import {
   shortDistance,
   wholeDistance,
 } from '@/utils/wording/format';
-import { shortfallSentence } from '@/utils/wording/shortfalls';
+import { shortfallSentences } from '@/utils/wording/shortfalls';
 
 const HEALTH_NOTES = { source: 'from Tessie', tracked: 'since tracking began' };
 
-const lackOf = ({ shortfalls: [shortfall] }) =>
-  shortfall && shortfallSentence(shortfall);
+const lackOf = figure => shortfallSentences(figure)[0];
 
 function sinceLastChargeCard(
   { sinceLastCharge: since, complete },

@@ -12,7 +12,7 @@ import { addUp } from '@/engine/cost/totals';
 import { isUnread } from '@/engine/shortfalls';
 import { usePlaceList } from '@/hooks/charges/usePlaces';
 import { usePullToRefresh } from '@/hooks/sync/useSync';
-import { counted, dollars, energy } from '@/utils/wording/format';
+import { counted, dollars, sessionsAndEnergy } from '@/utils/wording/format';
 import { averageKwhPrice } from '@/utils/wording/rates';
 
 const isSupercharger = place => place.kind === CHARGER.supercharger;
@@ -36,9 +36,6 @@ function rowsOf(places, isOpen) {
     .flatMap(row => (row === fold ? [fold, ...inside] : [row]));
 }
 
-const figuresOf = ({ sessions, kwh }) =>
-  `${counted(sessions, 'session')} · ${energy(kwh)}`;
-
 function Places({ places, total }) {
   const { colors } = useTheme();
   const navigation = useNavigation();
@@ -59,7 +56,7 @@ function Places({ places, total }) {
         <ListRow
           icon={isFold ? `chevron-${isOpen ? 'up' : 'down'}` : kind}
           title={place.name}
-          detail={figuresOf(place) + estimate}
+          detail={sessionsAndEnergy(place) + estimate}
           value={dollars(place.cents)}
           valueNote={averageKwhPrice(place)}
           onPress={() =>

@@ -14,7 +14,7 @@ import {
   rateStartOf,
   rateTitle,
 } from '@/utils/wording/rates';
-import { shortfallSentence } from '@/utils/wording/shortfalls';
+import { shortfallSentences } from '@/utils/wording/shortfalls';
 
 function RemovalDialog({ place, rate, onConfirm, onCancel }) {
   const { data, error } = useRemovalEffect(place.id, rate.firstDay);
@@ -26,7 +26,7 @@ function RemovalDialog({ place, rate, onConfirm, onCancel }) {
         onConfirm={onConfirm}
         onCancel={onCancel}
       >
-        {`${rateTitle(rate)}. ${error ?? [describeEffect(data), ...data.shortfalls.map(each => shortfallSentence(each))].join(' ')}`}
+        {`${rateTitle(rate)}. ${error ?? [describeEffect(data), ...shortfallSentences(data)].join(' ')}`}
       </ConfirmDialog>
     )
   );

@@ -17,7 +17,7 @@ import LeaveOutButton from '@/screens/Counting/LeaveOutButton';
 import LeftOutNotice from '@/screens/Counting/LeftOutNotice';
 import DriveRow from '@/screens/Drives/DriveRow';
 import { counted, distance, weekdayDate } from '@/utils/wording/format';
-import { shortfallSentence } from '@/utils/wording/shortfalls';
+import { shortfallSentences } from '@/utils/wording/shortfalls';
 
 const DASHED = 'A dashed line joins a drive’s ends instead.';
 
@@ -135,8 +135,7 @@ function Drives({
 export default function DayPanel(props) {
   const { vin, drivesOfDay, onChoose } = props;
   const { day, earlierDay, laterDay } = drivesOfDay;
-  const [shortfall] = drivesOfDay.shortfalls;
-  const unread = shortfall && shortfallSentence(shortfall);
+  const [unread] = shortfallSentences(drivesOfDay);
 
   if (day === null) {
     return (

@@ -7,6 +7,7 @@ import { Text, useTheme } from 'react-native-paper';
 import IconAction from '@/components/common/IconAction';
 import { SECOND } from '@/config/constants';
 import { TOUCH_TARGET } from '@/config/theme';
+import { metresBetween } from '@/engine/places/spots';
 import { counted } from '@/utils/wording/format';
 
 const LOWER_48 = [
@@ -17,16 +18,9 @@ const SMALLEST_SPAN = 0.01;
 const MARGIN = 1.4;
 const DASH_AND_GAP = [10, 8];
 const DASHES_IN_A_LINE = 20;
-const METRES_IN_A_DEGREE = 111195;
 const MARKERS_DRAW_WITHIN = SECOND;
 
 const coordinateOf = ({ lat, lon }) => ({ latitude: lat, longitude: lon });
-
-const degreesBetween = (start, end) =>
-  Math.hypot(
-    end.lat - start.lat,
-    (end.lon - start.lon) * Math.cos((start.lat * Math.PI) / 180),
-  );
 
 function regionAround(points) {
   const [south, north] = extent(points, point => point.lat);
@@ -41,7 +35,7 @@ function regionAround(points) {
 
 /** Android counts a pattern in pixels. iOS counts it in metres, and makes an object of each dash. */
 function dashesBetween([start, end]) {
-  const metres = Math.max(degreesBetween(start, end) * METRES_IN_A_DEGREE, 1);
+  const metres = Math.max(metresBetween(start, end), 1);
   const unit = Platform.select({
     ios: metres / DASHES_IN_A_LINE / sum(DASH_AND_GAP),
     android: PixelRatio.get(),
@@ -149,7 +143,7 @@ export default function RouteMap({
   // A margin around a marker would cover its neighbours, so the map takes a near miss.
   async function openDotInReach({ nativeEvent: { coordinate } }) {
     const tap = { lat: coordinate.latitude, lon: coordinate.longitude };
-    const nearest = least(dots, dot => degreesBetween(tap, dot));
+    const nearest = least(dots, dot => metresBetween(tap, dot));
     const [from, to] = await Promise.all(
       [tap, nearest].map(point =>
         map.current.pointForCoordinate(coordinateOf(point)),

@@ -106,3 +106,6 @@ export const unbroken = text =>
   );
 
 export const maskedVin = vin => `VIN ••••${vin.slice(-6)}`;
+
+export const sessionsAndEnergy = ({ sessions, kwh }) =>
+  `${counted(sessions, 'session')} · ${energy(kwh)}`;

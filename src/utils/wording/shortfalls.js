@@ -31,3 +31,7 @@ export function shortfallSentence(shortfall, units = 'mi') {
   const whose = shortfall.vehicle ? `${shortfall.vehicle}: ` : '';
   return `${whose}${SENTENCES[shortfall.kind](shortfall, units)}.`;
 }
+
+/** All that a figure lacks, weightiest first. */
+export const shortfallSentences = ({ shortfalls }, units) =>
+  shortfalls.map(shortfall => shortfallSentence(shortfall, units));

@@ -34,7 +34,7 @@ export const reviewsAfterMoves = (moves, sessions, overrides) =>
 
 /**
  * A session that counts in the place of a left-out one shows what was typed on that
- * one. It is told once, when either `isNewlyThere`, so a confirmed cost stays
+ * one. It is told once, when either gets there, so a confirmed cost stays
  * confirmed, also under a new id. A twin has the typed cost itself.
  */
 export function reviewsForHeirs(entries, overrides) {

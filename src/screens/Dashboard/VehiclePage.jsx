@@ -1,5 +1,4 @@
 import { memo } from 'react';
-
 import WhenRead from '@/components/common/WhenRead';
 import RefreshingColumn from '@/components/layout/RefreshingColumn';
 import { useSavings } from '@/hooks/savings/useReports';

@@ -15,7 +15,6 @@ import { usePlace, useRateEffect } from '@/hooks/charges/usePlaces';
 import useSchemaForm from '@/hooks/common/useSchemaForm';
 import { describeLowRate, rateTitle, zoneTitle } from '@/utils/wording/rates';
 import { asTyped, rateSchema } from '@/utils/input/rateSchema';
-
 import EditEffect from './EditEffect';
 import FirstDayField from './FirstDayField';
 import RateList from './RateList';

@@ -8,11 +8,9 @@ import {
 import { readGapPage } from '@/db/shortfalls';
 import { rangeTouchedBy } from '@/engine/counting/spans';
 import { ExpectedError } from '@/utils/wording/failures';
-import { readCoverage } from '../totals/periods';
+import { inReach, readCoverage } from '../totals';
 import { readTwinIds } from './judging';
 import { recount } from './recount';
-
-import { inReach } from '../totals';
 
 /** `choose` gives the commands for a record's present reason. */
 const planChoice = (kind, key, choose) => async reader => {
@@ -20,11 +18,7 @@ const planChoice = (kind, key, choose) => async reader => {
   if (!record) {
     throw new ExpectedError(`This ${kind} is no longer stored.`);
   }
-  const undo = dropChoices(kind, key.vin, await readTwinIds(reader, kind, key));
-  return [
-    ...choose(record.reason, undo),
-    recount(key.vin, rangeTouchedBy([record])),
-  ];
+  return [...choose(record.reason), recount(key.vin, rangeTouchedBy([record]))];
 };
 
 // A copy that the owner had counted only goes back to being a copy, and its twin stays.
@@ -36,8 +30,12 @@ const leaveOut = (kind, key) => () =>
       ),
   );
 
+const dropTwinsChoices = (kind, key) => async reader => [
+  dropChoices(kind, key.vin, await readTwinIds(reader, kind, key)),
+];
+
 const countIt = (kind, key) =>
-  planChoice(kind, key, (reason, undo) => {
+  planChoice(kind, key, reason => {
     if (reason === REASON.merged) {
       throw new ExpectedError(
         `Tessie merged this ${kind} into another, which takes its place.`,
@@ -45,7 +43,7 @@ const countIt = (kind, key) =>
     }
     // Undoing "Leave out" is not a choice to count it whatever else holds the same miles.
     if (reason === REASON.owner) {
-      return [undo];
+      return [dropTwinsChoices(kind, key)];
     }
     return reason === REASON.none ? [] : [putChoice(kind, key, true)];
   });

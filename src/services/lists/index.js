@@ -15,9 +15,13 @@ import {
   resolveFilter,
   withPlaceNames,
 } from '../places/directory';
-
-import { inReach, readFleet, readMonthTotals, readPeriod } from '../totals';
-import { howFarRead } from '../totals/periods';
+import {
+  howFarRead,
+  inReach,
+  readFleet,
+  readMonthTotals,
+  readPeriod,
+} from '../totals';
 
 async function readSessionDetails(reader, key) {
   const stored = await readSession(reader, key);

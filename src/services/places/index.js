@@ -9,8 +9,7 @@ import { reachOf } from '@/engine/periods';
 import { startingZone, zonesNear } from '@/engine/places/placeZones';
 import { isLocatedSpot, positionOfSpot } from '@/engine/places/spots';
 import { asTotal } from '@/engine/shortfalls';
-import { readEvidence } from '../totals';
-import { readPeriod } from '../totals/periods';
+import { readEvidence, readPeriod } from '../totals';
 import { homeIn, readDirectory } from './directory';
 
 async function readSumsByPlace(reader, { placeOf }, { vin, period }) {

@@ -5,7 +5,7 @@ import { batteryHealth } from '@/engine/batteryHealth';
 import { inOneZone } from '@/engine/calendar';
 import { sinceLastCharge, whPerMile } from '@/engine/efficiency';
 import { ALL_TIME } from '@/engine/periods';
-import { howFarRead, readPeriod } from '../totals/periods';
+import { howFarRead, readCoverage, readPeriod } from '../totals';
 import { mayUsePrices, readTravels } from './gasPricing';
 import {
   readFleetSavings,
@@ -13,7 +13,6 @@ import {
   readSavings,
   readWorking,
 } from './savingsReport';
-import { readCoverage } from '../totals';
 
 async function readSinceLastCharge(reader, vin, coverage) {
   const from = await readLastChargeEnd(reader, vin);

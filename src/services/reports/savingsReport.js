@@ -2,7 +2,6 @@ import { sum } from 'd3-array';
 import { readCars } from '@/db/comparisonCars';
 import { readLeftOutCount } from '@/db/counting';
 import { readDriveCount, readDriveTotals } from '@/db/drives';
-
 import { readVehicleState } from '@/db/snapshots';
 import { readChargingLines, readMilesInSpans } from '@/db/totals';
 import { startOfDay } from '@/engine/calendar';
@@ -20,9 +19,7 @@ import { priceMiles, weeklyRows } from '@/engine/gas/weeklyGas';
 import { reachOf, resolvePeriod } from '@/engine/periods';
 import { acrossVehicles, findShortfalls, isUnread } from '@/engine/shortfalls';
 import { monthSpans, priceSpans } from '@/engine/timeline';
-
-import { readBattery, readFleet, readTotal } from '../totals';
-import { howFarRead } from '../totals/periods';
+import { howFarRead, readBattery, readFleet, readTotal } from '../totals';
 import { readGasTerms, readSeriesFor } from './gasPricing';
 
 /** A period whose history starts inside it is dated from that day. */

@@ -18,8 +18,7 @@ import { ALL_TIME, lastDays } from '@/engine/periods';
 import { asTotal } from '@/engine/shortfalls';
 import { readDirectory, withPlaceNames } from '../places/directory';
 import { askTessie } from '../sync/askTessie';
-import { readCoverage, readEvidence } from '../totals';
-import { howFarRead } from '../totals/periods';
+import { howFarRead, readCoverage, readEvidence } from '../totals';
 
 const AFTER_EVERYTHING = { from: ALL_TIME.to, to: ALL_TIME.to };
 

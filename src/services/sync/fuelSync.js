@@ -8,7 +8,6 @@ import {
   readFuelProgress,
   readSeries,
 } from '@/db/fuelPrices';
-
 import { putSettings, readSettings } from '@/db/settings';
 import { dayOf, mondayOf, weekOfDay } from '@/engine/calendar';
 import {

@@ -42,8 +42,6 @@ export async function createSyncContext(parts) {
   return {
     now,
     clock,
-    notes,
-    keepNote,
     onProgress,
     selectsFirstVehicles: parts.selectsFirstVehicles,
     tessie: openGate(TESSIE, 'tessieWait', 'waitingUntil'),

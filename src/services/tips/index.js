@@ -1,7 +1,6 @@
 import pLimit from 'p-limit';
 import { TIP_WATCH } from '@/config/tips';
 import { putSettings, putTipPurchase, readSettings } from '@/db/settings';
-
 import { ExpectedError } from '@/utils/wording/failures';
 
 function unreachable(cause) {
